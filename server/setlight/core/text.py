@@ -1,0 +1,14 @@
+"""Normalization of names for matching and search."""
+
+import unicodedata
+
+from anyascii import anyascii
+
+
+def normalize_name(name: str) -> str:
+    """Return `name` in lowercase ASCII with single spaces: "RØDHÅD " becomes "rodhad".
+
+    Punctuation is kept, because some artist names consist of nothing else.
+    """
+    ascii_name = anyascii(unicodedata.normalize("NFC", name)).replace("$", "s")
+    return " ".join(ascii_name.lower().split())
