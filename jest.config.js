@@ -1,3 +1,35 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native',
+  '@formatjs',
+  '@gorhom',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'kdbush',
+  'supercluster',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: './dev/testing/resolver.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup.js',
+      '@shopify/flash-list/jestSetup.js',
+    ],
+    setupFilesAfterEnv: ['./dev/testing/setup.ts'],
+    transformIgnorePatterns: [
+      `node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  projects: [createProject('ios'), createProject('android')],
+  // The first render in a file transforms React Native's lazily required modules.
+  testTimeout: 120_000,
 };

@@ -1,0 +1,8 @@
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
+
+setUpTests();
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
