@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Records a non-fatal error. Never throws. */
+  recordError(error: Error): void;
+}

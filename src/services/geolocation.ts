@@ -1,0 +1,19 @@
+import type {PermissionStatus} from './permission';
+
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+export interface Geolocation {
+  /**
+   * Shows the system prompt if the system still allows one. iOS has no way to
+   * read this status without prompting, so callers store the last result.
+   */
+  requestPermission(): Promise<PermissionStatus>;
+  /**
+   * Call only after `requestPermission` returned `granted`. Rejects when the
+   * permission was revoked since, or when no position arrives in time.
+   */
+  getCurrentPosition(): Promise<Coordinates>;
+}

@@ -1,0 +1,2 @@
+/** Removes the listener that the returning call registered. */
+export type Unsubscribe = () => void;
