@@ -1,0 +1,111 @@
+import {isRefusal, type ApiError} from '../api/apiError';
+import type {AccountStore} from './accountStore';
+
+const STORE_ENTRY_NAME = 'writeQueue';
+const FIRST_RETRY_DELAY_MS = 2_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+const NO_WRITES: never[] = [];
+
+export interface QueuedWrite {
+  targetType: string;
+  targetId: string;
+}
+
+interface WriteQueueOptions<Write> {
+  store: AccountStore;
+  /** Must be idempotent: a write whose response was lost is sent again. */
+  sendWrite: (write: Write) => Promise<void>;
+  onRefused: (write: Write, error: ApiError) => void;
+}
+
+export interface WriteQueue<Write> {
+  /** Replaces the queued write for the same target, if any, and flushes. */
+  enqueue(write: Write): Promise<void>;
+  /** Sends the writes in order, until one fails without being refused. */
+  flush(): Promise<void>;
+  /** Stops sending for good. The remaining writes stay in the store. */
+  stop(): void;
+}
+
+export function getQueuedWrites<Write>(store: AccountStore): Write[] {
+  return store.get<Write[]>(STORE_ENTRY_NAME) ?? NO_WRITES;
+}
+
+export function hasSameTarget(left: QueuedWrite, right: QueuedWrite): boolean {
+  return (
+    left.targetType === right.targetType && left.targetId === right.targetId
+  );
+}
+
+/** A write leaves the queue only when it is accepted, refused or replaced. */
+export function createWriteQueue<Write extends QueuedWrite>({
+  store,
+  sendWrite,
+  onRefused,
+}: WriteQueueOptions<Write>): WriteQueue<Write> {
+  let lastFlush = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let isFlushWaiting = false;
+  let isStopped = false;
+
+  const getWrites = () => getQueuedWrites<Write>(store);
+
+  function scheduleRetry(): void {
+    if (!isStopped) {
+      retryTimer = setTimeout(flush, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    }
+  }
+
+  async function sendWrites(): Promise<void> {
+    isFlushWaiting = false;
+    clearTimeout(retryTimer);
+    while (!isStopped && getWrites().length > 0) {
+      const [write] = getWrites();
+      try {
+        await sendWrite(write);
+      } catch (error) {
+        if (!isRefusal(error)) {
+          scheduleRetry();
+          return;
+        }
+        onRefused(write, error);
+      }
+      // After a stop, a newer queue may own the stored entry.
+      if (isStopped) {
+        return;
+      }
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      // Compared by identity: a write that replaced this one must stay queued.
+      await store.set(
+        STORE_ENTRY_NAME,
+        getWrites().filter(queuedWrite => queuedWrite !== write),
+      );
+    }
+  }
+
+  /** At most one flush runs, and at most one waits for it. */
+  function flush(): Promise<void> {
+    if (!isFlushWaiting) {
+      isFlushWaiting = true;
+      lastFlush = lastFlush.then(sendWrites);
+    }
+    return lastFlush;
+  }
+
+  return {
+    enqueue: async write => {
+      const otherWrites = getWrites().filter(
+        queuedWrite => !hasSameTarget(queuedWrite, write),
+      );
+      await store.set(STORE_ENTRY_NAME, [...otherWrites, write]);
+      await flush();
+    },
+    flush,
+    stop: () => {
+      isStopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}

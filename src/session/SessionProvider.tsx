@@ -1,0 +1,59 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+
+import {createQueryClient} from '../api/queryClient';
+import {AccountStoreContext} from '../offline/accountStoreContext';
+import {useServices} from '../services/ServicesProvider';
+import {createSessionManager} from './sessionManager';
+import {SessionContext, type Session} from './useSession';
+
+interface SessionProviderProps {
+  /** Rendered while the stored session and its cache are read. */
+  fallback?: ReactNode;
+  /** Remounted at each sign-in and sign-out, with that account's cache. */
+  children: ReactNode;
+}
+
+export function SessionProvider({fallback, children}: SessionProviderProps) {
+  const services = useServices();
+  const [manager] = useState(() => createSessionManager(services));
+  const [signedOutQueryClient] = useState(createQueryClient);
+  const state = useSyncExternalStore(manager.subscribe, manager.getState);
+  const account = state.status === 'signedIn' ? state.account : null;
+  const hasExpired = state.status === 'signedOut' && state.hasExpired;
+
+  useEffect(() => manager.start(), [manager]);
+
+  const session = useMemo<Session>(
+    () => ({
+      status: account ? 'signedIn' : 'signedOut',
+      userId: account?.userId ?? null,
+      token: account?.token ?? null,
+      hasExpired,
+      signIn: manager.signIn,
+      signOut: manager.signOut,
+      eraseAccount: manager.eraseAccount,
+    }),
+    [account, hasExpired, manager],
+  );
+
+  if (state.status === 'restoring') {
+    return fallback;
+  }
+  return (
+    <SessionContext value={session} key={account?.token}>
+      <QueryClientProvider
+        client={account?.queryClient ?? signedOutQueryClient}>
+        <AccountStoreContext value={account?.store ?? null}>
+          {children}
+        </AccountStoreContext>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
