@@ -12,3 +12,8 @@ def normalize_name(name: str) -> str:
     """
     ascii_name = anyascii(unicodedata.normalize("NFC", name)).replace("$", "s")
     return " ".join(ascii_name.lower().split())
+
+
+def escape_like_pattern(text: str) -> str:
+    """Escape `text` so that SQL LIKE matches it literally."""
+    return text.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")

@@ -1,0 +1,46 @@
+"""Route dependencies that identify the caller."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from setlight.accounts.models import Role, User
+from setlight.accounts.sessions import find_session_user_id
+from setlight.core.context import RequestContext
+from setlight.core.errors import ForbiddenError, UnauthorizedError
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_current_user_id(context: RequestContext, credentials: BearerCredentials) -> UUID:
+    user_id = await find_session_user_id(context, credentials.credentials) if credentials else None
+    if user_id is None:
+        raise UnauthorizedError
+    return user_id
+
+
+# Reads use this one, which saves the query that loads the `User`.
+CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+
+
+async def get_current_user(context: RequestContext, user_id: CurrentUserId) -> User:
+    user = await context.session.get(User, user_id)
+    if user is None:
+        raise UnauthorizedError
+    return user
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def get_current_moderator(user: CurrentUser) -> User:
+    if Role.MODERATOR not in user.roles:
+        raise ForbiddenError("Only moderators can do that.")
+    return user
+
+
+CurrentModerator = Annotated[User, Depends(get_current_moderator)]

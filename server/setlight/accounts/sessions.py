@@ -1,0 +1,38 @@
+"""Sessions: random bearer tokens that are stored hashed, expire and can be revoked."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from setlight.accounts.models import User, UserSession
+from setlight.core.context import Context
+from setlight.core.json_queries import NOW, execute_query
+from setlight.core.tokens import generate_token, hash_token
+
+SESSION_LIFETIME = timedelta(days=180)
+
+_SELECT_SESSION_USER_ID = (
+    select(User.id)
+    .join(UserSession, UserSession.user_id == User.id)
+    .where(
+        UserSession.token_hash == bindparam("token_hash"),
+        UserSession.expires_at > NOW,
+        User.suspended_at.is_(None),
+    )
+)
+
+
+def create_session(context: Context, user: User) -> str:
+    """Return the bearer token of a new session."""
+    token = generate_token()
+    expires_at = context.now + SESSION_LIFETIME
+    context.session.add(
+        UserSession(token_hash=hash_token(token), user_id=user.id, expires_at=expires_at)
+    )
+    return token
+
+
+async def find_session_user_id(context: Context, token: str) -> UUID | None:
+    result = await execute_query(context, _SELECT_SESSION_USER_ID, token_hash=hash_token(token))
+    return result.scalar()

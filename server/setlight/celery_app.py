@@ -1,0 +1,77 @@
+"""Builds the worker and the beat schedule."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from uuid import UUID
+
+from celery import Celery
+from sqlalchemy import NullPool
+
+from setlight.account_deletion import tasks as account_deletion_tasks
+from setlight.accounts import tasks as accounts_tasks
+from setlight.claims import tasks as claims_tasks
+from setlight.clips import tasks as clips_tasks
+from setlight.core import task_runner
+from setlight.core.context import open_context
+from setlight.core.resources import Resources, open_resources
+from setlight.core.settings import Settings
+from setlight.core.task_queue import REPUBLISH_DELAY, RUN_PENDING_TASK, create_celery_client
+from setlight.core.task_runner import PeriodicTask, Task
+from setlight.dependencies import Dependencies
+from setlight.imports import tasks as imports_tasks
+from setlight.media import tasks as media_tasks
+from setlight.models import register_models
+from setlight.notifications import tasks as notifications_tasks
+from setlight.search import tasks as search_tasks
+from setlight.tracks import tasks as tracks_tasks
+
+_RUN_PERIODIC_TASK = "run_periodic_task"
+
+_DEFINITIONS = [
+    PeriodicTask("republish_overdue_tasks", task_runner.republish_overdue_tasks, REPUBLISH_DELAY),
+    *account_deletion_tasks.TASKS,
+    *accounts_tasks.TASKS,
+    *claims_tasks.TASKS,
+    *clips_tasks.TASKS,
+    *imports_tasks.TASKS,
+    *media_tasks.TASKS,
+    *notifications_tasks.TASKS,
+    *search_tasks.TASKS,
+    *tracks_tasks.TASKS,
+]
+TASKS = {task.name: task for task in _DEFINITIONS if isinstance(task, Task)}
+PERIODIC_TASKS = {task.name: task for task in _DEFINITIONS if isinstance(task, PeriodicTask)}
+
+
+def create_celery_app(settings: Settings, dependencies: Dependencies) -> Celery:
+    register_models()
+    celery = create_celery_client(settings)
+    celery.conf.update(
+        worker_prefetch_multiplier=1,
+        beat_schedule={
+            task.name: {"task": _RUN_PERIODIC_TASK, "args": [task.name], "schedule": task.interval}
+            for task in PERIODIC_TASKS.values()
+        },
+    )
+
+    async def call_with_resources(function: Callable[[Resources], Awaitable[None]]) -> None:
+        # Connections belong to one event loop, and each task runs in a new one.
+        async with open_resources(settings, dependencies, poolclass=NullPool) as resources:
+            await function(resources)
+
+    @celery.task(name=RUN_PENDING_TASK, shared=False)
+    def run_pending_task(task_id: str) -> None:
+        async def run_task(resources: Resources) -> None:
+            await task_runner.run_pending_task(resources, TASKS, UUID(task_id))
+
+        asyncio.run(call_with_resources(run_task))
+
+    @celery.task(name=_RUN_PERIODIC_TASK, shared=False)
+    def run_periodic_task(name: str) -> None:
+        async def run_task(resources: Resources) -> None:
+            async with open_context(resources) as context:
+                await PERIODIC_TASKS[name].handler(context)
+
+        asyncio.run(call_with_resources(run_task))
+
+    return celery

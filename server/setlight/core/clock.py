@@ -1,0 +1,13 @@
+"""The source of the current time. Queries bind its value and never call SQL `now()`."""
+
+from datetime import UTC, datetime
+from typing import Protocol
+
+
+class Clock(Protocol):
+    def get_current_time(self) -> datetime: ...
+
+
+class SystemClock:
+    def get_current_time(self) -> datetime:
+        return datetime.now(UTC)

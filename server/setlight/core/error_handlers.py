@@ -1,0 +1,80 @@
+"""Renders every failure as an `ErrorResponse`."""
+
+from http import HTTPStatus
+
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic.alias_generators import to_snake
+from sqlalchemy import exc as database_errors
+from starlette.exceptions import HTTPException
+
+from setlight.core.errors import ApiError, ConflictError, ServiceUnavailableError
+from setlight.core.schemas import ErrorResponse
+
+_DATA_EXCEPTION_CLASS = "22"
+_CONFLICT_STATES = {"23503", "23505"}  # foreign_key_violation, unique_violation
+
+logger = structlog.get_logger()
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        return _render_error(error if isinstance(error, ApiError) else _convert_http_error(error))
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        return _render_error(_convert_validation_error(error))
+
+    @app.exception_handler(database_errors.DBAPIError)
+    async def handle_query_error(_: Request, error: database_errors.DBAPIError) -> JSONResponse:
+        return _render_error(_convert_query_error(error))
+
+    @app.exception_handler(OSError)
+    @app.exception_handler(database_errors.TimeoutError)
+    async def handle_outage(_: Request, error: Exception) -> JSONResponse:
+        logger.error("dependency_unavailable", exc_info=error)
+        return _render_error(ServiceUnavailableError())
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        return _render_error(_create_internal_error())
+
+
+def _render_error(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=error.message, field_errors=error.field_errors)
+    return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
+
+
+def _create_internal_error() -> ApiError:
+    return ApiError(500, "internal_error", "Something went wrong on our side. Please try again.")
+
+
+def _convert_http_error(error: HTTPException) -> ApiError:
+    code = HTTPStatus(error.status_code).name.lower()
+    return ApiError(error.status_code, code, error.detail, headers=dict(error.headers or {}))
+
+
+def _convert_validation_error(error: RequestValidationError) -> ApiError:
+    field_errors: dict[str, str] = {}
+    for detail in error.errors():
+        source, *path = detail["loc"]
+        names_field = path and detail["type"] != "json_invalid"
+        field_name = ".".join(map(str, path)) if names_field else source
+        field_errors.setdefault(field_name, detail["msg"].removeprefix("Value error, "))
+    field_name, message = next(iter(field_errors.items()))
+    label = to_snake(field_name).replace("_", " ").replace(".", " ").capitalize()
+    return ApiError(422, "invalid_input", f"{label}: {message}", field_errors=field_errors)
+
+
+def _convert_query_error(error: database_errors.DBAPIError) -> ApiError:
+    sql_state: str = getattr(error.orig, "sqlstate", None) or ""
+    if sql_state.startswith(_DATA_EXCEPTION_CLASS):
+        return ApiError(422, "invalid_input", "That contains a character or value we can’t use.")
+    if sql_state in _CONFLICT_STATES:
+        return ConflictError("Someone changed this at the same time. Please try again.")
+    logger.error("query_failed", sql_state=sql_state, exc_info=error)
+    is_defect = isinstance(error, database_errors.IntegrityError | database_errors.ProgrammingError)
+    return _create_internal_error() if is_defect else ServiceUnavailableError()

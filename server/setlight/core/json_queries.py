@@ -1,0 +1,76 @@
+"""Reads whose JSON is built by PostgreSQL and sent without parsing it in Python.
+
+Their routes declare `response_model` for the OpenAPI file only; tests validate the bodies.
+"""
+
+from enum import StrEnum
+from typing import Any
+
+from fastapi import Response
+from sqlalchemy import (
+    ColumnElement,
+    CursorResult,
+    DateTime,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.sql.elements import SQLCoreOperations
+
+from setlight.core.context import Context
+from setlight.core.errors import NotFoundError
+
+Expression = SQLCoreOperations[Any]
+
+# `execute_query` binds the first two. The caller passes `user_id`.
+NOW = bindparam("now", type_=DateTime(timezone=True))
+PUBLIC_BASE_URL = bindparam("public_base_url", type_=Text)
+USER_ID = bindparam("user_id", type_=Uuid)
+
+
+class RawJsonResponse(Response):
+    media_type = "application/json"
+
+
+def inline_text(constant: str | StrEnum) -> ColumnElement[str]:
+    """Render a constant of the source code as an SQL literal. Never pass user input."""
+    return literal_column(f"'{constant}'", Text)
+
+
+def build_json_object(**fields: Expression) -> ColumnElement[Any]:
+    return func.json_build_object(
+        *(part for name, value in fields.items() for part in (inline_text(name), value))
+    )
+
+
+def aggregate_json_array(item: Expression, *order_by: Expression) -> ColumnElement[Any]:
+    return func.coalesce(func.json_agg(aggregate_order_by(item, *order_by)), literal_column("'[]'"))
+
+
+def serialize_json(value: Expression) -> ColumnElement[str]:
+    return cast(value, Text)
+
+
+async def execute_query(
+    context: Context, statement: Select[*tuple[Any, ...]], **parameters: object
+) -> CursorResult[*tuple[Any, ...]]:
+    """Execute `statement` without the ORM's result processing."""
+    await context.session.flush()
+    connection = await context.session.connection()
+    shared_parameters = {"now": context.now, "public_base_url": context.settings.public_base_url}
+    return await connection.execute(statement, shared_parameters | parameters)
+
+
+async def fetch_json_object(
+    context: Context, statement: Select[str], resource_name: str, **parameters: object
+) -> RawJsonResponse:
+    """Respond with the single value of `statement`, or raise 404 for `resource_name`."""
+    body = (await execute_query(context, statement, **parameters)).scalar()
+    if body is None:
+        raise NotFoundError(resource_name)
+    return RawJsonResponse(body)

@@ -1,0 +1,3 @@
+from setlight.core.task_runner import PeriodicTask, Task
+
+TASKS: list[Task | PeriodicTask] = []

@@ -1,0 +1,8 @@
+"""Production entry point of the worker and of beat: `celery --app setlight.worker worker`."""
+
+from setlight.celery_app import create_celery_app
+from setlight.core.settings import Settings
+from setlight.dependencies import create_production_dependencies
+
+settings = Settings()
+app = create_celery_app(settings, create_production_dependencies(settings))
