@@ -1,0 +1,4 @@
+export * from './cities.ts';
+export * from './genres.ts';
+export * from './health.ts';
+export * from './api.schemas.ts';
