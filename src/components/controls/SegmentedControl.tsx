@@ -1,0 +1,55 @@
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {colors, getHitSlop, radii} from '../../theme';
+import {AppText} from '../basics/AppText';
+import {Touchable} from '../basics/Touchable';
+import {SelectionFill} from './SelectionFill';
+
+const SEGMENT_HEIGHT = 32;
+
+export type SingleChoiceProps<Value extends string> = {
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  style,
+}: SingleChoiceProps<Value>) {
+  return (
+    <View role="tablist" style={[styles.track, style]}>
+      {options.map(option => (
+        <Touchable
+          key={option.value}
+          role="tab"
+          aria-selected={option.value === value}
+          hitSlop={getHitSlop(SEGMENT_HEIGHT)}
+          onPress={() => onChange(option.value)}
+          style={styles.segment}>
+          <SelectionFill isSelected={option.value === value} />
+          <AppText
+            variant="buttonSmall"
+            align="center"
+            color={option.value === value ? 'accentText' : 'textSecondary'}>
+            {option.label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  segment: {flex: 1, justifyContent: 'center', minHeight: SEGMENT_HEIGHT},
+});

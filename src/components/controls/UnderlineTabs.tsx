@@ -1,0 +1,50 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {colors, sizes, spacing} from '../../theme';
+import {AppText} from '../basics/AppText';
+import {Touchable} from '../basics/Touchable';
+import type {SingleChoiceProps} from './SegmentedControl';
+
+export function UnderlineTabs<Value extends string>({
+  options,
+  value,
+  onChange,
+  style,
+}: SingleChoiceProps<Value>) {
+  return (
+    <View style={[styles.bar, style]}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}>
+        {options.map(option => (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={option.value === value}
+            hitSlop={spacing.sm}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, option.value === value && styles.selectedTab]}>
+            <AppText
+              variant="label"
+              color={option.value === value ? 'textPrimary' : 'textSecondary'}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {borderBottomWidth: 1, borderBottomColor: colors.border},
+  tabs: {gap: spacing.xxl},
+  tab: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderBottomWidth: 2,
+    borderBottomColor: colors.transparent,
+  },
+  selectedTab: {borderBottomColor: colors.accent},
+});

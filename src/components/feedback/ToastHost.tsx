@@ -1,0 +1,73 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, sizes, spacing, tones} from '../../theme';
+import {useStore} from '../../utils/createStore';
+import {AppText} from '../basics/AppText';
+import {FadeIn} from '../basics/FadeIn';
+import {Icon} from '../basics/Icon';
+import {TextButton} from '../controls/TextButton';
+import {TONE_ICONS} from './Banner';
+import {hideToast, toastStore} from './toast';
+
+const TOAST_DURATION_MS = 4500;
+
+/** Renders the toast below the header, where no keyboard or footer covers it. */
+export function ToastHost() {
+  const toast = useStore(toastStore);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+  const {message, tone = 'neutral', action} = toast;
+  return (
+    <View
+      style={[
+        styles.host,
+        !action && styles.passive,
+        {top: insets.top + sizes.tabHeader},
+      ]}>
+      <FadeIn key={message} slideDistance={-12} style={styles.toast}>
+        <Icon name={TONE_ICONS[tone]} color={tones[tone].text} />
+        <AppText role="alert" variant="label" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </FadeIn>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {position: 'absolute', left: spacing.md, right: spacing.md},
+  passive: {pointerEvents: 'none'},
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surfaceRaised,
+  },
+  message: {flex: 1},
+});

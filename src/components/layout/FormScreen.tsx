@@ -1,0 +1,30 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+import {DiscardChangesSheet} from '../sheets/DiscardChangesSheet';
+import {ScrollScreen, type ScrollScreenProps} from './ScrollScreen';
+
+type FormScreenProps = ScrollScreenProps & {
+  /** While true, leaving the screen asks for confirmation. */
+  hasUnsavedChanges?: boolean;
+};
+
+/** A `ScrollScreen` with even spacing between its fields. */
+export function FormScreen({
+  hasUnsavedChanges = false,
+  contentStyle,
+  ...screenProps
+}: FormScreenProps) {
+  return (
+    <>
+      <ScrollScreen
+        {...screenProps}
+        contentStyle={[styles.fields, contentStyle]}
+      />
+      <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.lg, paddingTop: spacing.sm},
+});

@@ -1,0 +1,44 @@
+import {
+  ScrollView,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {spacing} from '../../theme';
+import {PullToRefresh} from '../lists/PullToRefresh';
+import {Screen, type ScreenProps} from './Screen';
+import {useBottomPadding} from './useBottomPadding';
+
+export type ScrollScreenProps = ScreenProps & {
+  onRefresh?: () => Promise<unknown>;
+  contentStyle?: StyleProp<ViewStyle>;
+};
+
+/** A `Screen` whose content scrolls inside the screen gutter. */
+export function ScrollScreen({
+  onRefresh,
+  contentStyle,
+  children,
+  ...screenProps
+}: ScrollScreenProps) {
+  const bottomPadding = useBottomPadding();
+  return (
+    <Screen {...screenProps}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+        contentContainerStyle={[
+          styles.content,
+          {paddingBottom: screenProps.footer ? spacing.xl : bottomPadding},
+          contentStyle,
+        ]}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter},
+});

@@ -1,0 +1,99 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {colors, spacing} from '../../theme';
+import {TextButton} from '../controls/TextButton';
+import {QueryContent, type QueryState} from '../feedback/QueryContent';
+import {useBottomPadding} from '../layout/useBottomPadding';
+import {PullToRefresh} from './PullToRefresh';
+
+/** The result of `useInfiniteQuery`, or of `useQuery` for an unpaged list. */
+export type PagedQueryState = QueryState<unknown> & {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+};
+
+export type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> & {
+  query: PagedQueryState;
+  items: readonly Item[] | undefined;
+  /** Shown until the first page arrives. */
+  skeleton?: ReactElement;
+  empty?: ReactElement;
+};
+
+export function loadNextPage(query: PagedQueryState): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) {
+    query.fetchNextPage?.();
+  }
+}
+
+/** A FlashList with the screen gutter and every state of its query. */
+export function PagedList<Item>({
+  query,
+  items,
+  skeleton,
+  empty,
+  contentContainerStyle,
+  ListFooterComponent,
+  ...listProps
+}: PagedListProps<Item>) {
+  const paddingBottom = useBottomPadding();
+  return (
+    <FlashList
+      data={items}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{disabled: true}}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+      onEndReached={() => loadNextPage(query)}
+      onEndReachedThreshold={1}
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => empty}
+        </QueryContent>
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <NextPageFooter query={query} />
+        ) : (
+          ListFooterComponent
+        )
+      }
+      contentContainerStyle={StyleSheet.flatten([
+        styles.content,
+        {paddingBottom},
+        contentContainerStyle,
+      ])}
+      {...listProps}
+    />
+  );
+}
+
+export function NextPageFooter({query}: {query: PagedQueryState}) {
+  return (
+    <View style={styles.footer}>
+      {query.isFetchingNextPage ? (
+        <ActivityIndicator
+          accessibilityLabel="Loading more"
+          color={colors.textSecondary}
+        />
+      ) : (
+        <TextButton
+          label={
+            query.isFetchNextPageError
+              ? 'Couldn’t load more. Try again'
+              : 'Show more'
+          }
+          onPress={() => loadNextPage(query)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.gutter},
+  footer: {alignItems: 'center', justifyContent: 'center', minHeight: 64},
+});

@@ -1,0 +1,43 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {ConfirmSheet} from './ConfirmSheet';
+
+type DiscardChangesSheetProps = {hasUnsavedChanges: boolean};
+
+/** Intercepts the back button, the back gesture and Android's back. */
+export function DiscardChangesSheet({
+  hasUnsavedChanges,
+}: DiscardChangesSheetProps) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasUnsavedChanges, ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  function discardChanges() {
+    setBlockedAction(undefined);
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={blockedAction !== undefined}
+      title="Discard changes?"
+      message="What you’ve entered here hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={discardChanges}
+      onClose={() => setBlockedAction(undefined)}
+    />
+  );
+}

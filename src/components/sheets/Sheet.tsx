@@ -1,0 +1,112 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {useEffect, useRef, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, motion, radii, spacing} from '../../theme';
+import {useAndroidBack, useKeyboardHeight} from '../../utils';
+import {AppText} from '../basics/AppText';
+
+export type SheetProps = {
+  isOpen: boolean;
+  /** Called on a drag down, a press on the backdrop and Android's back. */
+  onClose: () => void;
+  title?: string;
+  message?: string;
+  children: ReactNode;
+};
+
+/** The appearance that modal sheets and the map's event sheet share. */
+export const sheetAppearanceProps = {
+  // The default makes the sheet one element and hides its content from VoiceOver.
+  accessible: false,
+  animationConfigs: motion.sheetSpring,
+  backgroundStyle: {backgroundColor: colors.surface, borderRadius: radii.sheet},
+  handleIndicatorStyle: {
+    width: 36,
+    height: 4,
+    backgroundColor: colors.controlOutline,
+  },
+};
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessibilityLabel="Close"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+    />
+  );
+}
+
+/** A modal sheet as tall as its content, which scrolls when it overflows. */
+export function Sheet({isOpen, onClose, title, message, children}: SheetProps) {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  useAndroidBack(isOpen, onClose);
+
+  useEffect(() => {
+    if (isOpen && !isPresentedRef.current) {
+      sheetRef.current?.present();
+    } else if (!isOpen && isPresentedRef.current) {
+      sheetRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  function handleDismiss() {
+    // A dismissal that `isOpen` caused must not close the sheet that follows it.
+    if (isPresentedRef.current) {
+      isPresentedRef.current = false;
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      {...sheetAppearanceProps}
+      ref={sheetRef}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      backdropComponent={Backdrop}
+      onDismiss={handleDismiss}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            {
+              paddingBottom:
+                Math.max(insets.bottom, keyboardHeight) + spacing.md,
+            },
+          ]}>
+          {title ? (
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+          ) : null}
+          {message ? <AppText color="textSecondary">{message}</AppText> : null}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+});

@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** While `isEnabled`, Android's back calls `onBack` and does not navigate. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onBack();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isEnabled, onBack]);
+}
