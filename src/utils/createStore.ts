@@ -1,4 +1,5 @@
 import {useSyncExternalStore} from 'react';
+import {createEmitter} from './emitter';
 
 export type Store<State> = {
   getState: () => State;
@@ -9,17 +10,14 @@ export type Store<State> = {
 /** A value that code outside React can set and components can observe. */
 export function createStore<State>(initialState: State): Store<State> {
   let state = initialState;
-  const listeners = new Set<() => void>();
+  const changes = createEmitter();
   return {
     getState: () => state,
     setState: nextState => {
       state = nextState;
-      listeners.forEach(listener => listener());
+      changes.emit();
     },
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
   };
 }
 

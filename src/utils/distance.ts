@@ -1,4 +1,4 @@
-export type LatLng = {lat: number; lng: number};
+import type {Coordinates} from '../services/geolocation';
 
 const EARTH_RADIUS_KM = 6371;
 
@@ -7,12 +7,12 @@ function convertToRadians(degrees: number): number {
 }
 
 /** The great-circle distance, by the haversine formula. */
-export function getDistanceKm(from: LatLng, to: LatLng): number {
+export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const haversine =
-    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(convertToRadians(from.lat)) *
-      Math.cos(convertToRadians(to.lat)) *
-      Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
+    Math.sin(convertToRadians(to.latitude - from.latitude) / 2) ** 2 +
+    Math.cos(convertToRadians(from.latitude)) *
+      Math.cos(convertToRadians(to.latitude)) *
+      Math.sin(convertToRadians(to.longitude - from.longitude) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(haversine));
 }
 

@@ -37,11 +37,14 @@ export function Avatar({
         url={url}
         fallback={
           <>
-            <FallbackGradient id={id} />
+            <FallbackGradient id={id} angle={135} />
             <AppText
               color="white"
               allowFontScaling={false}
-              style={[styles.initials, {fontSize, lineHeight: fontSize * 1.25}]}>
+              style={[
+                styles.initials,
+                {fontSize, lineHeight: fontSize * 1.25},
+              ]}>
               {getInitials(name)}
             </AppText>
           </>

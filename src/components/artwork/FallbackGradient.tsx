@@ -3,12 +3,17 @@ import {getFallbackGradient} from '../../theme';
 import {Gradient} from '../native/Gradient';
 
 /** Fills its parent with the gradient that belongs to `id`. */
-export function FallbackGradient({id}: {id: string}) {
+export function FallbackGradient({
+  id,
+  angle = 160,
+}: {
+  id: string;
+  angle?: number;
+}) {
   return (
     <Gradient
       colors={getFallbackGradient(id)}
-      start={{x: 0.15, y: 0}}
-      end={{x: 0.85, y: 1}}
+      angle={angle}
       style={StyleSheet.absoluteFill}
     />
   );

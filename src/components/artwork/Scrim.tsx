@@ -26,8 +26,7 @@ export function Scrim({
     <Gradient
       colors={opacities.map(getScrimColor)}
       locations={locations}
-      start={{x: 0, y: 0}}
-      end={isHorizontal ? {x: 1, y: 0} : {x: 0, y: 1}}
+      angle={isHorizontal ? 90 : 180}
       style={[styles.scrim, styles[edge ?? 'fill'], {height}, style]}
     />
   );

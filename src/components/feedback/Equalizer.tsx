@@ -38,7 +38,13 @@ export function Equalizer() {
   );
 }
 
-function Bar({phase, heights}: {phase: SharedValue<number>; heights: number[]}) {
+function Bar({
+  phase,
+  heights,
+}: {
+  phase: SharedValue<number>;
+  heights: number[];
+}) {
   const heightStyle = useAnimatedStyle(() => ({
     height: interpolate(phase.get(), [0, 0.5, 1], heights),
   }));

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {getErrorMessage, isUnreachableError} from '../../api/apiError';
 import {ErrorState} from './ErrorState';
 import {SkeletonRows} from './Skeleton';
 
@@ -6,7 +7,6 @@ import {SkeletonRows} from './Skeleton';
 export type QueryState<Data> = {
   data: Data | undefined;
   error: Error | null;
-  isPaused?: boolean;
   refetch: () => Promise<unknown>;
 };
 
@@ -28,7 +28,7 @@ export function QueryContent<Data>({
   if (query.data !== undefined) {
     return children(query.data);
   }
-  if (query.isPaused) {
+  if (isUnreachableError(query.error)) {
     return (
       <ErrorState
         title="You’re offline"
@@ -42,7 +42,7 @@ export function QueryContent<Data>({
   if (query.error) {
     return (
       <ErrorState
-        message={query.error.message}
+        message={getErrorMessage(query.error)}
         isCompact={isCompact}
         onRetry={query.refetch}
       />

@@ -1,8 +1,4 @@
-import {
-  formatNightDate,
-  getNightDate,
-  useNow,
-} from '../../utils';
+import {formatNightDate, getNightDate, useNow} from '../../utils';
 import {SectionHeader} from './SectionHeader';
 
 type DateSeparatorProps = {nightDate: string; timeZone: string};

@@ -7,12 +7,12 @@ import {QueryContent, type QueryState} from '../feedback/QueryContent';
 import {useBottomPadding} from '../layout/useBottomPadding';
 import {PullToRefresh} from './PullToRefresh';
 
-/** The result of `useInfiniteQuery`, or of `useQuery` for an unpaged list. */
+/** The result of `usePagedQuery`, or of `useQuery` for an unpaged list. */
 export type PagedQueryState = QueryState<unknown> & {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
-  fetchNextPage?: () => Promise<unknown>;
+  loadMore?: () => void;
 };
 
 export type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> & {
@@ -22,12 +22,6 @@ export type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> & {
   skeleton?: ReactElement;
   empty?: ReactElement;
 };
-
-export function loadNextPage(query: PagedQueryState): void {
-  if (query.hasNextPage && !query.isFetchingNextPage) {
-    query.fetchNextPage?.();
-  }
-}
 
 /** A FlashList with the screen gutter and every state of its query. */
 export function PagedList<Item>({
@@ -47,7 +41,7 @@ export function PagedList<Item>({
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{disabled: true}}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       ListEmptyComponent={
         <QueryContent query={query} skeleton={skeleton}>
@@ -86,7 +80,7 @@ export function NextPageFooter({query}: {query: PagedQueryState}) {
               ? 'Couldn’t load more. Try again'
               : 'Show more'
           }
-          onPress={() => loadNextPage(query)}
+          onPress={query.loadMore}
         />
       )}
     </View>

@@ -4,7 +4,8 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useRef, type ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, motion, radii, spacing} from '../../theme';
@@ -51,6 +52,7 @@ export function Sheet({isOpen, onClose, title, message, children}: SheetProps) {
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const navigation = useContext(NavigationContext);
   useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
@@ -96,7 +98,8 @@ export function Sheet({isOpen, onClose, title, message, children}: SheetProps) {
             </AppText>
           ) : null}
           {message ? <AppText color="textSecondary">{message}</AppText> : null}
-          {children}
+          {/* The sheet renders in a portal outside the navigator. */}
+          <NavigationContext value={navigation}>{children}</NavigationContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,0 +1,71 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Icon, Touchable, type IconName} from '../components';
+import {colors, sizes} from '../theme';
+
+const TAB_ICONS: Record<string, {idle: IconName; selected: IconName}> = {
+  Feed: {idle: 'play-box-multiple-outline', selected: 'play-box-multiple'},
+  Events: {idle: 'calendar-blank-outline', selected: 'calendar-blank'},
+  Map: {idle: 'map-outline', selected: 'map'},
+  Search: {idle: 'magnify', selected: 'magnify'},
+  Saved: {idle: 'bookmark-outline', selected: 'bookmark'},
+};
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accentText' : 'textMuted';
+        const icons = TAB_ICONS[route.name];
+
+        function selectTab() {
+          // `useScrollToTop` listens for this event.
+          navigation.emit({
+            type: 'tabPress',
+            target: route.key,
+            canPreventDefault: true,
+          });
+          navigation.navigate(route.name);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            accessibilityLabel={route.name}
+            onPress={selectTab}
+            style={styles.tab}>
+            <Icon
+              name={isSelected ? icons.selected : icons.idle}
+              size={25}
+              color={color}
+            />
+            <AppText variant="tab" color={color}>
+              {route.name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: 6,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: sizes.tabBar,
+    paddingTop: 4,
+  },
+});

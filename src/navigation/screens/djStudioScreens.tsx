@@ -1,0 +1,9 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      DjStudio: undefined;
+    }
+  }
+}
+
+export const djStudioScreens = <></>;

@@ -1,0 +1,11 @@
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Notifications: undefined;
+      NotificationSettings: undefined;
+      Tonight: {eventId: string};
+    }
+  }
+}
+
+export const notificationsScreens = <></>;
