@@ -23,6 +23,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_city")),
     )
     op.create_table(
+        "email_verification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "sign_in",
+                "account_deletion",
+                name="verificationpurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_verification")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_email_verification_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_email_verification_email"), "email_verification", ["email"], unique=False
+    )
+    op.create_index(
+        op.f("ix_email_verification_expires_at"), "email_verification", ["expires_at"], unique=False
+    )
+    op.create_table(
         "genre",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -45,19 +73,13 @@ def upgrade() -> None:
         op.f("ix_pending_task_republish_at"), "pending_task", ["republish_at"], unique=False
     )
     op.create_table(
-        "sign_in_request",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("token_hash", sa.Text(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
-        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        "used_apple_nonce",
+        sa.Column("nonce_hash", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_request")),
-        sa.UniqueConstraint("token_hash", name=op.f("uq_sign_in_request_token_hash")),
+        sa.PrimaryKeyConstraint("nonce_hash", name=op.f("pk_used_apple_nonce")),
     )
-    op.create_index(op.f("ix_sign_in_request_email"), "sign_in_request", ["email"], unique=False)
     op.create_index(
-        op.f("ix_sign_in_request_expires_at"), "sign_in_request", ["expires_at"], unique=False
+        op.f("ix_used_apple_nonce_expires_at"), "used_apple_nonce", ["expires_at"], unique=False
     )
     op.create_table(
         "app_user",
@@ -65,6 +87,8 @@ def upgrade() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("apple_subject", sa.Text(), nullable=True),
         sa.Column("apple_refresh_token", sa.Text(), nullable=True),
+        sa.Column("apple_client_id", sa.Text(), nullable=True),
+        sa.Column("calendar_token", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("home_city_id", sa.Uuid(), nullable=True),
         sa.Column("lat", sa.Double(), nullable=True),
@@ -83,6 +107,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_app_user")),
         sa.UniqueConstraint("apple_subject", name=op.f("uq_app_user_apple_subject")),
+        sa.UniqueConstraint("calendar_token", name=op.f("uq_app_user_calendar_token")),
         sa.UniqueConstraint("email", name=op.f("uq_app_user_email")),
     )
     op.create_table(
@@ -780,10 +805,12 @@ def downgrade() -> None:
     op.drop_table("place")
     op.drop_table("city_name")
     op.drop_table("app_user")
-    op.drop_index(op.f("ix_sign_in_request_expires_at"), table_name="sign_in_request")
-    op.drop_index(op.f("ix_sign_in_request_email"), table_name="sign_in_request")
-    op.drop_table("sign_in_request")
+    op.drop_index(op.f("ix_used_apple_nonce_expires_at"), table_name="used_apple_nonce")
+    op.drop_table("used_apple_nonce")
     op.drop_index(op.f("ix_pending_task_republish_at"), table_name="pending_task")
     op.drop_table("pending_task")
     op.drop_table("genre")
+    op.drop_index(op.f("ix_email_verification_expires_at"), table_name="email_verification")
+    op.drop_index(op.f("ix_email_verification_email"), table_name="email_verification")
+    op.drop_table("email_verification")
     op.drop_table("city")

@@ -3,7 +3,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from setlight.accounts.models import Role, User
@@ -16,8 +16,25 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_current_user_id(context: RequestContext, credentials: BearerCredentials) -> UUID:
-    user_id = await find_session_user_id(context, credentials.credentials) if credentials else None
+async def get_client_address(request: Request) -> str:
+    """Behind a reverse proxy, uvicorn's `--forwarded-allow-ips` makes this the caller's address."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
+
+
+async def get_bearer_token(credentials: BearerCredentials) -> str:
+    if credentials is None:
+        raise UnauthorizedError
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+async def get_current_user_id(context: RequestContext, token: BearerToken) -> UUID:
+    user_id = await find_session_user_id(context, token)
     if user_id is None:
         raise UnauthorizedError
     return user_id

@@ -14,6 +14,11 @@ class Role(StrEnum):
     MODERATOR = "moderator"
 
 
+class VerificationPurpose(StrEnum):
+    SIGN_IN = "sign_in"
+    ACCOUNT_DELETION = "account_deletion"
+
+
 class User(Base):
     __tablename__ = "app_user"
 
@@ -21,7 +26,11 @@ class User(Base):
     # Lowercase and verified. An Apple account may have none.
     email: Mapped[str | None] = mapped_column(unique=True)
     apple_subject: Mapped[str | None] = mapped_column(unique=True)
+    # Account deletion revokes this token, which is bound to `apple_client_id`.
     apple_refresh_token: Mapped[str | None]
+    apple_client_id: Mapped[str | None]
+    # The secret in the URL of the calendar feed, which is off while this is NULL.
+    calendar_token: Mapped[str | None] = mapped_column(unique=True)
     display_name: Mapped[str]
     home_city_id: Mapped[UUID | None] = define_foreign_key("city", "RESTRICT", index=False)
     lat: Mapped[float | None]
@@ -42,14 +51,24 @@ class UserSession(Base):
     expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
-class SignInRequest(Base):
+class EmailVerification(Base):
     """One emailed link and typed code."""
 
-    __tablename__ = "sign_in_request"
+    __tablename__ = "email_verification"
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(index=True)
+    purpose: Mapped[VerificationPurpose]
     token_hash: Mapped[str] = mapped_column(unique=True)
     code_hash: Mapped[str]
     failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class UsedAppleNonce(Base):
+    """Prevents the replay of an identity token."""
+
+    __tablename__ = "used_apple_nonce"
+
+    nonce_hash: Mapped[str] = mapped_column(primary_key=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)

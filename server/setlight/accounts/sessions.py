@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, delete, select
 
 from setlight.accounts.models import User, UserSession
 from setlight.core.context import Context
@@ -36,3 +36,9 @@ def create_session(context: Context, user: User) -> str:
 async def find_session_user_id(context: Context, token: str) -> UUID | None:
     result = await execute_query(context, _SELECT_SESSION_USER_ID, token_hash=hash_token(token))
     return result.scalar()
+
+
+async def revoke_session(context: Context, token: str) -> None:
+    await context.session.execute(
+        delete(UserSession).where(UserSession.token_hash == hash_token(token))
+    )

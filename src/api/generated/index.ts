@@ -1,3 +1,4 @@
+export * from './accounts.ts';
 export * from './cities.ts';
 export * from './genres.ts';
 export * from './health.ts';
