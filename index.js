@@ -1,9 +1,25 @@
-/**
- * @format
- */
+// Must precede every module that uses Intl or crypto.
+import './src/services/native/polyfills';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import notifee from '@notifee/react-native';
+import once from 'lodash/once';
+import {AppRegistry, LogBox} from 'react-native';
 
-AppRegistry.registerComponent(appName, () => App);
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {createNativeServices} from './src/services/native/createNativeServices';
+import {handleNotificationEvent} from './src/services/native/localNotifications';
+
+// @gorhom/bottom-sheet triggers this Reanimated warning on every mount.
+LogBox.ignoreLogs([/Dependencies should only be used on the web/i]);
+
+notifee.onBackgroundEvent(handleNotificationEvent);
+
+// Android mounts the root again when it recreates the activity.
+const getServices = once(createNativeServices);
+
+function Root(buildSettings) {
+  return <App services={getServices(buildSettings)} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

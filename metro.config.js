@@ -1,11 +1,14 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const {join, sep} = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// Keeps Metro from watching the server's virtual environment and media files.
+const serverPattern = new RegExp(
+  `^${escapeRegExp(join(__dirname, 'server') + sep)}`,
+);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {blockList: [defaultConfig.resolver.blockList, serverPattern].flat()},
+});
