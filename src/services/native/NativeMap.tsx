@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef, useState} from 'react';
+import {useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import MapView, {type MapPressEvent} from 'react-native-maps';
 
@@ -21,7 +21,6 @@ export function NativeMap({
   testID,
 }: MapProps) {
   const mapRef = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
 
   useImperativeHandle(ref, () => ({
     animateToRegion: (region, durationMs) =>
@@ -53,11 +52,7 @@ export function NativeMap({
         moveOnMarkerPress={false}
         rotateEnabled={false}
         pitchEnabled={false}
-        // Android applies the padding to a map object that exists once ready.
-        mapPadding={
-          isReady ? {top: 0, right: 0, bottom: bottomInset, left: 0} : undefined
-        }
-        onMapReady={() => setIsReady(true)}
+        mapPadding={{top: 0, right: 0, bottom: bottomInset, left: 0}}
         onRegionChangeComplete={region => onRegionChangeComplete?.(region)}
         onPress={handlePress}
         accessibilityLabel={accessibilityLabel}
