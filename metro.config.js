@@ -10,5 +10,7 @@ const serverPattern = new RegExp(
 );
 
 module.exports = mergeConfig(defaultConfig, {
-  resolver: {blockList: [defaultConfig.resolver.blockList, serverPattern].flat()},
+  resolver: {
+    blockList: [defaultConfig.resolver.blockList, serverPattern].flat(),
+  },
 });

@@ -9,7 +9,9 @@ import {hasErrorCode} from './errorCode';
 function parseCredential(response: AppleRequestResponse): AppleCredential {
   const {identityToken, authorizationCode, nonce, fullName} = response;
   if (!identityToken || !authorizationCode) {
-    throw new Error("Apple's response lacks identityToken or authorizationCode.");
+    throw new Error(
+      "Apple's response lacks identityToken or authorizationCode.",
+    );
   }
   const nameParts = [fullName?.givenName, fullName?.familyName].filter(Boolean);
   return {
