@@ -2,7 +2,7 @@ import {useImperativeHandle, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import MapView, {type MapPressEvent} from 'react-native-maps';
 
-import {colors} from '../../theme/colors';
+import {colors} from '../../theme';
 import type {MapProps} from '../map';
 import {GOOGLE_MAP_STYLE} from './googleMapStyle';
 import {NativeMapMarker} from './NativeMapMarker';

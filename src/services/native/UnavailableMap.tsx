@@ -1,7 +1,6 @@
 import {StyleSheet, Text, View} from 'react-native';
 
-import {colors} from '../../theme/colors';
-import {typography} from '../../theme/typography';
+import {colors, typography} from '../../theme';
 import type {MapProps} from '../map';
 
 /** Replaces the map in an Android build without a key, where it would crash. */

@@ -1,6 +1,6 @@
 import type {MapStyleElement} from 'react-native-maps';
 
-import {colors} from '../../theme/colors';
+import {colors} from '../../theme';
 
 const LAND_COLOR = '#10141C';
 const STREET_COLOR = '#222936';

@@ -12,7 +12,7 @@ import escape from 'lodash/escape';
 import mapValues from 'lodash/mapValues';
 import {Platform} from 'react-native';
 
-import {colors} from '../../theme/colors';
+import {colors} from '../../theme';
 import type {
   LocalNotification,
   LocalNotifications,

@@ -82,7 +82,7 @@ describe('NativeMap', () => {
   test('raises a bottom-anchored marker by half its height', async () => {
     await render(createMap({}, {anchor: 'bottom'}));
 
-    await fireEvent(screen.getByTestId('content'), 'layout', {
+    await fireEvent(screen.getByTestId('content').parent, 'layout', {
       nativeEvent: {layout: {height: 40}},
     });
 
