@@ -175,6 +175,92 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_created_at"), "media", ["created_at"], unique=False)
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
     op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("cause_key", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "new_event",
+                "event_cancelled",
+                "event_reinstated",
+                "event_moved",
+                "set_times_changed",
+                "slot_added",
+                "slot_requested",
+                "slot_confirmed",
+                "slot_rejected",
+                "slot_declined",
+                "claim_approved",
+                "claim_rejected",
+                "clip_live",
+                "clip_failed",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("segments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_digest_pending", sa.Boolean(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("dj_id", sa.Uuid(), nullable=True),
+        sa.Column("brand_id", sa.Uuid(), nullable=True),
+        sa.Column("claim_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_notification_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
+        sa.UniqueConstraint("user_id", "cause_key", name=op.f("uq_notification_user_id_cause_key")),
+    )
+    op.create_index("ix_notification_created_at", "notification", ["created_at"], unique=False)
+    op.create_index(
+        "ix_notification_digest",
+        "notification",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_digest_pending"),
+    )
+    op.create_index(
+        "ix_notification_unread",
+        "notification",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notification_user_id_created_at_id"),
+        "notification",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "notification_preferences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("new_events", sa.Boolean(), nullable=False),
+        sa.Column("saved_event_changes", sa.Boolean(), nullable=False),
+        sa.Column("lineup_changes", sa.Boolean(), nullable=False),
+        sa.Column("claim_results", sa.Boolean(), nullable=False),
+        sa.Column("clip_results", sa.Boolean(), nullable=False),
+        sa.Column("update_emails", sa.Boolean(), nullable=False),
+        sa.Column("digest_emails", sa.Boolean(), nullable=False),
+        sa.Column("unsubscribe_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["app_user.id"],
+            name=op.f("fk_notification_preferences_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_preferences")),
+        sa.UniqueConstraint(
+            "unsubscribe_token", name=op.f("uq_notification_preferences_unsubscribe_token")
+        ),
+    )
+    op.create_table(
         "report",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -797,6 +883,20 @@ def downgrade() -> None:
     op.drop_table("user_session")
     op.drop_index(op.f("ix_report_user_id"), table_name="report")
     op.drop_table("report")
+    op.drop_table("notification_preferences")
+    op.drop_index(op.f("ix_notification_user_id_created_at_id"), table_name="notification")
+    op.drop_index(
+        "ix_notification_unread",
+        table_name="notification",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_notification_digest",
+        table_name="notification",
+        postgresql_where=sa.text("is_digest_pending"),
+    )
+    op.drop_index("ix_notification_created_at", table_name="notification")
+    op.drop_table("notification")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_index(op.f("ix_media_created_at"), table_name="media")
     op.drop_table("media")
