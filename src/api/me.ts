@@ -1,0 +1,27 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+
+import {getMe, updateMe, type MeUpdate} from './generated';
+import {invalidateResources} from './queryClient';
+import {queryKeys} from './queryKeys';
+
+export function useMe() {
+  return useQuery({
+    queryKey: queryKeys.me.all,
+    queryFn: ({signal}) => getMe({signal}),
+  });
+}
+
+export function useUpdateMe() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (update: MeUpdate) => updateMe(update),
+    onSuccess: async (me, update) => {
+      // A read that started before the update would restore the old values.
+      await queryClient.cancelQueries({queryKey: queryKeys.me.all});
+      queryClient.setQueryData(queryKeys.me.all, me);
+      if (update.genreIds) {
+        invalidateResources(queryClient, ['events', 'suggestions']);
+      }
+    },
+  });
+}
