@@ -3,15 +3,12 @@ import './src/services/native/polyfills';
 
 import notifee from '@notifee/react-native';
 import once from 'lodash/once';
-import {AppRegistry, LogBox} from 'react-native';
+import {AppRegistry} from 'react-native';
 
 import {name as appName} from './app.json';
 import {App} from './src/App';
 import {createNativeServices} from './src/services/native/createNativeServices';
 import {handleNotificationEvent} from './src/services/native/localNotifications';
-
-// @gorhom/bottom-sheet triggers this Reanimated warning on every mount.
-LogBox.ignoreLogs([/Dependencies should only be used on the web/i]);
 
 notifee.onBackgroundEvent(handleNotificationEvent);
 

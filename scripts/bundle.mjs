@@ -37,7 +37,8 @@ async function buildBundle(platform, bundlePath, sourceMapPath) {
 }
 
 async function assertNoDevModules(sourceMapPath) {
-  const {sources} = JSON.parse(await readFile(sourceMapPath, 'utf8'));
+  const {sections} = JSON.parse(await readFile(sourceMapPath, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   if (!sources.includes(join(projectDirectory, 'index.js'))) {
     throw new Error('The source map does not list index.js by absolute path.');
   }
