@@ -166,6 +166,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["owner_id"], ["app_user.id"], name=op.f("fk_media_owner_id"), ondelete="SET NULL"
@@ -670,13 +671,6 @@ def upgrade() -> None:
         sa.Column("media_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("duration_sec", sa.Integer(), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "processing", "live", "failed", name="trackstatus", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
         sa.Column("added_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["dj_id"], ["dj.id"], name=op.f("fk_track_dj_id"), ondelete="CASCADE"
@@ -724,7 +718,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clip")),
     )
-    op.create_index(op.f("ix_clip_dj_id"), "clip", ["dj_id"], unique=False)
+    op.create_index(
+        op.f("ix_clip_dj_id_posted_at_id"), "clip", ["dj_id", "posted_at", "id"], unique=False
+    )
     op.create_index(op.f("ix_clip_event_id"), "clip", ["event_id"], unique=False)
     op.create_index(
         "ix_clip_live",
@@ -809,7 +805,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_clip_media_id"), table_name="clip")
     op.drop_index("ix_clip_live", table_name="clip", postgresql_where=sa.text("status = 'live'"))
     op.drop_index(op.f("ix_clip_event_id"), table_name="clip")
-    op.drop_index(op.f("ix_clip_dj_id"), table_name="clip")
+    op.drop_index(op.f("ix_clip_dj_id_posted_at_id"), table_name="clip")
     op.drop_table("clip")
     op.drop_index(op.f("ix_track_media_id"), table_name="track")
     op.drop_index(op.f("ix_track_dj_id"), table_name="track")

@@ -20,11 +20,12 @@ class Clip(Base):
     __table_args__ = (
         CheckConstraint("duration_sec BETWEEN 0 AND 60", name="duration"),
         CheckConstraint("char_length(caption) <= 200", name="caption_length"),
+        Index(None, "dj_id", "posted_at", "id"),
         Index("ix_clip_live", "dj_id", "posted_at", "id", postgresql_where=text("status = 'live'")),
     )
 
     id: Mapped[PrimaryKey]
-    dj_id: Mapped[UUID] = define_foreign_key("dj", "CASCADE")
+    dj_id: Mapped[UUID] = define_foreign_key("dj", "CASCADE", index=False)
     event_id: Mapped[UUID | None] = define_foreign_key("event", "SET NULL")
     media_id: Mapped[UUID] = define_foreign_key("media", "CASCADE", unique=True)
     duration_sec: Mapped[int]

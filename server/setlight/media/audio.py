@@ -4,7 +4,7 @@ from pathlib import Path
 
 from setlight.media.errors import InvalidMediaError
 from setlight.media.ffmpeg_runner import FfmpegError, convert_file, probe_file
-from setlight.media.variants import Variant
+from setlight.media.urls import MediaVariant
 
 AUDIO_FORMATS = "mp3,wav,aiff,flac,mov,ogg,aac"
 EXCERPT_SECONDS = 30
@@ -24,7 +24,7 @@ def get_excerpt_start(duration_seconds: float) -> float:
 
 def write_track_excerpt(source_path: Path, output_directory: Path) -> int:
     """Write the excerpt as AAC and return its duration in seconds."""
-    output_path = output_directory / Variant.AUDIO
+    output_path = output_directory / MediaVariant.AUDIO
     try:
         _write_excerpt(source_path, _get_audio_duration(source_path), output_path)
         return round(_get_audio_duration(output_path))

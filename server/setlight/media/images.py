@@ -8,7 +8,7 @@ import pillow_heif
 from PIL import Image, ImageCms, ImageOps, ImageStat, UnidentifiedImageError
 
 from setlight.media.errors import InvalidMediaError
-from setlight.media.variants import Variant
+from setlight.media.urls import MediaVariant
 
 pillow_heif.register_heif_opener()
 
@@ -30,9 +30,9 @@ def write_image_variants(source: BinaryIO, output_directory: Path) -> None:
     Raises `InvalidMediaError` for bad content and `OSError` for a failed write.
     """
     image = _decode_image(source)
-    image.save(output_directory / Variant.FULL_IMAGE, quality=JPEG_QUALITY)
+    image.save(output_directory / MediaVariant.FULL, quality=JPEG_QUALITY)
     image.thumbnail(THUMBNAIL_BOUNDS)
-    image.save(output_directory / Variant.THUMBNAIL, quality=JPEG_QUALITY)
+    image.save(output_directory / MediaVariant.THUMB, quality=JPEG_QUALITY)
 
 
 def _decode_image(source: BinaryIO) -> Image.Image:

@@ -23,4 +23,6 @@ class Media(Base):
     # A published event's flyer outlives its uploader's account.
     owner_id: Mapped[UUID | None] = define_foreign_key("app_user", "SET NULL")
     kind: Mapped[MediaKind]
+    # Set for clips and tracks.
+    duration_sec: Mapped[int | None]
     created_at: Mapped[datetime] = mapped_column(index=True)

@@ -12,7 +12,7 @@ from setlight.media.ffmpeg_runner import (
     convert_file,
     probe_file,
 )
-from setlight.media.variants import Variant
+from setlight.media.urls import MediaVariant
 
 VIDEO_FORMATS = "mov,matroska"
 MAX_CLIP_SECONDS = 60
@@ -117,14 +117,14 @@ def is_compliant(info: VideoInfo) -> bool:
 def write_clip_variants(source_path: Path, output_directory: Path) -> None:
     """Write the playable video and its thumbnail; raise `InvalidMediaError` for bad content."""
     source_info = inspect_video(source_path)
-    video_path = output_directory / Variant.VIDEO
+    video_path = output_directory / MediaVariant.VIDEO
     try:
         _write_video(source_path, source_info, video_path)
         written_seconds = _get_picture_duration(inspect_video(video_path))
         # ffmpeg exits with status 0 on a truncated file, after writing the part that exists.
         if written_seconds < _get_picture_duration(source_info) - MAX_MISSING_SECONDS:
             raise InvalidMediaError(DAMAGED_VIDEO_MESSAGE)
-        _write_thumbnail(video_path, written_seconds, output_directory / Variant.THUMBNAIL)
+        _write_thumbnail(video_path, written_seconds, output_directory / MediaVariant.THUMB)
     except FfmpegTimeoutError as error:
         raise InvalidMediaError(
             "Processing took too long. Try again or post it in 1080p."

@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped
@@ -7,13 +6,9 @@ from sqlalchemy.orm import Mapped
 from setlight.core.database import Base, PrimaryKey, define_foreign_key
 
 
-class TrackStatus(StrEnum):
-    PROCESSING = "processing"
-    LIVE = "live"
-    FAILED = "failed"
-
-
 class Track(Base):
+    """A titled excerpt. The full track is discarded during the upload."""
+
     __tablename__ = "track"
 
     id: Mapped[PrimaryKey]
@@ -21,5 +16,4 @@ class Track(Base):
     media_id: Mapped[UUID] = define_foreign_key("media", "CASCADE", unique=True)
     title: Mapped[str]
     duration_sec: Mapped[int]
-    status: Mapped[TrackStatus]
     added_at: Mapped[datetime]

@@ -1,0 +1,107 @@
+"""Creation and editing of DJ pages."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from setlight.accounts.models import Role, User
+from setlight.core.context import Context
+from setlight.core.errors import ConflictError, InvalidFieldError
+from setlight.core.rate_limits import RateLimit, enforce_rate_limit
+from setlight.core.text import normalize_name
+from setlight.djs.matching import has_name
+from setlight.djs.models import Dj
+from setlight.djs.ownership import get_own_dj
+from setlight.djs.schemas import DjCreate, DjUpdate, OwnDjCreate
+from setlight.genres.service import validate_genre_ids
+from setlight.media.models import MediaKind
+from setlight.media.service import delete_unused_media, get_own_media
+from setlight.moderation.visibility import is_dj_public
+
+# Above the 200 slots of one lineup.
+NEW_DJ_LIMIT = RateLimit("new DJ pages", 300)
+
+
+async def create_unlisted_dj(context: Context, user_id: UUID, request: DjCreate) -> Dj:
+    """Create an unclaimed page. Two DJs can share a name, so existing names are allowed."""
+    existing_dj = await context.session.get(Dj, request.id)
+    if existing_dj is not None:
+        if existing_dj.name != request.name or existing_dj.draft_owner_id not in (None, user_id):
+            raise ConflictError("That DJ was already added under another name.")
+        return existing_dj
+    draft_owner_id = user_id if request.is_for_draft else None
+    return await _insert_dj(context, user_id, request, draft_owner_id=draft_owner_id)
+
+
+async def create_own_dj(context: Context, user: User, request: OwnDjCreate) -> Dj:
+    """Create a page that `user` owns at once. A name that is in use needs a claim instead."""
+    search_name = normalize_name(request.name)
+    # Serializes concurrent requests for one name, which no unique constraint can do.
+    await context.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(search_name))))
+    own_dj = await context.session.scalar(select(Dj).where(Dj.claimed_by == user.id))
+    if own_dj is not None:
+        if own_dj.search_name == search_name:
+            return own_dj
+        raise ConflictError(f"You already have a DJ page: {own_dj.name}.", "dj_already_owned")
+    namesake = await _find_namesake(context, request.name, excluded_id=request.id)
+    if namesake is not None:
+        raise ConflictError(
+            f"{namesake.name} already has a page. If that’s you, claim it.", "dj_name_taken"
+        )
+    if Role.DJ not in user.roles:
+        user.roles = [*user.roles, Role.DJ]
+    return await _insert_dj(context, user.id, request, claimed_by=user.id)
+
+
+async def update_dj(context: Context, user_id: UUID, dj_id: UUID, changes: DjUpdate) -> Dj:
+    dj = await get_own_dj(context, user_id, dj_id)
+    if "bio" in changes.model_fields_set:
+        dj.bio = changes.bio
+    if "genre_ids" in changes.model_fields_set:
+        dj.genre_ids = await validate_genre_ids(context, changes.genre_ids)
+    if "aliases" in changes.model_fields_set:
+        dj.aliases = await _validate_aliases(context, dj, changes.aliases)
+    if "photo_media_id" in changes.model_fields_set:
+        await _replace_photo(context, user_id, dj, changes.photo_media_id)
+    return dj
+
+
+async def _insert_dj(
+    context: Context, user_id: UUID, request: OwnDjCreate, **owner_ids: UUID | None
+) -> Dj:
+    await enforce_rate_limit(context, NEW_DJ_LIMIT, user_id)
+    dj = Dj(id=request.id, name=request.name, created_at=context.now, **owner_ids)
+    context.session.add(dj)
+    await context.session.flush()
+    return dj
+
+
+async def _find_namesake(context: Context, name: str, *, excluded_id: UUID) -> Dj | None:
+    condition = has_name(normalize_name(name))
+    statement = select(Dj).where(condition, is_dj_public(), Dj.id != excluded_id).limit(1)
+    return await context.session.scalar(statement)
+
+
+async def _validate_aliases(context: Context, dj: Dj, aliases: list[str]) -> list[str]:
+    """Drop repetitions. Refuse another page's name, which would attract that DJ's lineups."""
+    aliases_by_search_name: dict[str, str] = {}
+    for alias in aliases:
+        aliases_by_search_name.setdefault(normalize_name(alias), alias)
+    aliases_by_search_name.pop(dj.search_name, None)
+    for search_name, alias in aliases_by_search_name.items():
+        is_new = search_name not in dj.search_aliases
+        if is_new and await _find_namesake(context, alias, excluded_id=dj.id):
+            raise InvalidFieldError(
+                "aliases", f"“{alias}” has its own page. If it’s yours, flag it as a duplicate."
+            )
+    return list(aliases_by_search_name.values())
+
+
+async def _replace_photo(context: Context, user_id: UUID, dj: Dj, media_id: UUID | None) -> None:
+    previous_media_id = dj.photo_media_id
+    if media_id == previous_media_id:
+        return
+    if media_id is not None:
+        await get_own_media(context, user_id, media_id, MediaKind.PHOTO, "photoMediaId")
+    dj.photo_media_id = media_id
+    await delete_unused_media(context, [previous_media_id])

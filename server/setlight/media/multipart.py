@@ -1,0 +1,58 @@
+"""Reads the one file of a multipart request, within the size limit of its kind."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import BinaryIO
+
+from fastapi import Request
+from starlette.datastructures import UploadFile
+from starlette.requests import ClientDisconnect
+
+from setlight.core.body_limit import KILOBYTE, MEGABYTE, BodyLimit, set_body_limit
+from setlight.core.errors import InvalidFieldError, PayloadTooLargeError
+from setlight.media.models import MediaKind
+
+# Declared by hand, because FastAPI reads a `File` parameter before it authenticates the caller.
+OPENAPI_REQUEST_BODY = {
+    "required": True,
+    "content": {
+        "multipart/form-data": {
+            "schema": {
+                "type": "object",
+                "required": ["file"],
+                "properties": {"file": {"type": "string", "format": "binary"}},
+            }
+        }
+    },
+}
+
+_MULTIPART_OVERHEAD_BYTES = 16 * KILOBYTE
+
+
+def _define_file_limit(plural_name: str, megabytes: int) -> BodyLimit:
+    message = f"{plural_name} can be up to {megabytes} MB. Choose a smaller file."
+    return BodyLimit(megabytes * MEGABYTE, message)
+
+
+_IMAGE_LIMIT = _define_file_limit("Images", 10)
+_FILE_LIMITS = {
+    MediaKind.CLIP: _define_file_limit("Clips", 100),
+    MediaKind.TRACK: _define_file_limit("Tracks", 50),
+}
+
+
+@asynccontextmanager
+async def open_uploaded_file(request: Request, kind: MediaKind) -> AsyncIterator[BinaryIO]:
+    """Yield the `file` part, which Starlette spools to an anonymous temporary file."""
+    limit = _FILE_LIMITS.get(kind, _IMAGE_LIMIT)
+    set_body_limit(request, BodyLimit(limit.max_bytes + _MULTIPART_OVERHEAD_BYTES, limit.message))
+    try:
+        async with request.form(max_files=1, max_fields=8, max_part_size=KILOBYTE) as form:
+            upload = form.get("file")
+            if not isinstance(upload, UploadFile) or not upload.size:
+                raise InvalidFieldError("file", "That file is missing or empty. Choose it again.")
+            if upload.size > limit.max_bytes:
+                raise PayloadTooLargeError(limit.message)
+            yield upload.file
+    except ClientDisconnect:
+        raise InvalidFieldError("file", "The upload was interrupted. Try again.") from None
