@@ -7,7 +7,7 @@ import type {
 } from '../../src/services/localNotifications';
 import type {PermissionStatus} from '../../src/services/permission';
 import type {SharedLink} from '../../src/services/sharing';
-import {Emitter} from './Emitter';
+import {createEmitter} from '../../src/utils/emitter';
 
 export interface StoredNotification extends LocalNotification {
   /** ISO 8601. A notification is scheduled until this time, then displayed. */
@@ -60,9 +60,9 @@ const DEFAULT_STATE: DeviceState = {
 /** The phone behind the fake services: its settings, and a record of what the app did. */
 export class FakeDevice {
   state: DeviceState;
-  readonly stateChanges = new Emitter<DeviceState>();
-  readonly incomingUrls = new Emitter<string>();
-  readonly notificationPresses = new Emitter<NotificationData>();
+  readonly stateChanges = createEmitter<DeviceState>();
+  readonly incomingUrls = createEmitter<string>();
+  readonly notificationPresses = createEmitter<NotificationData>();
 
   constructor(initialState: Partial<DeviceState> = {}) {
     this.state = {...DEFAULT_STATE, ...initialState};

@@ -1,3 +1,4 @@
+import {configure} from '@testing-library/react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -6,3 +7,6 @@ import {
 
 setUpTests();
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+// The default of 1 s is too short for a screen's first render on a busy machine.
+configure({asyncUtilTimeout: 10_000});

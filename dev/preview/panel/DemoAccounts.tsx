@@ -7,7 +7,10 @@ interface DemoAccountsProps {
 }
 
 export function DemoAccounts({onSelect}: DemoAccountsProps) {
-  const accounts = useQuery({queryKey: ['accounts'], queryFn: listDemoAccounts});
+  const accounts = useQuery({
+    queryKey: ['accounts'],
+    queryFn: listDemoAccounts,
+  });
   return (
     <section>
       <h2>Sign in as</h2>

@@ -75,7 +75,9 @@ export function BrowserMap({
   }, [region]);
 
   function moveCamera(move: (current: Camera) => Camera) {
-    setRegion(current => getVisibleRegion(move(fitCamera(current, size)), size));
+    setRegion(current =>
+      getVisibleRegion(move(fitCamera(current, size)), size),
+    );
   }
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
@@ -108,43 +110,48 @@ export function BrowserMap({
   }
 
   return (
-<View style={style} testID={testID} accessibilityLabel={accessibilityLabel} onLayout={handleLayout}>
-    <div
-      className={isStatic ? 'map static' : 'map'}
-      data-latitude={camera.latitude}
-      data-longitude={camera.longitude}
-      style={getTextureStyle(camera, origin)}
-      onPointerDown={() => (dragDistance.current = 0)}
-      onPointerMove={handlePointerMove}
-      onClickCapture={handleClickCapture}
-      onClick={handleClick}
-      onDoubleClick={() => moveCamera(current => zoomCamera(current, 2))}
-      onWheel={({deltaY}) =>
-        moveCamera(current => zoomCamera(current, 2 ** (-deltaY / 300)))
-      }>
-      {userPosition && (
-        <div
-          className="map-user-position"
-          style={getPositionStyle(camera, userPosition)}
-        />
-      )}
-      {markers.map(marker => (
-        <div
-          key={marker.id}
-          role={marker.onPress ? 'button' : 'img'}
-          aria-label={marker.accessibilityLabel}
-          className={`map-marker ${marker.anchor ?? 'center'}`}
-          style={{
-            ...getPositionStyle(camera, marker.coordinates),
-            zIndex: marker.zIndex,
-          }}
-          onClick={event => {
-            event.stopPropagation();
-            marker.onPress?.();
-          }}>
-          {marker.content}
-        </div>
-      ))}
-    </div></View>
+    <View
+      style={style}
+      testID={testID}
+      accessibilityLabel={accessibilityLabel}
+      onLayout={handleLayout}>
+      <div
+        className={isStatic ? 'map static' : 'map'}
+        data-latitude={camera.latitude}
+        data-longitude={camera.longitude}
+        style={getTextureStyle(camera, origin)}
+        onPointerDown={() => (dragDistance.current = 0)}
+        onPointerMove={handlePointerMove}
+        onClickCapture={handleClickCapture}
+        onClick={handleClick}
+        onDoubleClick={() => moveCamera(current => zoomCamera(current, 2))}
+        onWheel={({deltaY}) =>
+          moveCamera(current => zoomCamera(current, 2 ** (-deltaY / 300)))
+        }>
+        {userPosition && (
+          <div
+            className="map-user-position"
+            style={getPositionStyle(camera, userPosition)}
+          />
+        )}
+        {markers.map(marker => (
+          <div
+            key={marker.id}
+            role={marker.onPress ? 'button' : 'img'}
+            aria-label={marker.accessibilityLabel}
+            className={`map-marker ${marker.anchor ?? 'center'}`}
+            style={{
+              ...getPositionStyle(camera, marker.coordinates),
+              zIndex: marker.zIndex,
+            }}
+            onClick={event => {
+              event.stopPropagation();
+              marker.onPress?.();
+            }}>
+            {marker.content}
+          </div>
+        ))}
+      </div>
+    </View>
   );
 }
