@@ -5,10 +5,12 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
+from fastapi.staticfiles import StaticFiles
 
 from setlight.account_deletion.router import router as account_deletion_router
 from setlight.accounts.router import router as accounts_router
 from setlight.brands.router import router as brands_router
+from setlight.calendars.router import router as calendars_router
 from setlight.cities.router import router as cities_router
 from setlight.claims.router import router as claims_router
 from setlight.clips.router import router as clips_router
@@ -50,6 +52,7 @@ _ROUTERS = [
     account_deletion_router,
     accounts_router,
     brands_router,
+    calendars_router,
     cities_router,
     claims_router,
     clips_router,
@@ -94,6 +97,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     register_error_handlers(app)
     for router in _ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("setlight", "static")]))
     return app
 
 

@@ -183,6 +183,11 @@ input {
   color: var(--danger-text);
 }
 
+.actions {
+  display: flex;
+  gap: 10px;
+}
+
 label {
   display: grid;
   gap: 6px;
@@ -279,7 +284,7 @@ input {
   border-radius: 50%;
 }
 
-.row time {
+.set-time {
   flex: none;
   width: 44px;
   color: var(--text-secondary);

@@ -1,4 +1,6 @@
+export * from './account-deletion.ts';
 export * from './accounts.ts';
+export * from './calendars.ts';
 export * from './cities.ts';
 export * from './clips.ts';
 export * from './djs.ts';

@@ -1,0 +1,89 @@
+"""Deletion of an account and its data in one transaction.
+
+Rows that reference the user are deleted or anonymized by their foreign keys. This module
+removes what those keys do not reach: drafts, the content of the claimed DJ page, and files.
+"""
+
+from uuid import UUID
+
+import structlog
+from sqlalchemy import delete, select
+
+from setlight.accounts import email_verification
+from setlight.accounts.models import EmailVerification, User, VerificationPurpose
+from setlight.clips.models import Clip
+from setlight.core.apple import AppleRejectionError
+from setlight.core.context import Context
+from setlight.djs.models import Dj
+from setlight.events.models import Event, EventStatus
+from setlight.imports.models import LinkedSource
+from setlight.media.models import Media
+from setlight.media.service import delete_media, delete_unused_media
+from setlight.mixes.models import Mix
+from setlight.tracks.models import Track
+
+REVOKE_APPLE_TOKEN = "revoke_apple_token"
+
+logger = structlog.get_logger()
+
+
+async def delete_account(context: Context, user: User) -> None:
+    session = context.session
+    # The lock blocks concurrent inserts that reference the user, which would escape deletion.
+    await session.refresh(user, with_for_update=True)
+    uploaded_media_ids = list(
+        await session.scalars(select(Media.id).where(Media.owner_id == user.id))
+    )
+
+    if dj := await session.scalar(select(Dj).where(Dj.claimed_by == user.id)):
+        await release_dj(context, dj)
+    await session.execute(
+        delete(Event).where(Event.created_by == user.id, Event.status == EventStatus.DRAFT)
+    )
+    await session.execute(delete(EmailVerification).where(EmailVerification.email == user.email))
+    if user.apple_refresh_token is not None:
+        context.task_queue.enqueue(
+            REVOKE_APPLE_TOKEN,
+            refresh_token=user.apple_refresh_token,
+            client_id=user.apple_client_id,
+        )
+    await session.delete(user)
+    # The flyers of published events are still referenced, and therefore stay.
+    await delete_unused_media(context, uploaded_media_ids)
+
+
+async def release_dj(context: Context, dj: Dj) -> None:
+    """Revert `dj` to unclaimed, without its owner's content. Slots and followers stay."""
+    media_ids: list[UUID | None] = [dj.photo_media_id]
+    for media_model in (Clip, Track):
+        media_ids += await context.session.scalars(
+            select(media_model.media_id).where(media_model.dj_id == dj.id)
+        )
+    for link_model in (Mix, LinkedSource):
+        await context.session.execute(delete(link_model).where(link_model.dj_id == dj.id))
+    dj.claimed_by = None
+    dj.bio = ""
+    dj.photo_media_id = None
+    dj.music_artist_ref = None
+    await delete_media(context, media_ids)
+
+
+async def revoke_apple_token(context: Context, refresh_token: str, client_id: str) -> None:
+    """An outage propagates, so that the task is retried. A rejection is final."""
+    try:
+        await context.dependencies.apple_client.revoke_refresh_token(refresh_token, client_id)
+    except AppleRejectionError as error:
+        logger.error("apple_revocation_rejected", error=str(error))
+
+
+async def send_deletion_email(context: Context, email: str, client_address: str) -> None:
+    token, _ = await email_verification.start_verification(
+        context, email, VerificationPurpose.ACCOUNT_DELETION, client_address
+    )
+    await email_verification.send_verification_email(
+        context,
+        email,
+        "Confirm that you want to delete your Setlight account",
+        "account_deletion/email",
+        confirmation_url=f"{context.settings.public_base_url}/delete-account/confirm?token={token}",
+    )

@@ -1,0 +1,51 @@
+{% extends "public_pages/shared_page.html" %}
+{% from "public_pages/parts.html" import artwork, badge_list, hours, night %}
+{% set is_cancelled = event.status == "cancelled" %}
+{% block summary %}{{ "Cancelled · " if is_cancelled }}{{ night(event) }} · {{ event.venue.name }}, {{ event.venue.city_name }}{% if event.lineup %} · {{ event.lineup | map(attribute="name") | unique | join(", ") | truncate(140) }}{% endif %}{% endblock %}
+{% block content %}
+<article class="profile">
+  {{ artwork(event.flyer_url, event.night_date.day, "flyer") }}
+  <div class="stack">
+    {% if is_cancelled %}
+    <p class="banner">This event is cancelled</p>
+    {% endif %}
+    {% if event.brand %}
+    <div class="caption"><a href="/b/{{ event.brand.id }}">{{ event.brand.name }}</a> presents</div>
+    {% endif %}
+    <h1>{{ event.title }}</h1>
+    {{ badge_list(genre_names) }}
+    <p><strong>{{ night(event) }}</strong><br>{{ [hours(event), event.price_text, event.minimum_age and event.minimum_age ~ "+", has_ended and "Ended"] | select | join(" · ") }}</p>
+    <p><strong>{{ event.venue.name }}</strong><br>{{ [event.venue.address, event.venue.city_name] | select | join(", ") }}</p>
+    <a class="button" href="{{ app_url }}">Open in Setlight</a>
+    {% if not is_cancelled and not has_ended %}
+    <div class="actions">
+      {% if event.ticket_url %}
+      <a class="button neutral" href="{{ event.ticket_url }}" rel="nofollow ugc">Tickets</a>
+      {% endif %}
+      <a class="button neutral" href="/calendar/events/{{ event.id }}.ics">Add to calendar</a>
+    </div>
+    {% endif %}
+    {% if event.description %}
+    <p class="description">{{ event.description }}</p>
+    {% endif %}
+    {% if event.lineup %}
+    <h2>Lineup</h2>
+    <div>
+      {% set has_set_times = event.lineup | selectattr("set_start") | list %}
+      {% for slot in event.lineup %}
+      <a class="row" href="/d/{{ slot.dj_id }}">
+        {% if has_set_times %}
+        <span class="set-time">{{ slot.set_start.strftime("%H:%M") if slot.set_start }}</span>
+        {% endif %}
+        {{ artwork(slot.photo_thumb_url, slot.name[:1], "avatar") }}
+        <div>
+          <strong>{{ slot.name }}</strong>
+          <div class="caption">{{ slot.room or "" }}</div>
+        </div>
+      </a>
+      {% endfor %}
+    </div>
+    {% endif %}
+  </div>
+</article>
+{% endblock %}

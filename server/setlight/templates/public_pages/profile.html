@@ -1,0 +1,35 @@
+{# The page of a DJ or a brand. #}
+{% extends "public_pages/shared_page.html" %}
+{% from "public_pages/parts.html" import artwork, badge_list, night %}
+{% block summary %}{{ json_ld.description | default("Upcoming events of " ~ json_ld.name ~ " on Setlight.") | truncate(200) }}{% endblock %}
+{% block content %}
+<article class="profile">
+  {{ artwork(json_ld.get("image"), json_ld.name[:1]) }}
+  <div class="stack">
+    <h1>{{ json_ld.name }}</h1>
+    {{ badge_list(badges) }}
+    {% if follower_count %}
+    <p class="caption">{{ "{:,}".format(follower_count) }} follower{{ "s" if follower_count > 1 }}</p>
+    {% endif %}
+    {% if "description" in json_ld %}
+    <p class="description">{{ json_ld.description }}</p>
+    {% endif %}
+    <a class="button" href="{{ app_url }}">Open in Setlight</a>
+    <h2>Upcoming</h2>
+    <div>
+      {% for event in events %}
+      <a class="row" href="/e/{{ event.id }}">
+        {{ artwork(event.flyer_thumb_url, event.night_date.day, "flyer") }}
+        <div>
+          <strong>{{ event.title }}</strong>
+          <div class="caption">{{ night(event) }}{{ " · Cancelled" if event.status == "cancelled" }}</div>
+          <div class="caption">{{ event.venue.name }}, {{ event.venue.city_name }}</div>
+        </div>
+      </a>
+      {% else %}
+      <p>Nothing is listed yet. Follow {{ json_ld.name }} in the app to hear first.</p>
+      {% endfor %}
+    </div>
+  </div>
+</article>
+{% endblock %}
