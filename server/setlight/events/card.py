@@ -13,12 +13,12 @@ from setlight.core.json_queries import (
     Expression,
     aggregate_json_array,
     build_json_object,
-    inline_text,
 )
 from setlight.core.schemas import ApiModel
 from setlight.djs.models import Dj
-from setlight.events.models import Event, EventStatus, LineupSlot, SlotState
+from setlight.events.models import Event, EventStatus, LineupSlot
 from setlight.media.urls import MediaVariant, build_media_url
+from setlight.moderation.visibility import is_slot_confirmed
 from setlight.venues.models import Venue
 
 
@@ -136,7 +136,7 @@ def _build_lineup(event: type[Event]) -> Expression:
         select(aggregate_json_array(slot_json, slot.set_start, slot.sort_index))
         .where(
             slot.event_id == event.id,
-            slot.state == inline_text(SlotState.CONFIRMED),
+            is_slot_confirmed(slot),
             dj.id == slot.dj_id,
             dj.removed_at.is_(None),
         )

@@ -1,0 +1,23 @@
+"""Subqueries over what the user bound as `user_id` follows."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
+
+from setlight.brands.models import Brand
+from setlight.core.json_queries import USER_ID
+from setlight.djs.models import Dj
+from setlight.follows.models import BrandFollow, DjFollow
+from setlight.moderation.visibility import is_dj_public
+
+_dj, _brand = aliased(Dj), aliased(Brand)
+
+FOLLOWED_DJ_IDS = (
+    select(DjFollow.target_id)
+    .join(_dj, _dj.id == DjFollow.target_id)
+    .where(DjFollow.user_id == USER_ID, is_dj_public(_dj))
+)
+FOLLOWED_BRAND_IDS = (
+    select(BrandFollow.target_id)
+    .join(_brand, _brand.id == BrandFollow.target_id)
+    .where(BrandFollow.user_id == USER_ID, _brand.removed_at.is_(None))
+)
