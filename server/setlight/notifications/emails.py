@@ -1,0 +1,66 @@
+"""Notification emails. Each is its own task, so a failed delivery repeats no other email."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from setlight.accounts.models import User
+from setlight.core.context import Context
+from setlight.core.mail import send_email
+from setlight.core.templates import render_template
+from setlight.notifications.models import Notification
+from setlight.notifications.preferences import EmailList, get_or_create_preferences, is_subscribed
+
+
+@dataclass(frozen=True)
+class EmailItem:
+    text: str
+    url: str
+
+
+def create_email_item(context: Context, notification: Notification) -> EmailItem:
+    """The link is the public page of the notification's event, or else of its DJ."""
+    path = f"e/{notification.event_id}" if notification.event_id else f"d/{notification.dj_id}"
+    return EmailItem(
+        text="".join(segment["text"] for segment in notification.segments),
+        url=f"{context.settings.public_base_url}/{path}",
+    )
+
+
+async def send_notification_email(context: Context, notification_id: UUID) -> None:
+    notification = await context.session.get(Notification, notification_id)
+    if notification is not None:
+        item = create_email_item(context, notification)
+        await send_list_email(
+            context,
+            notification.user_id,
+            EmailList.UPDATES,
+            subject=item.text.removesuffix("."),
+            title=notification.title,
+            item=item,
+        )
+
+
+async def send_list_email(
+    context: Context, user_id: UUID, email_list: EmailList, subject: str, **values: object
+) -> None:
+    """Render the templates of `email_list` with `values`; send them unless the user opted out."""
+    user = await context.session.get(User, user_id)
+    if user is None or user.email is None:
+        return
+    preferences = await get_or_create_preferences(context, user_id)
+    if not is_subscribed(preferences, email_list):
+        return
+    settings = context.settings
+    url = f"{settings.public_base_url}/unsubscribe/{email_list}/{preferences.unsubscribe_token}"
+    text, html = (
+        render_template(
+            settings, f"notifications/{email_list}_email.{extension}", unsubscribe_url=url, **values
+        )
+        for extension in ("txt", "html")
+    )
+    # RFC 8058: a mail client unsubscribes with one POST to this URL.
+    headers = {
+        "List-Unsubscribe": f"<{url}>",
+        "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+    }
+    await send_email(settings, user.email, subject, text, html, headers)

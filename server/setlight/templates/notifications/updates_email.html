@@ -1,0 +1,12 @@
+{% extends "layouts/email.html" %}
+{% from "layouts/email_parts.html" import button, link, paragraph %}
+{% block title %}{{ title }}{% endblock %}
+{% block preheader %}{{ item.text }}{% endblock %}
+{% block content %}
+{{ paragraph(item.text) }}
+{{ button("Open in Setlight", item.url) }}
+{% endblock %}
+{% block footer %}
+We email you when an event that you saved changes, and when a claim is decided.
+{{ link("Unsubscribe", unsubscribe_url) }}
+{% endblock %}
