@@ -16,6 +16,8 @@ interface WriteQueueOptions<Write> {
   /** Must be idempotent: a write whose response was lost is sent again. */
   sendWrite: (write: Write) => Promise<void>;
   onRefused: (write: Write, error: ApiError) => void;
+  /** Receives the writes that one flush got accepted or refused. */
+  onFlushed: (writes: Write[]) => void;
 }
 
 export interface WriteQueue<Write> {
@@ -42,6 +44,7 @@ export function createWriteQueue<Write extends QueuedWrite>({
   store,
   sendWrite,
   onRefused,
+  onFlushed,
 }: WriteQueueOptions<Write>): WriteQueue<Write> {
   let lastFlush = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -52,36 +55,48 @@ export function createWriteQueue<Write extends QueuedWrite>({
   const getWrites = () => getQueuedWrites<Write>(store);
 
   function scheduleRetry(): void {
-    if (!isStopped) {
-      retryTimer = setTimeout(flush, retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    retryTimer = setTimeout(flush, retryDelayMs);
+    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+
+  /** Returns false when `write` must be sent again later. */
+  async function settleWrite(write: Write): Promise<boolean> {
+    try {
+      await sendWrite(write);
+    } catch (error) {
+      if (!isRefusal(error)) {
+        return false;
+      }
+      onRefused(write, error);
     }
+    return true;
   }
 
   async function sendWrites(): Promise<void> {
     isFlushWaiting = false;
     clearTimeout(retryTimer);
+    const settledWrites: Write[] = [];
     while (!isStopped && getWrites().length > 0) {
       const [write] = getWrites();
-      try {
-        await sendWrite(write);
-      } catch (error) {
-        if (!isRefusal(error)) {
-          scheduleRetry();
-          return;
-        }
-        onRefused(write, error);
-      }
+      const isSettled = await settleWrite(write);
       // After a stop, a newer queue may own the stored entry.
       if (isStopped) {
         return;
       }
+      if (!isSettled) {
+        scheduleRetry();
+        break;
+      }
       retryDelayMs = FIRST_RETRY_DELAY_MS;
+      settledWrites.push(write);
       // Compared by identity: a write that replaced this one must stay queued.
       await store.set(
         STORE_ENTRY_NAME,
         getWrites().filter(queuedWrite => queuedWrite !== write),
       );
+    }
+    if (settledWrites.length > 0 && !isStopped) {
+      onFlushed(settledWrites);
     }
   }
 

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 
+import {LibraryQueueContext} from '../api/libraryQueue';
 import {createQueryClient} from '../api/queryClient';
 import {AccountStoreContext} from '../offline/accountStoreContext';
 import {useServices} from '../services/ServicesProvider';
@@ -51,7 +52,9 @@ export function SessionProvider({fallback, children}: SessionProviderProps) {
       <QueryClientProvider
         client={account?.queryClient ?? signedOutQueryClient}>
         <AccountStoreContext value={account?.store ?? null}>
-          {children}
+          <LibraryQueueContext value={account?.libraryQueue ?? null}>
+            {children}
+          </LibraryQueueContext>
         </AccountStoreContext>
       </QueryClientProvider>
     </SessionContext>

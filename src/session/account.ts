@@ -1,6 +1,8 @@
-import type {QueryClient} from '@tanstack/react-query';
+import {onlineManager, type QueryClient} from '@tanstack/react-query';
 
+import {createLibraryQueue, type LibraryQueue} from '../api/libraryQueue';
 import {createQueryClient} from '../api/queryClient';
+import {showToast} from '../components/feedback/toast';
 import {loadAccountStore, type AccountStore} from '../offline/accountStore';
 import {startQueryPersistence} from '../offline/queryPersistence';
 import type {Services} from '../services/types';
@@ -10,7 +12,8 @@ import type {StoredSession} from './storedSession';
 export interface Account extends StoredSession {
   store: AccountStore;
   queryClient: QueryClient;
-  /** Stops the background work. Stored data is not affected. */
+  libraryQueue: LibraryQueue;
+  /** Stores the cache and stops the background work. */
   close(): void;
 }
 
@@ -21,11 +24,26 @@ export async function openAccount(
   const store = await loadAccountStore(session.userId, storage, crashReporter);
   const queryClient = createQueryClient();
   const persistence = startQueryPersistence(queryClient, store);
+  const libraryQueue = createLibraryQueue({
+    store,
+    queryClient,
+    persistence,
+    showRefusal: message => showToast(message, {tone: 'danger'}),
+  });
+  const unsubscribe = onlineManager.subscribe(isOnline => {
+    if (isOnline) {
+      libraryQueue.flush();
+    }
+  });
+
   return {
     ...session,
     store,
     queryClient,
+    libraryQueue,
     close: () => {
+      unsubscribe();
+      libraryQueue.stop();
       persistence.save();
       persistence.stop();
     },

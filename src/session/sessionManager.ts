@@ -1,8 +1,5 @@
-import {
-  configureHttpClient,
-  sendRequest,
-  tokenRejectionEvents,
-} from '../api/httpClient';
+import {signOut} from '../api/generated';
+import {configureHttpClient, tokenRejectionEvents} from '../api/httpClient';
 import {queryKeys} from '../api/queryKeys';
 import {startConnectivityMonitor} from '../offline/connectivity';
 import {erasePersistedQueries} from '../offline/queryPersistence';
@@ -52,6 +49,7 @@ export function createSessionManager(services: Services): SessionManager {
       baseUrl: apiBaseUrl,
       token: getAccount()?.token ?? null,
     });
+    getAccount()?.libraryQueue.flush();
     changes.emit();
   }
 
@@ -108,9 +106,7 @@ export function createSessionManager(services: Services): SessionManager {
     signOut: async () => {
       const account = getAccount();
       // Not awaited: signing out works offline, and the token then expires.
-      Promise.allSettled([
-        sendRequest({url: '/auth/session', method: 'DELETE'}),
-      ]);
+      Promise.allSettled([signOut()]);
       await Promise.all([
         endSession({hasExpired: false}),
         account && erasePersistedQueries(account.store),
