@@ -64,7 +64,8 @@ async def _receive_handshake(websocket: WebSocket) -> SocketHandshake:
         return SocketHandshake.model_validate_json(frame.get("text") or "")
     except (TimeoutError, ValidationError):
         raise WebSocketException(
-            status.WS_1008_POLICY_VIOLATION, "Expected {token, installationId} as the first message."
+            status.WS_1008_POLICY_VIOLATION,
+            "Expected {token, installationId} as the first message.",
         ) from None
 
 

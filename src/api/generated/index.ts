@@ -11,6 +11,7 @@ export * from './genres.ts';
 export * from './health.ts';
 export * from './media.ts';
 export * from './mixes.ts';
+export * from './notifications.ts';
 export * from './saved-events.ts';
 export * from './tracks.ts';
 export * from './api.schemas.ts';
