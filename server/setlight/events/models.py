@@ -65,6 +65,7 @@ class Event(Base):
     source: Mapped[EventSource]
     # The iCalendar SEQUENCE.
     sequence: Mapped[int] = mapped_column(default=0)
+    ticket_click_count: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[datetime]
     published_at: Mapped[datetime | None]
     removed_at: Mapped[datetime | None]

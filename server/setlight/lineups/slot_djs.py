@@ -1,0 +1,87 @@
+"""Finds or creates the DJ pages of a lineup.
+
+A page created here has a `draft_owner_id` until one of its events is published.
+"""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, delete, exists, or_, select, update
+
+from setlight.core.context import Context
+from setlight.core.errors import InvalidFieldError
+from setlight.core.rate_limits import RateLimit, enforce_rate_limit
+from setlight.core.text import normalize_name
+from setlight.djs.models import Dj, DjRedirect
+from setlight.events.models import LineupSlot
+from setlight.lineups.schemas import MAX_SLOT_COUNT, SlotInput
+
+UNLISTED_DJ_LIMIT = RateLimit("unlisted DJs", 2 * MAX_SLOT_COUNT)
+
+
+def is_dj_bookable(user_id: UUID) -> ColumnElement[bool]:
+    """The page is public, or exists for the drafts of `user_id`."""
+    return and_(
+        Dj.removed_at.is_(None), or_(Dj.draft_owner_id.is_(None), Dj.draft_owner_id == user_id)
+    )
+
+
+async def resolve_slot_djs(
+    context: Context, user_id: UUID, slot_inputs: Sequence[SlotInput]
+) -> list[Dj]:
+    """Return the DJ of each item of `slot_inputs`, creating pages for the unlisted ones."""
+    listed_djs = await _load_djs(
+        context, user_id, {slot.dj_id for slot in slot_inputs if slot.dj_id}
+    )
+    djs = []
+    for index, slot in enumerate(slot_inputs):
+        if slot.dj_id is None and slot.name is not None:
+            djs.append(await _find_or_create_draft_dj(context, user_id, slot.name))
+        elif slot.dj_id in listed_djs:
+            djs.append(listed_djs[slot.dj_id])
+        else:
+            raise InvalidFieldError(
+                f"lineup.{index}.djId", "This DJ’s page is no longer available."
+            )
+    return djs
+
+
+async def publish_draft_djs(context: Context, dj_ids: Collection[UUID]) -> None:
+    await context.session.execute(
+        update(Dj)
+        .where(Dj.id.in_(dj_ids), Dj.draft_owner_id.is_not(None))
+        .values(draft_owner_id=None)
+    )
+
+
+async def delete_unused_draft_djs(context: Context, dj_ids: Collection[UUID]) -> None:
+    has_slot = exists().where(LineupSlot.dj_id == Dj.id)
+    await context.session.execute(
+        delete(Dj).where(Dj.id.in_(dj_ids), Dj.draft_owner_id.is_not(None), ~has_slot)
+    )
+
+
+async def _load_djs(context: Context, user_id: UUID, dj_ids: set[UUID]) -> dict[UUID, Dj]:
+    """Return the bookable DJs by requested id, which may be that of a merged page."""
+    djs = await context.session.scalars(
+        select(Dj).where(Dj.id.in_(dj_ids), is_dj_bookable(user_id))
+    )
+    redirects = await context.session.execute(
+        select(DjRedirect.merged_dj_id, Dj)
+        .join(Dj, Dj.id == DjRedirect.dj_id)
+        .where(DjRedirect.merged_dj_id.in_(dj_ids), is_dj_bookable(user_id))
+    )
+    return {dj.id: dj for dj in djs} | {row.merged_dj_id: row.Dj for row in redirects}
+
+
+async def _find_or_create_draft_dj(context: Context, user_id: UUID, name: str) -> Dj:
+    """A name that recurs in the drafts of `user_id` gets one page."""
+    dj = await context.session.scalar(
+        select(Dj).where(Dj.draft_owner_id == user_id, Dj.search_name == normalize_name(name))
+    )
+    if dj is None:
+        await enforce_rate_limit(context, UNLISTED_DJ_LIMIT, user_id)
+        dj = Dj(name=name, draft_owner_id=user_id, created_at=context.now)
+        context.session.add(dj)
+        await context.session.flush()
+    return dj
