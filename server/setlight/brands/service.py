@@ -5,7 +5,7 @@ from setlight.brands.schemas import BrandCreate, BrandUpdate
 from setlight.core.context import Context
 from setlight.core.errors import ForbiddenError, NotFoundError
 from setlight.media.models import MediaKind
-from setlight.media.service import get_owned_media
+from setlight.media.service import get_own_media
 
 
 async def get_public_brand(context: Context, brand_id: UUID) -> Brand:
@@ -44,4 +44,4 @@ async def update_brand(context: Context, user_id: UUID, brand_id: UUID, body: Br
 
 async def _validate_logo(context: Context, user_id: UUID, media_id: UUID | None) -> None:
     if media_id is not None:
-        await get_owned_media(context, user_id, media_id, MediaKind.LOGO, "logoMediaId")
+        await get_own_media(context, user_id, media_id, MediaKind.LOGO, "logoMediaId")

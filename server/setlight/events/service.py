@@ -19,7 +19,7 @@ from setlight.lineups.schemas import SlotInput
 from setlight.lineups.service import move_set_times, replace_lineup
 from setlight.lineups.slot_djs import delete_unused_draft_djs
 from setlight.media.models import MediaKind
-from setlight.media.service import get_owned_media
+from setlight.media.service import get_own_media
 from setlight.moderation.visibility import is_event_public
 from setlight.venues.service import find_venue
 
@@ -129,10 +129,10 @@ async def _assign_schedule(
 async def _assign_details(
     context: Context, user_id: UUID, event: Event, body: EventCreate | EventUpdate
 ) -> None:
-    if body.brand_id not in (None, event.brand_id):
+    if body.brand_id and body.brand_id != event.brand_id:
         await get_owned_brand(context, user_id, body.brand_id)
-    if body.flyer_media_id not in (None, event.flyer_media_id):
-        await get_owned_media(
+    if body.flyer_media_id and body.flyer_media_id != event.flyer_media_id:
+        await get_own_media(
             context, user_id, body.flyer_media_id, MediaKind.FLYER, "flyerMediaId"
         )
     for field_name in body.model_fields_set & OptionalEventFields.model_fields.keys():

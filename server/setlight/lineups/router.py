@@ -14,12 +14,22 @@ from setlight.core.pagination import (
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.core.schemas import Page
 from setlight.lineups import requests
+from setlight.lineups.matching import match_lineup_text
 from setlight.lineups.queries import UPCOMING_DJ_SLOTS
-from setlight.lineups.schemas import DjSlot, LineupRequestCreate, SlotDetail
+from setlight.lineups.schemas import DjSlot, LineupRequestCreate, LineupText, MatchedLineup, SlotDetail
 
 router = APIRouter(tags=["lineups"])
 
 LINEUP_REQUEST_LIMIT = RateLimit("lineup requests", 60)
+LINEUP_PARSE_LIMIT = RateLimit("pasted lineups", 300)
+
+
+@router.post("/lineups/parse")
+async def parse_lineup_text(
+    context: RequestContext, user_id: CurrentUserId, body: LineupText
+) -> MatchedLineup:
+    await enforce_rate_limit(context, LINEUP_PARSE_LIMIT, user_id)
+    return MatchedLineup(slots=await match_lineup_text(context, user_id, body.text))
 
 
 @router.post("/lineup-requests", status_code=201)

@@ -5,6 +5,8 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from setlight.core.schemas import ApiModel, Instant
+from setlight.djs.matching import DjMatch
+from setlight.djs.schemas import DjName
 from setlight.djs.summary import DjSummary
 from setlight.events.card import EventCard
 from setlight.events.models import SlotState
@@ -17,7 +19,7 @@ class SlotInput(ApiModel):
     """A set by the DJ `djId`, or by an unlisted DJ, for whom a page called `name` is created."""
 
     dj_id: UUID | None = None
-    name: Annotated[str, Field(min_length=1, max_length=80)] | None = None
+    name: DjName | None = None
     set_start: Instant | None = None
     set_end: Instant | None = None
     room: Annotated[str, Field(max_length=MAX_ROOM_LENGTH)] | None = None
@@ -55,3 +57,25 @@ class ManagedSlot(SlotDetail):
 
 class DjSlot(SlotDetail):
     event: EventCard
+
+
+class LineupText(ApiModel):
+    text: Annotated[str, Field(max_length=10_000)]
+
+
+class MatchedSlot(ApiModel):
+    name: str
+    # Wall-clock times as HH:MM, since the text names no date or time zone.
+    start_time: str | None
+    end_time: str | None
+    room: str | None
+    b2b_group: int | None
+    # Set when exactly one page has this name or alias.
+    dj_id: UUID | None
+    # The pages with this name or alias; without any, pages with a similar name.
+    candidates: list[DjMatch]
+    has_exact_match: bool
+
+
+class MatchedLineup(ApiModel):
+    slots: list[MatchedSlot]

@@ -6,24 +6,17 @@ A page created here has a `draft_owner_id` until one of its events is published.
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, or_, select, update
+from sqlalchemy import delete, exists, select, update
 
 from setlight.core.context import Context
 from setlight.core.errors import InvalidFieldError
-from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.core.text import normalize_name
+from setlight.djs.matching import is_dj_selectable
 from setlight.djs.models import Dj, DjRedirect
+from setlight.djs.schemas import DjCreate
+from setlight.djs.service import create_unlisted_dj
 from setlight.events.models import LineupSlot
-from setlight.lineups.schemas import MAX_SLOT_COUNT, SlotInput
-
-UNLISTED_DJ_LIMIT = RateLimit("unlisted DJs", 2 * MAX_SLOT_COUNT)
-
-
-def is_dj_bookable(user_id: UUID) -> ColumnElement[bool]:
-    """The page is public, or exists for the drafts of `user_id`."""
-    return and_(
-        Dj.removed_at.is_(None), or_(Dj.draft_owner_id.is_(None), Dj.draft_owner_id == user_id)
-    )
+from setlight.lineups.schemas import SlotInput
 
 
 async def resolve_slot_djs(
@@ -62,14 +55,16 @@ async def delete_unused_draft_djs(context: Context, dj_ids: Collection[UUID]) ->
 
 
 async def _load_djs(context: Context, user_id: UUID, dj_ids: set[UUID]) -> dict[UUID, Dj]:
-    """Return the bookable DJs by requested id, which may be that of a merged page."""
+    """Return the selectable DJs by requested id, which may be that of a merged page."""
     djs = await context.session.scalars(
-        select(Dj).where(Dj.id.in_(dj_ids), is_dj_bookable(user_id))
+        select(Dj).where(Dj.id.in_(dj_ids), is_dj_selectable()),
+        {"user_id": user_id},
     )
     redirects = await context.session.execute(
         select(DjRedirect.merged_dj_id, Dj)
         .join(Dj, Dj.id == DjRedirect.dj_id)
-        .where(DjRedirect.merged_dj_id.in_(dj_ids), is_dj_bookable(user_id))
+        .where(DjRedirect.merged_dj_id.in_(dj_ids), is_dj_selectable()),
+        {"user_id": user_id},
     )
     return {dj.id: dj for dj in djs} | {row.merged_dj_id: row.Dj for row in redirects}
 
@@ -79,9 +74,4 @@ async def _find_or_create_draft_dj(context: Context, user_id: UUID, name: str) -
     dj = await context.session.scalar(
         select(Dj).where(Dj.draft_owner_id == user_id, Dj.search_name == normalize_name(name))
     )
-    if dj is None:
-        await enforce_rate_limit(context, UNLISTED_DJ_LIMIT, user_id)
-        dj = Dj(name=name, draft_owner_id=user_id, created_at=context.now)
-        context.session.add(dj)
-        await context.session.flush()
-    return dj
+    return dj or await create_unlisted_dj(context, user_id, DjCreate(name=name, is_for_draft=True))
