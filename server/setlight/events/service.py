@@ -132,9 +132,7 @@ async def _assign_details(
     if body.brand_id and body.brand_id != event.brand_id:
         await get_owned_brand(context, user_id, body.brand_id)
     if body.flyer_media_id and body.flyer_media_id != event.flyer_media_id:
-        await get_own_media(
-            context, user_id, body.flyer_media_id, MediaKind.FLYER, "flyerMediaId"
-        )
+        await get_own_media(context, user_id, body.flyer_media_id, MediaKind.FLYER, "flyerMediaId")
     for field_name in body.model_fields_set & OptionalEventFields.model_fields.keys():
         setattr(event, field_name, getattr(body, field_name))
     if body.title is not None:

@@ -24,18 +24,24 @@ _REQUESTED_NAME = _REQUESTED_NAMES.c.search_name
 
 def _select_candidates(condition: ColumnElement[bool], limit: int) -> Select[str, str]:
     """Select each requested name with the JSON of up to `limit` DJs that meet `condition`."""
+    ranking = (
+        func.similarity(Dj.search_name, _REQUESTED_NAME).desc(),
+        Dj.follower_count.desc(),
+        Dj.id,
+    )
     candidates = (
-        select(serialize_json(build_dj_match()).label("dj_json"))
+        select(Dj.id)
         .where(condition, is_dj_selectable())
-        .order_by(
-            func.similarity(Dj.search_name, _REQUESTED_NAME).desc(), Dj.follower_count.desc(), Dj.id
-        )
+        .order_by(*ranking)
         .limit(limit)
         .correlate(_REQUESTED_NAMES)
         .lateral()
     )
-    return select(_REQUESTED_NAME, candidates.c.dj_json).join_from(
-        _REQUESTED_NAMES, candidates, true()
+    return (
+        select(_REQUESTED_NAME, serialize_json(build_dj_match()))
+        .join_from(_REQUESTED_NAMES, candidates, true())
+        .join(Dj, Dj.id == candidates.c.id)
+        .order_by(*ranking)
     )
 
 

@@ -16,7 +16,13 @@ from setlight.core.schemas import Page
 from setlight.lineups import requests
 from setlight.lineups.matching import match_lineup_text
 from setlight.lineups.queries import UPCOMING_DJ_SLOTS
-from setlight.lineups.schemas import DjSlot, LineupRequestCreate, LineupText, MatchedLineup, SlotDetail
+from setlight.lineups.schemas import (
+    DjSlot,
+    LineupRequestCreate,
+    LineupText,
+    MatchedLineup,
+    SlotDetail,
+)
 
 router = APIRouter(tags=["lineups"])
 
