@@ -1,0 +1,163 @@
+"""Parser for schema.org events in a web page or a JSON-LD document."""
+
+import re
+from datetime import date, datetime, timedelta
+from urllib.parse import urlsplit
+
+from dateutil.parser import isoparse
+
+from setlight.imports.fetching.urls import MAX_URL_LENGTH
+from setlight.imports.parsers.structured_data import (
+    Node,
+    NodeGraph,
+    extract_html_documents,
+    parse_json_ld,
+    read_text,
+)
+from setlight.imports.parsers.text import (
+    MAX_DESCRIPTION_LENGTH,
+    UNTITLED_EVENT_LABEL,
+    clean_name,
+    split_cancellation_mark,
+)
+from setlight.imports.parsers.types import (
+    ImportFileError,
+    InvalidItemError,
+    ParsedEvent,
+    ParsedSet,
+    ParsedVenue,
+    ParseResult,
+    SkippedItem,
+)
+from setlight.imports.parsers.values import clean_url, parse_coordinates, parse_location_text
+
+# These sites write the venue's local time with the offset +00:00.
+_FALSE_UTC_HOSTS = {"skiddle.com"}
+_EVENT_TYPE = re.compile(r"(?!Broadcast|Delivery|OnDemand|Publication)\w*Event|Festival")
+_ISO_DATE = re.compile(r"(\d{4})-?(\d{1,2})-?(\d{1,2})(?:[T ]+(\d.*))?")
+
+
+def parse_json_ld_document(text: str, page_url: str | None = None) -> ParseResult:
+    document = parse_json_ld(text)
+    if document is None:
+        raise ImportFileError("The event data isn’t valid JSON.")
+    return _parse_graph(NodeGraph(document), page_url)
+
+
+def parse_web_page(html: str, page_url: str | None = None) -> ParseResult:
+    """Return the page's JSON-LD events, plus the microdata events that do not repeat them."""
+    blocks, microdata_items = extract_html_documents(html)
+    result = _parse_graph(NodeGraph(blocks), page_url)
+    microdata_result = _parse_graph(NodeGraph(microdata_items), page_url)
+    json_ld_labels = {event.label.casefold() for event in result.events}
+    result.events += [
+        event for event in microdata_result.events if event.label.casefold() not in json_ld_labels
+    ]
+    if not json_ld_labels:
+        result.skipped_items += microdata_result.skipped_items
+        result.event_links += microdata_result.event_links
+    if None in blocks:
+        result.skipped_items.append(SkippedItem("Part of the page", "Its event data is damaged."))
+    return result
+
+
+def _parse_graph(graph: NodeGraph, page_url: str | None) -> ParseResult:
+    result = ParseResult()
+    # An event inside `Place.event` may leave out its location.
+    hosts_by_event_identity = {
+        id(event): node for node in graph.nodes for event in graph.list_values(node, "event")
+    }
+    for node in graph.nodes:
+        types = graph.list_types(node)
+        if "ListItem" in types and not graph.get_node(node, "item").get("startDate"):
+            link = _read_url(graph, graph.get_node(node, "item") or node, page_url, "item")
+            is_breadcrumb = "name" in node and "url" not in node
+            result.event_links += [link] if link and not is_breadcrumb else []
+        if not any(map(_EVENT_TYPE.fullmatch, types)) or not node.keys() & {"name", "startDate"}:
+            continue
+        try:
+            host = hosts_by_event_identity.get(id(node), {})
+            result.events.append(_parse_event(graph, node, host, page_url))
+        except InvalidItemError as error:
+            label = graph.get_text(node, "name") or UNTITLED_EVENT_LABEL
+            result.skipped_items.append(SkippedItem(label, str(error)))
+    return result
+
+
+def _parse_event(graph: NodeGraph, node: Node, host: Node, page_url: str | None) -> ParsedEvent:
+    title, has_cancellation_mark = split_cancellation_mark(graph.get_text(node, "name"))
+    event_url = _read_url(graph, node, page_url)
+    site = (urlsplit(event_url or page_url or "").hostname or "").removeprefix("www.")
+    start_text = graph.get_text(node, "startDate")
+    start = _parse_date(start_text, site)
+    if start is None:
+        raise InvalidItemError(
+            f"Its date, “{start_text}”, isn’t one we can read." if start_text else "It has no date."
+        )
+    status = graph.get_text(node, "eventStatus") or str(node.get("eventStatus"))
+    offers = [offer for offer in graph.list_values(node, "offers") if isinstance(offer, dict)]
+    performers = graph.list_values(node, "performer") + graph.list_values(node, "performers")
+    names = [clean_name(read_text(performer)) for performer in performers]
+    return ParsedEvent(
+        title=title,
+        start=start,
+        end=_parse_date(graph.get_text(node, "endDate"), site),
+        venue=_parse_location(graph, node, host),
+        sets=tuple(ParsedSet(name) for name in names if name),
+        is_cancelled=has_cancellation_mark or bool(re.search("Cancell?ed|Postponed", status)),
+        ticket_url=next(filter(None, (_read_url(graph, item, page_url) for item in offers)), None)
+        or event_url,
+        external_id=event_url or graph.get_text(node, "@id") or None,
+        description=graph.get_text(node, "description", MAX_DESCRIPTION_LENGTH),
+    )
+
+
+def _read_url(
+    graph: NodeGraph, node: Node, page_url: str | None, fallback_property: str = "url"
+) -> str | None:
+    text = graph.get_text(node, "url", MAX_URL_LENGTH + 1)
+    return clean_url(text or graph.get_text(node, fallback_property), page_url)
+
+
+def _parse_date(text: str, site: str) -> date | datetime | None:
+    """Parse ISO 8601, also with a space for the "T" and without leading zeros in the date."""
+    match = _ISO_DATE.fullmatch(text)
+    if match is None:
+        return None
+    try:
+        day = date(int(match[1]), int(match[2]), int(match[3]))
+        if match[4] is None:
+            return day
+        value = isoparse(f"{day}T{match[4].replace(' ', '').replace('UTC', 'Z')}")
+    except (ValueError, OverflowError):
+        return None
+    is_false_utc = site in _FALSE_UTC_HOSTS and value.utcoffset() == timedelta(0)
+    return value.replace(tzinfo=None) if is_false_utc else value
+
+
+def _parse_location(graph: NodeGraph, event: Node, host: Node) -> ParsedVenue:
+    for location in graph.list_values(event, "location"):
+        if isinstance(location, str):
+            return parse_location_text(location)
+        if isinstance(location, dict) and "VirtualLocation" not in graph.list_types(location):
+            return _parse_place(graph, location)
+    return _parse_place(graph, host) if "address" in host else ParsedVenue()
+
+
+def _parse_place(graph: NodeGraph, node: Node) -> ParsedVenue:
+    postal_address = graph.get_node(node, "address") or node
+    street = graph.get_text(postal_address, "streetAddress")
+    locality = graph.get_text(postal_address, "addressLocality")
+    postal_town = f"{graph.get_text(postal_address, 'postalCode')} {locality}".strip()
+    has_town_in_street = bool(locality) and f" {locality}" in street.partition(",")[2]
+    address = ", ".join(filter(None, [street, "" if has_town_in_street else postal_town]))
+    position = graph.get_node(node, "geo") or node
+    return ParsedVenue(
+        name=clean_name(graph.get_text(node, "name")),
+        address=clean_name(address or graph.get_text(node, "address")),
+        locality=clean_name(locality),
+        country=clean_name(graph.get_text(postal_address, "addressCountry")),
+        coordinates=parse_coordinates(
+            graph.get_text(position, "latitude"), graph.get_text(position, "longitude")
+        ),
+    )

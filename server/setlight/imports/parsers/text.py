@@ -1,0 +1,55 @@
+"""Decoding and cleanup of the text in imported files."""
+
+import html
+import re
+import unicodedata
+
+from charset_normalizer import from_bytes
+
+from setlight.imports.parsers.types import ImportFileError
+
+MAX_TEXT_LENGTH = 500
+MAX_DESCRIPTION_LENGTH = 5000
+UNTITLED_EVENT_LABEL = "Untitled event"
+
+_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# Control characters, lone surrogates, zero-width spaces and stray byte order marks.
+_UNPRINTABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\u200b\u2060\ufeff]")
+# `html.unescape` also replaces entities without a semicolon, which would corrupt "Rock&noted".
+_HTML_ENTITY = re.compile(r"&#?\w{1,30};")
+_PLACEHOLDER = re.compile(
+    r"(?:(?:venue|location) )?(?:t\.?b\.?[acd]\.?|to be (?:announced|confirmed))(?: [-–(].*)?"
+    r"|#?n/?a|null|unknown|unbekannt|organi[sz]ation|various(?: artists)?|[-–—?]*",
+    re.IGNORECASE,
+)
+_CANCELLED = r"(?:cancell?ed|abgesagt|annulée?|cancelad[oa]|annullato|afgelast)"
+_CANCELLATION_MARK = re.compile(
+    rf"[\[(*]+ ?{_CANCELLED}!? ?[\])*]+:?|^{_CANCELLED} ?[-–—:|!/]+| [-–—|/]+ {_CANCELLED}!?$",
+    re.IGNORECASE,
+)
+
+
+def decode_text(content: bytes) -> str:
+    match = from_bytes(content, cp_isolation=_ENCODINGS, threshold=1.1).best()
+    if match is None:
+        raise ImportFileError("The file isn’t text. Save it as UTF-8 and try again.")
+    return str(match)
+
+
+def clean_text(text: str, max_length: int = MAX_TEXT_LENGTH) -> str:
+    """Return `text` in NFC on one line, with HTML entities decoded."""
+    unescaped_text = _HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text[:max_length])
+    printable_text = _UNPRINTABLE_CHARACTERS.sub("", unescaped_text)
+    return " ".join(unicodedata.normalize("NFC", printable_text).split())
+
+
+def clean_name(text: str) -> str | None:
+    """Return the cleaned `text`, or None if it is empty or a placeholder such as "TBA"."""
+    name = clean_text(text)
+    return None if _PLACEHOLDER.fullmatch(name) else name
+
+
+def split_cancellation_mark(title: str) -> tuple[str, bool]:
+    """Return `title` without a mark such as "[CANCELLED]", and whether it had one."""
+    unmarked_title, mark_count = _CANCELLATION_MARK.subn(" ", title)
+    return " ".join(unmarked_title.split()), mark_count > 0

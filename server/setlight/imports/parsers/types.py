@@ -1,0 +1,74 @@
+"""What every parser returns. Reasons and error messages are shown to the person who imports."""
+
+from dataclasses import dataclass, field
+from datetime import date, datetime
+
+MIN_YEAR = 1950
+MAX_YEAR = 2100
+MAX_LINEUP_SIZE = 200
+OVERSIZED_LINEUP_REASON = f"Its lineup has more than {MAX_LINEUP_SIZE} entries."
+
+
+class ImportFileError(Exception):
+    """The input as a whole cannot be imported."""
+
+
+class InvalidItemError(Exception):
+    """One event or row cannot be imported; the rest of the input can."""
+
+
+@dataclass(frozen=True, slots=True)
+class ParsedVenue:
+    name: str | None = None
+    address: str | None = None
+    locality: str | None = None
+    country: str | None = None
+    # (latitude, longitude)
+    coordinates: tuple[float, float] | None = None
+
+
+@dataclass(frozen=True, slots=True)
+class ParsedSet:
+    """One lineup entry as written. `artists` may name several DJs, as in "A b2b B"."""
+
+    artists: str
+    start: datetime | None = None
+    end: datetime | None = None
+    room: str | None = None
+
+
+@dataclass(frozen=True, slots=True)
+class ParsedEvent:
+    """An event as its source states it. A naive datetime is local to the venue."""
+
+    title: str
+    start: date | datetime
+    end: date | datetime | None = None
+    venue: ParsedVenue = ParsedVenue()
+    sets: tuple[ParsedSet, ...] = ()
+    is_cancelled: bool = False
+    ticket_url: str | None = None
+    # Stays the same when the source edits the event.
+    external_id: str | None = None
+    # Searched for the name of the DJ who linked the source, and never stored.
+    description: str = ""
+
+    @property
+    def label(self) -> str:
+        return f"{self.title}, {self.start.day} {self.start:%b %Y}"
+
+
+@dataclass(frozen=True, slots=True)
+class SkippedItem:
+    label: str
+    reason: str
+
+
+@dataclass(slots=True)
+class ParseResult:
+    events: list[ParsedEvent] = field(default_factory=list)
+    skipped_items: list[SkippedItem] = field(default_factory=list)
+    # URLs of event pages that a list page links to without describing them.
+    event_links: list[str] = field(default_factory=list)
+    # True for a calendar, which holds all of its events; a web page may show only some.
+    is_exhaustive: bool = False
