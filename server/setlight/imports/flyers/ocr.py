@@ -30,8 +30,11 @@ def recognize_lines(image_path: Path) -> list[TextLine]:
     """Return the lines of two passes, for dark and for light lettering, in reading order."""
     # Tesseract's threads compete with each other and make a pass several times slower.
     os.environ["OMP_THREAD_LIMIT"] = "1"
-    with Image.open(image_path) as image:
-        grayscale_image = image.convert("L")
+    try:
+        with Image.open(image_path) as image:
+            grayscale_image = image.convert("L")
+    except FileNotFoundError as error:
+        raise FlyerReadingError("This flyer is no longer stored. Upload it again.") from error
     # pytesseract writes a temporary file, and BMP needs no compression.
     inverted_image = ImageOps.invert(grayscale_image)
     grayscale_image.format = inverted_image.format = "BMP"

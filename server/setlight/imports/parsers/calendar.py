@@ -12,11 +12,11 @@ from icalendar import Calendar, Component
 from setlight.imports.fetching.urls import MAX_URL_LENGTH
 from setlight.imports.parsers.text import (
     MAX_DESCRIPTION_LENGTH,
-    UNTITLED_EVENT_LABEL,
     clean_text,
     split_cancellation_mark,
 )
 from setlight.imports.parsers.types import (
+    UNTITLED_EVENT_LABEL,
     ImportFileError,
     InvalidItemError,
     ParsedEvent,
@@ -26,6 +26,7 @@ from setlight.imports.parsers.types import (
 )
 from setlight.imports.parsers.values import clean_url, parse_coordinates, parse_location_text
 
+_RECURRENCE_HORIZON = timedelta(days=180)
 # A rule that never matches costs seconds to evaluate, so a calendar's rules share a CPU budget.
 _MAX_EXPANSION_SECONDS = 30
 _FREQUENT_RULE = re.compile(r"FREQ=(SECONDLY|MINUTELY|HOURLY)|BY(HOUR|MINUTE|SECOND)=\d+,")
@@ -39,6 +40,10 @@ _MALFORMED_DATA_ERRORS = (ValueError, TypeError, LookupError, AttributeError, Ov
 class RecurrenceWindow:
     start: datetime
     end: datetime
+
+    @classmethod
+    def from_now(cls, now: datetime, *, history: timedelta) -> "RecurrenceWindow":
+        return cls(now - history, now + _RECURRENCE_HORIZON)
 
 
 def parse_calendar(text: str, window: RecurrenceWindow) -> ParseResult:

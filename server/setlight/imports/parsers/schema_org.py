@@ -16,11 +16,11 @@ from setlight.imports.parsers.structured_data import (
 )
 from setlight.imports.parsers.text import (
     MAX_DESCRIPTION_LENGTH,
-    UNTITLED_EVENT_LABEL,
     clean_name,
     split_cancellation_mark,
 )
 from setlight.imports.parsers.types import (
+    UNTITLED_EVENT_LABEL,
     ImportFileError,
     InvalidItemError,
     ParsedEvent,

@@ -80,7 +80,7 @@ def _parse_title(match: re.Match[str], date_order: DateOrder) -> ParsedEvent:
     venue_name = parts.pop()
     return ParsedEvent(
         title=", ".join(parts),
-        start=_parse_start(match["date"], date_order),
+        start=parse_start(match["date"], date_order),
         venue=ParsedVenue(name=clean_name(venue_name), locality=clean_name(locality)),
         sets=(ParsedSet(match["artists"]),),
     )
@@ -99,12 +99,12 @@ def _parse_cue_sheet(header: str, date_order: DateOrder | None) -> ParsedEvent:
     try:
         if title:
             return _parse_title(title, date_order)
-        return ParsedEvent("", _parse_start(date_text, date_order), sets=(ParsedSet(artists),))
+        return ParsedEvent("", parse_start(date_text, date_order), sets=(ParsedSet(artists),))
     except InvalidItemError as error:
         raise ImportFileError(str(error)) from error
 
 
-def _parse_start(text: str, date_order: DateOrder) -> date | datetime:
+def parse_start(text: str, date_order: DateOrder) -> date | datetime:
     day, clock_time = parse_date_cell(text, date_order)
     if day is None:
         raise InvalidItemError("It has no date.")

@@ -10,7 +10,6 @@ from setlight.imports.parsers.types import ImportFileError
 
 MAX_TEXT_LENGTH = 500
 MAX_DESCRIPTION_LENGTH = 5000
-UNTITLED_EVENT_LABEL = "Untitled event"
 
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Control characters, lone surrogates, zero-width spaces and stray byte order marks.

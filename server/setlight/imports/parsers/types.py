@@ -3,9 +3,10 @@
 from dataclasses import dataclass, field
 from datetime import date, datetime
 
-MIN_YEAR = 1950
+MIN_YEAR = 1971
 MAX_YEAR = 2100
 MAX_LINEUP_SIZE = 200
+UNTITLED_EVENT_LABEL = "Untitled event"
 OVERSIZED_LINEUP_REASON = f"Its lineup has more than {MAX_LINEUP_SIZE} entries."
 
 
@@ -55,7 +56,8 @@ class ParsedEvent:
 
     @property
     def label(self) -> str:
-        return f"{self.title}, {self.start.day} {self.start:%b %Y}"
+        name = self.title or (self.sets[0].artists if self.sets else UNTITLED_EVENT_LABEL)
+        return f"{name}, {self.start.day} {self.start:%b %Y}"
 
 
 @dataclass(frozen=True, slots=True)
