@@ -25,7 +25,7 @@ from setlight.imports.parsers.types import (
     ParseResult,
 )
 from setlight.media.images import write_image_variants
-from setlight.media.variants import Variant
+from setlight.media.urls import MediaVariant
 
 app = typer.Typer()
 
@@ -123,7 +123,7 @@ async def _read_image(context: Context, image_path: Path) -> FlyerNames:
     """Read the image as an upload is read: upright, in sRGB and bounded in size."""
     with TemporaryDirectory() as output_directory, image_path.open("rb") as source:
         write_image_variants(source, Path(output_directory))
-        return await read_flyer_names(context, Path(output_directory) / Variant.FULL_IMAGE)
+        return await read_flyer_names(context, Path(output_directory) / MediaVariant.FULL)
 
 
 def _print_names(names: FlyerNames, title: str, *, is_dry_run: bool) -> None:

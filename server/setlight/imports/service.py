@@ -9,7 +9,7 @@ from setlight.core.context import Context
 from setlight.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.djs.models import Dj
-from setlight.djs.ownership import get_owned_dj
+from setlight.djs.ownership import get_own_dj
 from setlight.imports.models import LinkedSource
 from setlight.imports.parsers.listing import is_calendar
 from setlight.imports.parsers.text import clean_text
@@ -23,7 +23,7 @@ _MAX_FILE_NAME_LENGTH = 120
 
 
 async def list_sources(context: Context, user_id: UUID, dj_id: UUID) -> Sequence[LinkedSource]:
-    dj = await get_owned_dj(context, user_id, dj_id)
+    dj = await get_own_dj(context, user_id, dj_id)
     statement = (
         select(LinkedSource)
         .where(LinkedSource.dj_id == dj.id)
@@ -32,7 +32,7 @@ async def list_sources(context: Context, user_id: UUID, dj_id: UUID) -> Sequence
     return (await context.session.scalars(statement)).all()
 
 
-async def get_owned_source(context: Context, user_id: UUID, source_id: UUID) -> LinkedSource:
+async def get_own_source(context: Context, user_id: UUID, source_id: UUID) -> LinkedSource:
     source = await context.session.scalar(
         select(LinkedSource).join(Dj).where(LinkedSource.id == source_id, Dj.claimed_by == user_id)
     )
@@ -92,7 +92,7 @@ async def _find_or_add_source(
     url: str | None = None,
     file_name: str | None = None,
 ) -> LinkedSource:
-    dj = await get_owned_dj(context, user_id, dj_id)
+    dj = await get_own_dj(context, user_id, dj_id)
     # The row lock serializes the duplicate check and the limit.
     await context.session.refresh(dj, with_for_update={"key_share": True})
     sources = await list_sources(context, user_id, dj.id)

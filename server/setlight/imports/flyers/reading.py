@@ -16,8 +16,8 @@ from setlight.imports.flyers.name_matching import FlyerNames, match_names
 from setlight.imports.flyers.ocr import FlyerReadingError, recognize_lines
 from setlight.imports.schemas import FlyerReading, FlyerReadingState
 from setlight.media.models import Media, MediaKind
-from setlight.media.storage import get_variant_path
-from setlight.media.variants import Variant
+from setlight.media.storage import get_public_directory
+from setlight.media.urls import MediaVariant
 from setlight.moderation.visibility import is_dj_public
 
 READ_FLYER_TASK = "read_flyer"
@@ -59,7 +59,7 @@ async def get_reading(context: Context, user_id: UUID, media_id: UUID) -> FlyerR
 
 async def run_reading(context: Context, media_id: UUID) -> None:
     try:
-        image_path = get_variant_path(context.settings, media_id, Variant.FULL_IMAGE)
+        image_path = get_public_directory(context.settings, media_id) / MediaVariant.FULL
         names = await read_flyer_names(context, image_path)
     except FlyerReadingError as error:
         reading = FlyerReading(
