@@ -64,7 +64,9 @@ def test_arbitrary_content_yields_no_event(content):
 @given(
     days,
     clock_times,
-    st.sampled_from(["%Y-%m-%dT%H:%M:%S", "%d.%m.%Y %H.%M", "%b %d, %Y %I:%M %p", "%d/%m/%Y %H:%M"]),
+    st.sampled_from(
+        ["%Y-%m-%dT%H:%M:%S", "%d.%m.%Y %H.%M", "%b %d, %Y %I:%M %p", "%d/%m/%Y %H:%M"]
+    ),
 )
 def test_date_spelling_round_trips(day, clock_time, pattern):
     text = datetime.combine(day, clock_time).strftime(pattern)

@@ -39,7 +39,10 @@ async def find_matching_event(
     ]
     return min(
         matches,
-        key=lambda event: (not _has_common_details(listing, event), abs(event.starts_at - starts_at)),
+        key=lambda event: (
+            not _has_common_details(listing, event),
+            abs(event.starts_at - starts_at),
+        ),
         default=None,
     )
 

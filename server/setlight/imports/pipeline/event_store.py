@@ -78,7 +78,9 @@ class EventStore:
             .where(ImportRecord.source_id == self._source_id, Event.starts_at > self._context.now)
         )
         for record in records.all():
-            if record.key in refused_keys or (kept_keys is not None and record.key not in kept_keys):
+            if record.key in refused_keys or (
+                kept_keys is not None and record.key not in kept_keys
+            ):
                 await self._delete_record(record, await self._load_event(record.event_id))
 
     def _is_still_same_event(
@@ -118,7 +120,9 @@ class EventStore:
             has_changed |= event_writer.write_lineup(
                 self._context, event, listing, is_primary=record.is_primary
             )
-        has_changed |= _remove_unlisted_djs(event, set(record.dj_ids) - listed_dj_ids, other_records)
+        has_changed |= _remove_unlisted_djs(
+            event, set(record.dj_ids) - listed_dj_ids, other_records
+        )
         record.dj_ids = sorted(listed_dj_ids)
         return has_changed
 
