@@ -639,12 +639,29 @@ def upgrade() -> None:
         "linked_source",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("dj_id", sa.Uuid(), nullable=False),
-        sa.Column("url", sa.Text(), nullable=False),
-        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("file_content", sa.LargeBinary(), nullable=True),
+        sa.Column("is_own_schedule", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "state",
-            sa.Enum("ok", "failing", name="sourcestate", native_enum=False, length=40),
+            sa.Enum("pending", "ok", "failing", name="sourcestate", native_enum=False, length=40),
             nullable=False,
+        ),
+        sa.Column("is_syncing", sa.Boolean(), nullable=False),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failing_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("is_unsupported", sa.Boolean(), nullable=False),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("etag", sa.Text(), nullable=True),
+        sa.Column("last_modified", sa.Text(), nullable=True),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.CheckConstraint(
+            "(url IS NULL) <> (file_name IS NULL)", name=op.f("ck_linked_source_url_or_file")
         ),
         sa.ForeignKeyConstraint(
             ["dj_id"], ["dj.id"], name=op.f("fk_linked_source_dj_id"), ondelete="CASCADE"
@@ -732,6 +749,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_clip_media_id"), "clip", ["media_id"], unique=True)
     op.create_table(
+        "import_record",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.Column("dj_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["event.id"], name=op.f("fk_import_record_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_id"],
+            ["linked_source.id"],
+            name=op.f("fk_import_record_source_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_record")),
+        sa.UniqueConstraint("key", name=op.f("uq_import_record_key")),
+    )
+    op.create_index(op.f("ix_import_record_event_id"), "import_record", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_import_record_source_id"), "import_record", ["source_id"], unique=False
+    )
+    op.create_table(
         "lineup_slot",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -803,6 +844,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_lineup_slot_event_id_dj_id"), table_name="lineup_slot")
     op.drop_index(op.f("ix_lineup_slot_dj_id_event_ends_at_event_id"), table_name="lineup_slot")
     op.drop_table("lineup_slot")
+    op.drop_index(op.f("ix_import_record_source_id"), table_name="import_record")
+    op.drop_index(op.f("ix_import_record_event_id"), table_name="import_record")
+    op.drop_table("import_record")
     op.drop_index(op.f("ix_clip_media_id"), table_name="clip")
     op.drop_index("ix_clip_live", table_name="clip", postgresql_where=sa.text("status = 'live'"))
     op.drop_index(op.f("ix_clip_event_id"), table_name="clip")
