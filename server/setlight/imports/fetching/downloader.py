@@ -1,4 +1,4 @@
-"""Downloads through a `PageFetcher`: redirects, robots.txt, conditional requests and the timeout."""
+"""Downloads through a `PageFetcher`: redirects, robots.txt, conditional requests, the timeout."""
 
 import asyncio
 from collections.abc import Mapping

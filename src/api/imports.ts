@@ -1,0 +1,165 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import type {LocalFile} from '../services/files';
+import {useServices} from '../services/ServicesProvider';
+import {ApiError} from './apiError';
+import {
+  createLinkedSource,
+  deleteLinkedSource,
+  getFlyerReading,
+  listLinkedSourceEvents,
+  listLinkedSources,
+  startFlyerReading,
+  syncLinkedSource,
+  updateLinkedSource,
+  uploadCalendarFile,
+  type LinkedSourceCreate,
+  type LinkedSourceResponse as LinkedSource,
+  type Period,
+} from './generated';
+import {queryKeys} from './queryKeys';
+import {usePagedQuery} from './usePagedQuery';
+
+export type {LinkedSource};
+
+// The socket announces a finished sync; polling covers a lost message.
+const SYNC_POLL_INTERVAL_MS = 4000;
+const FLYER_POLL_INTERVAL_MS = 700;
+const MAX_FLYER_POLL_COUNT = 90;
+
+export function useLinkedSources(djId: string) {
+  return useQuery({
+    queryKey: queryKeys.linkedSources.list({djId}),
+    queryFn: async ({signal}) =>
+      (await listLinkedSources({djId}, {signal})).items,
+    refetchInterval: query =>
+      query.state.data?.some(source => source.isSyncing)
+        ? SYNC_POLL_INTERVAL_MS
+        : false,
+  });
+}
+
+export function useLinkedSourceEvents(source: LinkedSource, period: Period) {
+  return usePagedQuery({
+    queryKey: queryKeys.linkedSources.part(source.id, 'events', {
+      period,
+      lastSyncAt: source.lastSyncAt,
+    }),
+    fetchPage: (cursor, signal) =>
+      listLinkedSourceEvents(source.id, {period, cursor}, {signal}),
+  });
+}
+
+export function useLinkSourceUrl() {
+  return useSourceMutation((body: LinkedSourceCreate) =>
+    createLinkedSource(body),
+  );
+}
+
+interface CalendarUpload {
+  djId: string;
+  file: LocalFile;
+  /** The name of an existing source replaces that source's file. */
+  fileName: string;
+  isOwnSchedule: boolean;
+}
+
+export function useUploadCalendarFile() {
+  const {files} = useServices();
+  return useSourceMutation(async ({file, ...params}: CalendarUpload) =>
+    uploadCalendarFile({file: await files.createUploadPart(file)}, params),
+  );
+}
+
+export function useSyncSource(sourceId: string) {
+  return useSourceMutation<void>(() => syncLinkedSource(sourceId));
+}
+
+export function useSetOwnSchedule(sourceId: string) {
+  return useSourceMutation((isOwnSchedule: boolean) =>
+    updateLinkedSource(sourceId, {isOwnSchedule}),
+  );
+}
+
+export function useRemoveSource({id, djId}: LinkedSource) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => deleteLinkedSource(id),
+    onSuccess: () =>
+      updateSources(queryClient, djId, sources =>
+        sources.filter(source => source.id !== id),
+      ),
+  });
+}
+
+export interface FlyerLineup {
+  /** The known DJs on the flyer, one a line. */
+  lineupText: string;
+  /** Legible text that matches no DJ: a newcomer, the party or the venue. */
+  otherNames: string[];
+}
+
+/** Takes the media id of a flyer, and resolves when the worker has read it. */
+export function useReadFlyerLineup() {
+  return useMutation({mutationFn: readFlyerLineup});
+}
+
+async function readFlyerLineup(mediaId: string): Promise<FlyerLineup> {
+  let reading = await startFlyerReading({mediaId});
+  for (
+    let pollCount = 0;
+    reading.state === 'pending' && pollCount < MAX_FLYER_POLL_COUNT;
+    pollCount++
+  ) {
+    await new Promise<void>(resolve =>
+      setTimeout(resolve, FLYER_POLL_INTERVAL_MS),
+    );
+    reading = await getFlyerReading(mediaId);
+  }
+  if (reading.state !== 'done') {
+    throw new ApiError({
+      code: 'flyer_unreadable',
+      message:
+        reading.errorMessage ??
+        'Reading the flyer is taking too long. Try again, or type the lineup.',
+      status: 422,
+    });
+  }
+  return {
+    lineupText: reading.djNames.join('\n'),
+    otherNames: reading.otherNames,
+  };
+}
+
+function useSourceMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<LinkedSource>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: saved =>
+      updateSources(queryClient, saved.djId, sources =>
+        sources.some(source => source.id === saved.id)
+          ? sources.map(source => (source.id === saved.id ? saved : source))
+          : [...sources, saved],
+      ),
+  });
+}
+
+/** Also refetches, because a sync can finish before its response arrives. */
+function updateSources(
+  queryClient: QueryClient,
+  djId: string,
+  update: (sources: LinkedSource[]) => LinkedSource[],
+) {
+  const queryKey = queryKeys.linkedSources.list({djId});
+  queryClient.setQueryData<LinkedSource[]>(queryKey, (sources = []) =>
+    update(sources),
+  );
+  queryClient.invalidateQueries({queryKey});
+}
