@@ -12,7 +12,6 @@ interface Fixtures {
 
 export const test = baseTest.extend<Fixtures>({
   // Playwright reads a fixture's dependencies from this destructuring pattern.
-  // eslint-disable-next-line no-empty-pattern
   baseURL: ({}, use) => use(process.env.E2E_PREVIEW_URL),
 
   page: async ({page}, use) => {

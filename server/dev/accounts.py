@@ -1,5 +1,7 @@
 """Accounts that exist without an email or Apple sign-in."""
 
+from pydantic import Field
+
 from setlight.accounts.models import Role, User
 from setlight.accounts.schemas import MeUpdate
 from setlight.accounts.service import grant_role, update_user
@@ -12,7 +14,7 @@ from setlight.genres.reference_data import get_genre_id
 class OnboardedProfile(ApiModel):
     city_name: str
     genre_names: list[str]
-    roles: list[Role] = []
+    roles: list[Role] = Field(default_factory=list)
 
 
 async def complete_onboarding(context: Context, user: User, profile: OnboardedProfile) -> None:

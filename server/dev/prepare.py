@@ -9,9 +9,13 @@ from redis import Redis, RedisError
 
 from dev.databases import create_database_if_missing
 from dev.demo.loader import load_demo_data
+from dev.dependencies import create_fake_dependencies
 from dev.settings import DevSettings
+from setlight.core.clock import SystemClock
+from setlight.core.resources import open_resources
 from setlight.core.settings import Settings
 from setlight.migration import migrate_database
+from setlight.models import register_models
 
 _REDIS_TIMEOUT_SECONDS = 5
 
@@ -48,7 +52,10 @@ async def prepare_database(settings: Settings) -> None:
             f"Cannot connect to PostgreSQL. Start it, or set DATABASE_URL. ({error})"
         ) from error
     await migrate_database(settings.database_url)
-    await load_demo_data(settings)
+    register_models()
+    dependencies = create_fake_dependencies(settings, SystemClock())
+    async with open_resources(settings, dependencies) as resources:
+        await load_demo_data(resources)
 
 
 if __name__ == "__main__":

@@ -1,6 +1,7 @@
 """The demo accounts that the preview's panel offers."""
 
 from dataclasses import dataclass, field
+from uuid import UUID
 
 from dev.accounts import OnboardedProfile, complete_onboarding
 from setlight.accounts.models import Role, User
@@ -30,3 +31,7 @@ async def create_demo_user(context: Context, account: DemoAccount) -> User:
     user = await get_or_create_user(context, account.email, account.display_name)
     await complete_onboarding(context, user, profile)
     return user
+
+
+async def get_user_id(context: Context, account: DemoAccount) -> UUID:
+    return (await get_or_create_user(context, account.email)).id
