@@ -12,6 +12,7 @@ from setlight.media.ffmpeg_runner import (
     convert_file,
     probe_file,
 )
+from setlight.media.images import write_image_variants
 from setlight.media.urls import MediaVariant
 
 VIDEO_FORMATS = "mov,matroska"
@@ -28,7 +29,7 @@ MAX_REMUX_BIT_RATE = 4_000_000
 REMUX_PROFILES = ("Constrained Baseline", "Baseline", "Main", "High")
 HDR_TRANSFERS = ("arib-std-b67", "smpte2084")
 TRANSCODE_TIMEOUT_SECONDS = 480
-THUMBNAIL_TIMEOUT_SECONDS = 30
+POSTER_TIMEOUT_SECONDS = 30
 
 DAMAGED_VIDEO_MESSAGE = "This video is damaged or incomplete. Export it again or choose another."
 
@@ -115,7 +116,7 @@ def is_compliant(info: VideoInfo) -> bool:
 
 
 def write_clip_variants(source_path: Path, output_directory: Path) -> None:
-    """Write the playable video and its thumbnail; raise `InvalidMediaError` for bad content."""
+    """Write the playable video and its posters; raise `InvalidMediaError` for bad content."""
     source_info = inspect_video(source_path)
     video_path = output_directory / MediaVariant.VIDEO
     try:
@@ -124,7 +125,7 @@ def write_clip_variants(source_path: Path, output_directory: Path) -> None:
         # ffmpeg exits with status 0 on a truncated file, after writing the part that exists.
         if written_seconds < _get_picture_duration(source_info) - MAX_MISSING_SECONDS:
             raise InvalidMediaError(DAMAGED_VIDEO_MESSAGE)
-        _write_thumbnail(video_path, written_seconds, output_directory / MediaVariant.THUMB)
+        _write_posters(video_path, written_seconds)
     except FfmpegTimeoutError as error:
         raise InvalidMediaError(
             "Processing took too long. Try again or post it in 1080p."
@@ -155,16 +156,20 @@ def _build_encoder_options(video: Stream) -> Options:
     return {"vf": ",".join([SCALE_FILTER, *tone_mapping, "format=yuv420p"]), **ENCODER_OPTIONS}
 
 
-def _write_thumbnail(video_path: Path, duration_seconds: float, output_path: Path) -> None:
-    """Write the frame at 1 s, since many clips fade in from black."""
+def _write_posters(video_path: Path, duration_seconds: float) -> None:
+    """Write both image sizes of the frame at 1 s, since many clips fade in from black."""
+    frame_path = video_path.with_name("frame.png")
     convert_file(
         video_path,
-        output_path,
+        frame_path,
         formats=VIDEO_FORMATS,
         stream_selectors=["V:0"],
         input_options={"ss": 1 if duration_seconds >= 2 else 0},
-        output_options={"frames:v": 1, "q:v": 5},
-        timeout_seconds=THUMBNAIL_TIMEOUT_SECONDS,
+        output_options={"frames:v": 1, "compression_level": 0},
+        timeout_seconds=POSTER_TIMEOUT_SECONDS,
     )
-    if not output_path.exists():
+    if not frame_path.exists():
         raise InvalidMediaError(DAMAGED_VIDEO_MESSAGE)
+    with frame_path.open("rb") as frame_file:
+        write_image_variants(frame_file, video_path.parent)
+    frame_path.unlink()

@@ -105,11 +105,11 @@ def test_header_precedes_samples_for_progressive_playback(source_path):
     assert content.index(b"moov") < content.index(b"mdat")
 
 
-def test_thumbnail_has_the_size_of_the_video(source_path):
-    output_path = convert_video(write_video(source_path, seconds=3))
+def test_poster_and_thumbnail_are_written(source_path):
+    directory = convert_video(write_video(source_path, size="400x800")).parent
 
-    with Image.open(output_path.with_name("thumb.jpg")) as thumbnail:
-        assert thumbnail.size == (64, 96)
+    with Image.open(directory / "full.jpg") as poster, Image.open(directory / "thumb.jpg") as thumb:
+        assert (poster.size, thumb.size) == ((400, 800), (256, 512))
 
 
 def test_video_within_the_tolerance_is_trimmed_to_60_seconds(source_path):
