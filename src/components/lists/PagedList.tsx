@@ -1,5 +1,9 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import type {ReactElement} from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type {ReactElement, Ref} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../theme';
 import {TextButton} from '../controls/TextButton';
@@ -16,6 +20,7 @@ export type PagedQueryState = QueryState<unknown> & {
 };
 
 export type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> & {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQueryState;
   items: readonly Item[] | undefined;
   /** Shown until the first page arrives. */

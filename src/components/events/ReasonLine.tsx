@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../basics/AppText';
+import {Icon, type IconName} from '../basics/Icon';
+
+export type Reason = {icon: IconName; text: string};
+
+type ReasonLineProps = {reason: Reason; numberOfLines?: number};
+
+/** Why an event is recommended. */
+export function ReasonLine({reason, numberOfLines = 1}: ReasonLineProps) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name={reason.icon} size={15} color="accentText" />
+      </View>
+      <AppText
+        variant="caption"
+        color="accentText"
+        numberOfLines={numberOfLines}
+        style={styles.text}>
+        {reason.text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', gap: 5},
+  icon: {paddingTop: 1.5},
+  text: {flex: 1},
+});

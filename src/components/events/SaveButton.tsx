@@ -1,0 +1,62 @@
+import type {StyleProp, ViewStyle} from 'react-native';
+import Animated from 'react-native-reanimated';
+import type {EventCard} from '../../api/generated';
+import {useSaveState} from '../../api/library';
+import {sizes} from '../../theme';
+import {useToggleBounce} from '../basics/useToggleBounce';
+import {Button, type ButtonSize, type ButtonVariant} from '../controls/Button';
+import {RoundButton} from '../controls/RoundButton';
+
+type SaveButtonProps = {
+  event: EventCard;
+  appearance?: 'icon' | 'round' | 'button';
+  size?: ButtonSize;
+  /** The variant while the event is not saved. */
+  variant?: ButtonVariant;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function SaveButton({
+  event,
+  appearance = 'icon',
+  size,
+  variant = 'surface',
+  style,
+}: SaveButtonProps) {
+  const {isActive: isSaved, toggle} = useSaveState(event);
+  const {bounceStyle, startBounce} = useToggleBounce(
+    appearance === 'button' ? 1.06 : 1.2,
+  );
+  const buttonProps = {
+    icon: isSaved ? 'bookmark' : 'bookmark-outline',
+    variant: isSaved ? 'tinted' : variant,
+    accessibilityLabel: `${isSaved ? 'Saved' : 'Save'} ${event.title}`,
+    accessibilityHint: isSaved ? 'Removes it from Saved' : undefined,
+    onPress: () => {
+      startBounce();
+      toggle();
+    },
+  } as const;
+
+  return (
+    <Animated.View style={[style, bounceStyle]}>
+      {appearance === 'button' && (
+        <Button
+          {...buttonProps}
+          label={isSaved ? 'Saved' : 'Save'}
+          size={size}
+        />
+      )}
+      {appearance === 'round' && <RoundButton {...buttonProps} />}
+      {appearance === 'icon' && (
+        <RoundButton
+          {...buttonProps}
+          variant="plain"
+          size={sizes.touchTarget}
+          iconSize={24}
+          iconColor={isSaved ? 'accentText' : 'textSecondary'}
+        />
+      )}
+    </Animated.View>
+  );
+}

@@ -1,0 +1,36 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {DjSummary} from '../../api/generated';
+import {useGenreNames} from '../../api/genres';
+import {formatCount, joinDetails} from '../../utils';
+import {Avatar} from '../artwork/Avatar';
+import {ListRow, type ListRowProps} from '../lists/ListRow';
+import {FollowButton} from './FollowButton';
+
+type DjRowProps = Partial<ListRowProps> & {dj: DjSummary};
+
+/** Opens the DJ's profile. `rowProps` replace any part of the default row. */
+export function DjRow({dj, ...rowProps}: DjRowProps) {
+  const navigation = useNavigation();
+  const [genreName] = useGenreNames(dj.genreIds);
+  return (
+    <ListRow
+      isFlush
+      leading={
+        <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={48} />
+      }
+      title={dj.name}
+      subtitle={joinDetails(
+        genreName,
+        dj.followerCount > 0 && formatCount(dj.followerCount, 'follower'),
+      )}
+      trailing={
+        <FollowButton targetType="dj" targetId={dj.id} name={dj.name} />
+      }
+      // `navigate` would replace the params when this row is on another profile.
+      onPress={() =>
+        navigation.dispatch(StackActions.push('DjProfile', {djId: dj.id}))
+      }
+      {...rowProps}
+    />
+  );
+}
