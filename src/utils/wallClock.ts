@@ -54,8 +54,13 @@ export function toInstant(
   const utcReading = Date.parse(`${date}T${time}:00Z`);
   // The offsets a day before and after cover both sides of any change.
   const candidates = [-1, 1].map(dayCount => {
-    const nearbyInstant = new TZDate(utcReading + dayCount * millisecondsInDay, timeZone);
-    return new Date(utcReading + nearbyInstant.getTimezoneOffset() * millisecondsInMinute);
+    const nearbyInstant = new TZDate(
+      utcReading + dayCount * millisecondsInDay,
+      timeZone,
+    );
+    return new Date(
+      utcReading + nearbyInstant.getTimezoneOffset() * millisecondsInMinute,
+    );
   });
   return (
     candidates.find(candidate => toLocalTime(candidate, timeZone) === time) ??

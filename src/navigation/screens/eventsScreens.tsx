@@ -1,3 +1,8 @@
+import {EventDetailScreen} from '../../features/events/EventDetailScreen';
+import {FlyerScreen} from '../../features/events/FlyerScreen';
+import {ClipViewerScreen} from '../../features/feed/ClipViewerScreen';
+import {RootStack} from '../navigators';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +13,14 @@ declare global {
   }
 }
 
-export const eventsScreens = <></>;
+export const eventsScreens = (
+  <>
+    <RootStack.Screen name="EventDetail" component={EventDetailScreen} />
+    <RootStack.Screen name="ClipViewer" component={ClipViewerScreen} />
+    <RootStack.Screen
+      name="Flyer"
+      component={FlyerScreen}
+      options={{animation: 'fade'}}
+    />
+  </>
+);

@@ -1,0 +1,62 @@
+import {useNavigation} from '@react-navigation/native';
+import compact from 'lodash/compact';
+import {useState} from 'react';
+import type {EventCard} from '../../../api/generated';
+import {ActionSheet, RoundButton, type SheetAction} from '../../../components';
+import {hasEventEnded} from '../../../components/events/eventText';
+import {useAddToCalendar} from '../../../components/sharing/useAddToCalendar';
+import {useNow} from '../../../utils';
+
+type EventMenuProps = {event: EventCard; isOwner: boolean};
+
+export function EventMenu({event, isOwner}: EventMenuProps) {
+  const navigation = useNavigation();
+  const addToCalendar = useAddToCalendar();
+  const now = useNow();
+  const [isOpen, setIsOpen] = useState(false);
+  const eventId = event.id;
+  const isUpcoming = event.status === 'published' && !hasEventEnded(event, now);
+  const hasSetTimes = event.lineup.some(slot => slot.setStart);
+
+  const actions = compact<SheetAction>([
+    isOwner && {
+      label: 'Edit event',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('EventEditor', {eventId}),
+    },
+    isUpcoming &&
+      hasSetTimes && {
+        label: 'Set times',
+        icon: 'clock-outline',
+        onPress: () => navigation.navigate('Tonight', {eventId}),
+      },
+    isUpcoming && {
+      label: 'Add to calendar',
+      icon: 'calendar-plus',
+      onPress: () => addToCalendar(eventId),
+    },
+    {
+      label: `More at ${event.venue.name}`,
+      icon: 'map-marker-outline',
+      onPress: () =>
+        navigation.navigate('VenueProfile', {venueId: event.venue.id}),
+    },
+  ]);
+
+  return (
+    <>
+      <RoundButton
+        icon="dots-horizontal"
+        accessibilityLabel="More options"
+        variant="overlay"
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={event.title}
+        actions={actions}
+      />
+    </>
+  );
+}

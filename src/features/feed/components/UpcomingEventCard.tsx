@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {EventCard} from '../../../api/generated';
+import {AppText, Button, Card, Touchable} from '../../../components';
+import {EventFlyer} from '../../../components/events/EventFlyer';
+import {
+  formatEventStart,
+  formatEventVenue,
+  hasEventEnded,
+  isEventTonight,
+} from '../../../components/events/eventText';
+import {LineupAvatars} from '../../../components/events/LineupAvatars';
+import {SaveButton} from '../../../components/events/SaveButton';
+import {useSelectedCity} from '../../../offline/preferences';
+import {colors, spacing} from '../../../theme';
+import {joinDetails, useNow} from '../../../utils';
+
+/** Memoized, because its page renders on each playback progress event. */
+export const UpcomingEventCard = memo(function UpcomingEventCardContent({
+  event,
+}: {
+  event: EventCard;
+}) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const {city} = useSelectedCity();
+  const isNarrow = useWindowDimensions().width < 380;
+  const isTonight = isEventTonight(event, now);
+  const openEvent = (section?: 'lineup') =>
+    navigation.navigate('EventDetail', {eventId: event.id, section});
+
+  // A cached page can outlive its event.
+  if (hasEventEnded(event, now)) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-hidden focusable={false} onPress={() => openEvent()}>
+        <EventFlyer event={event} width={84} />
+      </Touchable>
+      <View style={styles.content}>
+        <Touchable onPress={() => openEvent()} style={styles.text}>
+          <AppText
+            variant="overline"
+            color={isTonight ? 'secondaryAccentText' : 'accentText'}>
+            {joinDetails('Next gig', isTonight && 'Tonight')}
+          </AppText>
+          <AppText variant="heading" numberOfLines={1}>
+            {event.title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {joinDetails(
+              formatEventStart(event),
+              formatEventVenue(event, city?.id),
+            )}
+          </AppText>
+        </Touchable>
+        <View style={styles.actions}>
+          <Button
+            label="Lineup"
+            variant="neutral"
+            size="small"
+            onPress={() => openEvent('lineup')}
+            style={styles.action}>
+            {!isNarrow && <LineupAvatars event={event} size={24} />}
+          </Button>
+          <SaveButton
+            event={event}
+            appearance="button"
+            size="small"
+            variant="primary"
+            style={styles.action}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.buttonGap,
+    borderColor: colors.borderStrong,
+  },
+  content: {flex: 1, justifyContent: 'space-between', gap: spacing.sm},
+  text: {gap: 2, paddingTop: 2},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  action: {flexGrow: 1},
+});

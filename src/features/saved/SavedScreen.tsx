@@ -1,0 +1,136 @@
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {useLibrary} from '../../api/library';
+import {usePastSavedEvents} from '../../api/saved';
+import {useUpcomingSavedEvents} from '../../api/savedEvents';
+import {
+  DateSeparator,
+  EmptyState,
+  PagedList,
+  Screen,
+  SectionHeader,
+} from '../../components';
+import {EventListSkeleton} from '../../components/events/EventListSkeleton';
+import {EventRow} from '../../components/events/EventRow';
+import {SyncBadge} from '../../components/events/SyncBadge';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
+import {TabHeader} from '../../components/shell/TabHeader';
+import {spacing} from '../../theme';
+import {useNow} from '../../utils';
+import {PastEventsToggle} from './components/PastEventsToggle';
+import {TonightCard} from './components/TonightCard';
+import {
+  buildSavedEntries,
+  formatNightsAhead,
+  type SavedEntry,
+} from './savedEntries';
+
+export function SavedScreen() {
+  const now = useNow();
+  const upcomingQuery = useUpcomingSavedEvents();
+  const pastQuery = usePastSavedEvents();
+  const {savedEventIds} = useLibrary();
+  const [isPastExpanded, setIsPastExpanded] = useState(false);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const entries = buildSavedEntries({
+    upcomingEvents: upcomingQuery.events,
+    pastEvents: pastQuery.items,
+    isPastExpanded,
+    now,
+  });
+  const listQuery = {
+    ...(isPastExpanded && pastQuery),
+    data: upcomingQuery.data,
+    error: upcomingQuery.error,
+    refetch: () => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()]),
+  };
+
+  function renderEntry({item}: {item: SavedEntry}) {
+    switch (item.type) {
+      case 'tonightHeader':
+        return (
+          <DateSeparator
+            nightDate={item.event.nightDate}
+            timeZone={item.event.timeZone}
+          />
+        );
+      case 'tonight':
+        return <TonightCard event={item.event} />;
+      case 'upcomingHeader':
+        return (
+          <SectionHeader
+            title="Coming up"
+            style={entries[0] !== item && styles.headerAfterCard}
+          />
+        );
+      case 'row':
+        return (
+          <EventRow event={item.event} size="medium">
+            <SyncBadge event={item.event} />
+          </EventRow>
+        );
+      case 'empty':
+        return <EmptySaved />;
+      case 'pastToggle':
+        return (
+          <PastEventsToggle
+            events={item.events}
+            totalCount={
+              pastQuery.hasNextPage
+                ? savedEventIds.length - upcomingQuery.events.length
+                : item.events.length
+            }
+            isExpanded={isPastExpanded}
+            onToggle={() => setIsPastExpanded(!isPastExpanded)}
+          />
+        );
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Saved"
+          overline={formatNightsAhead(upcomingQuery.events)}
+        />
+      }>
+      {entries.length > 0 && (
+        <OfflineBanner query={upcomingQuery} style={styles.banner} />
+      )}
+      <PagedList
+        ref={listRef}
+        query={listQuery}
+        items={entries}
+        renderItem={renderEntry}
+        keyExtractor={entry => entry.key}
+        getItemType={entry => entry.type}
+        skeleton={<EventListSkeleton />}
+        empty={<EmptySaved />}
+      />
+    </Screen>
+  );
+}
+
+function EmptySaved() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="bookmark-outline"
+      title="No nights lined up"
+      message="Save an event to keep its address and set times here, even with no signal."
+      action={{
+        label: 'Browse events',
+        onPress: () => navigation.navigate('Tabs', {screen: 'Events'}),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.md, marginHorizontal: spacing.gutter},
+  headerAfterCard: {paddingTop: spacing.sm},
+});

@@ -1,0 +1,76 @@
+import differenceBy from 'lodash/differenceBy';
+import partition from 'lodash/partition';
+import uniqBy from 'lodash/uniqBy';
+import type {EventCard} from '../../api/generated';
+import {isEventTonight} from '../../components/events/eventText';
+import {formatCount} from '../../utils';
+
+export type SavedEntry = {key: string} & (
+  | {type: 'tonightHeader' | 'tonight' | 'row'; event: EventCard}
+  | {type: 'upcomingHeader' | 'empty'}
+  | {type: 'pastToggle'; events: EventCard[]}
+);
+
+type SavedEntriesInput = {
+  /** Sorted by start. */
+  upcomingEvents: EventCard[];
+  pastEvents: EventCard[];
+  isPastExpanded: boolean;
+  now: Date;
+};
+
+/** The rows of Saved: tonight, later events, then the collapsible past. */
+export function buildSavedEntries({
+  upcomingEvents,
+  pastEvents,
+  isPastExpanded,
+  now,
+}: SavedEntriesInput): SavedEntry[] {
+  const [tonightEvents, laterEvents] = partition(upcomingEvents, event =>
+    isEventTonight(event, now),
+  );
+  // The two lists overlap when the device's clock is behind the server's.
+  const endedEvents = differenceBy(pastEvents, upcomingEvents, 'id');
+  const entries: SavedEntry[] = [];
+
+  if (tonightEvents.length > 0) {
+    entries.push(
+      {type: 'tonightHeader', key: 'tonightHeader', event: tonightEvents[0]},
+      ...createEventEntries('tonight', tonightEvents),
+    );
+  }
+  if (laterEvents.length > 0) {
+    entries.push(
+      {type: 'upcomingHeader', key: 'upcomingHeader'},
+      ...createEventEntries('row', laterEvents),
+    );
+  }
+  if (endedEvents.length > 0) {
+    if (upcomingEvents.length === 0) {
+      entries.push({type: 'empty', key: 'empty'});
+    }
+    entries.push(
+      {type: 'pastToggle', key: 'pastToggle', events: endedEvents},
+      ...createEventEntries('row', isPastExpanded ? endedEvents : []),
+    );
+  }
+  return entries;
+}
+
+function createEventEntries(
+  type: 'tonight' | 'row',
+  events: EventCard[],
+): SavedEntry[] {
+  return events.map(event => ({type, key: event.id, event}));
+}
+
+/** "4 nights ahead". Cancelled events do not count. */
+export function formatNightsAhead(events: EventCard[]): string {
+  const nightCount = uniqBy(
+    events.filter(event => event.status !== 'cancelled'),
+    'nightDate',
+  ).length;
+  return nightCount > 0
+    ? `${formatCount(nightCount, 'night')} ahead`
+    : 'Your nights';
+}
