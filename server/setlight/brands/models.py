@@ -20,7 +20,10 @@ class Brand(NamedModel, Base):
     __table_args__ = (
         define_trigram_index("brand", "search_name"),
         Index(
-            "ix_brand_rank", text("follower_count DESC"), "id", postgresql_include=["search_name"]
+            "ix_brand_rank",
+            text("follower_count DESC"),
+            "id",
+            postgresql_include=["search_name", "owner_id", "removed_at"],
         ),
     )
 

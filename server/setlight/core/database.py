@@ -62,12 +62,13 @@ def define_foreign_key(
     )
 
 
-def define_trigram_index(table_name: str, column_name: str) -> Index:
+def define_trigram_index(table_name: str, column_name: str, **index_options: Any) -> Index:
     return Index(
         f"ix_{table_name}_{column_name}_trigram",
         column_name,
         postgresql_using="gin",
         postgresql_ops={column_name: "gin_trgm_ops"},
+        **index_options,
     )
 
 

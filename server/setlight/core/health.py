@@ -19,7 +19,7 @@ async def get_health(context: RequestContext) -> Health:
     """Answer 200 while PostgreSQL answers. A Redis outage only delays background work."""
     await context.session.execute(select(1))
     try:
-        await context.redis.execute_command("PING")
+        await context.redis.time()
     except RedisError:
         return Health(is_redis_available=False)
     return Health(is_redis_available=True)

@@ -44,7 +44,7 @@ async def open_resources(
         f"async+{settings.redis_url}",
         implementation="redispy",
         key_prefix=f"{settings.redis_prefix}rate-limit",
-        connection_pool=redis.connection_pool,
+        connection_pool=redis.connection_pool,  # type: ignore[arg-type]  # missing from its hints
     )
     celery = create_celery_client(settings)
     try:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Computed, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from setlight.core.database import Base, PrimaryKey, define_foreign_key, define_trigram_index
@@ -16,12 +16,22 @@ class Dj(NamedModel, Base):
         define_trigram_index("dj", "search_name"),
         Index("ix_dj_search_aliases", "search_aliases", postgresql_using="gin"),
         Index("ix_dj_genre_ids", "genre_ids", postgresql_using="gin"),
-        Index("ix_dj_rank", text("follower_count DESC"), "id", postgresql_include=["search_name"]),
+        define_trigram_index("dj", "search_text"),
+        Index(
+            "ix_dj_rank",
+            text("follower_count DESC"),
+            "id",
+            postgresql_include=["search_text", "claimed_by", "draft_owner_id", "removed_at"],
+        ),
     )
 
     id: Mapped[PrimaryKey]
     aliases: Mapped[list[str]] = mapped_column(default=list)
     search_aliases: Mapped[list[str]] = mapped_column(default=list)
+    # The normalized name and aliases, each between two newlines.
+    search_text: Mapped[str] = mapped_column(
+        Computed("join_lines(array_prepend(search_name, search_aliases))", persisted=True)
+    )
     bio: Mapped[str] = mapped_column(default="")
     photo_media_id: Mapped[UUID | None] = define_foreign_key("media", "SET NULL")
     genre_ids: Mapped[list[UUID]] = mapped_column(default=list)

@@ -21,7 +21,7 @@ class DjSummary(ApiModel):
     is_claimed: bool
 
 
-def build_dj_summary(dj: type[Dj] = Dj, **extra_fields: Expression) -> ColumnElement[Any]:
+def build_dj_summary(dj: type[Dj] = Dj, /, **extra_fields: Expression) -> ColumnElement[Any]:
     return build_json_object(
         id=dj.id,
         name=dj.name,

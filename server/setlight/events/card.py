@@ -68,7 +68,9 @@ class EventCard(ApiModel):
     lineup: list[CardSlot]
 
 
-def build_event_card(event: type[Event] = Event, **extra_fields: Expression) -> ColumnElement[Any]:
+def build_event_card(
+    event: type[Event] = Event, /, **extra_fields: Expression
+) -> ColumnElement[Any]:
     """Build the JSON of `EventCard` for `event`, which is in the enclosing query's FROM clause."""
     city = aliased(City)
     return build_json_object(

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
-from setlight.core.database import Base, PrimaryKey, define_foreign_key
+from setlight.core.database import Base, PrimaryKey, define_foreign_key, define_trigram_index
 from setlight.core.text import normalize_name
 from setlight.events.nights import get_night_date
 from setlight.venues.models import Venue
@@ -13,6 +13,7 @@ from setlight.venues.models import Venue
 MAX_EVENT_DURATION = timedelta(hours=24)
 
 _IS_PUBLISHED = text("status = 'published'")
+_IS_NOT_ARCHIVED = text("NOT is_archived")
 
 
 class EventStatus(StrEnum):
@@ -41,9 +42,11 @@ class Event(Base):
             "ends_at > starts_at AND ends_at - starts_at <= interval '24 hours'", name="duration"
         ),
         UniqueConstraint("id", "ends_at"),
-        # There is no index on `starts_at` alone, which the planner would prefer to these two.
+        # No index on `starts_at` alone covers all events: the planner would prefer it to these two.
         Index("ix_event_city_start", "city_id", "starts_at", "id", postgresql_where=_IS_PUBLISHED),
         Index("ix_event_city_night", "city_id", "night_date", postgresql_where=_IS_PUBLISHED),
+        Index("ix_event_unarchived_start", "starts_at", "id", postgresql_where=_IS_NOT_ARCHIVED),
+        define_trigram_index("event", "search_name", postgresql_where=_IS_NOT_ARCHIVED),
         Index(None, "venue_id", "starts_at", "id"),
         Index(None, "brand_id", "starts_at", "id"),
         Index(None, "created_by", "starts_at", "id"),
@@ -76,6 +79,8 @@ class Event(Base):
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     night_date: Mapped[date]
+    # A periodic task sets it after the event has ended, which drops it from the search indexes.
+    is_archived: Mapped[bool] = mapped_column(default=False)
 
     is_start_time_known: Mapped[bool] = mapped_column(default=True)
     is_end_estimated: Mapped[bool] = mapped_column(default=False)
@@ -100,6 +105,7 @@ class Event(Base):
         self.starts_at = starts_at
         self.ends_at = ends_at
         self.night_date = get_night_date(starts_at, venue.city.tz)
+        self.is_archived = False
 
 
 class LineupSlot(Base):

@@ -50,7 +50,8 @@ async def _insert_follow(
     target_id: UUID,
     owner_id: UUID | None,
 ) -> None:
-    if owner_id and await context.session.get(Block, (user_id, owner_id)):
+    block = select(Block).filter_by(user_id=user_id, blocked_user_id=owner_id)
+    if await context.session.scalar(select(block.exists())):
         raise ConflictError("You’ve blocked this account. Unblock it in Settings to follow.")
     await context.session.execute(
         insert(model)

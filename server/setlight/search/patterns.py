@@ -1,0 +1,52 @@
+"""Turns a normalized query into the SQL patterns that match names."""
+
+import re
+
+from setlight.core.text import escape_like_pattern
+
+MIN_QUERY_LENGTH = 2
+MIN_TYPO_QUERY_LENGTH = 4
+
+_TRIGRAM_LENGTH = 3
+
+
+def build_match_patterns(query: str) -> dict[str, str]:
+    """Return LIKE patterns for a single name, and with `line_` for one name per line."""
+    text = escape_like_pattern(query)
+    return {
+        "exact": text,
+        "prefix": f"{text}%",
+        "line_exact": f"%\n{text}\n%",
+        "line_prefix": f"%\n{text}%",
+        # The trigram index finds a shorter text only at the start of a word.
+        "substring": f"%{text}%" if len(query) >= _TRIGRAM_LENGTH else f"% {text}%",
+    }
+
+
+def build_typo_patterns(query: str) -> dict[str, str]:
+    """Return a regular expression for a word that starts with `query` after one edit.
+
+    One edit leaves the head or the tail of `query` intact. The LIKE patterns for those parts
+    let the trigram index select the candidates.
+    """
+    head_length = max(1, min(len(query) - 1 - _TRIGRAM_LENGTH, (len(query) - 1) // 2))
+    head = escape_like_pattern(query[:head_length])
+    tail = escape_like_pattern(query[min(head_length + 1, len(query) - _TRIGRAM_LENGTH) :])
+    return {
+        "prefix": f"{head}%",
+        "line_prefix": f"%\n{head}%",
+        "word_prefix": f"% {head}%",
+        "substring": f"%{tail}%",
+        "regex": rf"(^|\s)({'|'.join(_list_edits(query))})",
+    }
+
+
+def _list_edits(query: str) -> list[str]:
+    edits = []
+    for index in range(len(query)):
+        before, rest = re.escape(query[:index]), query[index:]
+        wrong_or_extra_character = f"{before}.?{re.escape(rest[1:])}"
+        missing_character = f"{before}.{re.escape(rest)}"
+        swapped_characters = before + re.escape(rest[1:2] + rest[0] + rest[2:])
+        edits += [wrong_or_extra_character, missing_character, swapped_characters]
+    return edits

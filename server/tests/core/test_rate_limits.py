@@ -1,0 +1,19 @@
+import pytest
+
+from setlight.core.errors import ApiError
+from setlight.core.rate_limits import RateLimit, enforce_rate_limit
+
+LIMIT = RateLimit("reports", max_per_hour=1)
+
+
+async def test_use_past_the_limit_is_refused_with_the_limit(context):
+    await enforce_rate_limit(context, LIMIT, "first")
+
+    with pytest.raises(ApiError, match=r"429.*1 reports an hour"):
+        await enforce_rate_limit(context, LIMIT, "first")
+
+
+async def test_keys_are_counted_separately(context):
+    await enforce_rate_limit(context, LIMIT, "first")
+
+    assert await enforce_rate_limit(context, LIMIT, "second") is None
