@@ -369,7 +369,7 @@ def upgrade() -> None:
         "brand",
         [sa.literal_column("follower_count DESC"), "id"],
         unique=False,
-        postgresql_include=["search_name"],
+        postgresql_include=["search_name", "owner_id", "removed_at"],
     )
     op.create_index(
         "ix_brand_search_name_trigram",
@@ -384,6 +384,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("aliases", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_aliases", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("join_lines(array_prepend(search_name, search_aliases))", persisted=True),
+            nullable=False,
+        ),
         sa.Column("bio", sa.Text(), nullable=False),
         sa.Column("photo_media_id", sa.Uuid(), nullable=True),
         sa.Column("genre_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
@@ -418,7 +424,7 @@ def upgrade() -> None:
         "dj",
         [sa.literal_column("follower_count DESC"), "id"],
         unique=False,
-        postgresql_include=["search_name"],
+        postgresql_include=["search_text", "claimed_by", "draft_owner_id", "removed_at"],
     )
     op.create_index(
         "ix_dj_search_aliases", "dj", ["search_aliases"], unique=False, postgresql_using="gin"
@@ -431,6 +437,14 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_dj_search_text_trigram",
+        "dj",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "brand_follow",
@@ -575,6 +589,7 @@ def upgrade() -> None:
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("night_date", sa.Date(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
         sa.Column("is_start_time_known", sa.Boolean(), nullable=False),
         sa.Column("is_end_estimated", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
@@ -629,6 +644,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_event_flyer_media_id"), "event", ["flyer_media_id"], unique=False)
+    op.create_index(
+        "ix_event_search_name_trigram",
+        "event",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.create_index(
+        "ix_event_unarchived_start",
+        "event",
+        ["starts_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_archived"),
+    )
     op.create_index(
         op.f("ix_event_venue_id_starts_at_id"),
         "event",
@@ -860,6 +891,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_linked_source_dj_id"), table_name="linked_source")
     op.drop_table("linked_source")
     op.drop_index(op.f("ix_event_venue_id_starts_at_id"), table_name="event")
+    op.drop_index(
+        "ix_event_unarchived_start", table_name="event", postgresql_where=sa.text("NOT is_archived")
+    )
+    op.drop_index(
+        "ix_event_search_name_trigram",
+        table_name="event",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_where=sa.text("NOT is_archived"),
+    )
     op.drop_index(op.f("ix_event_flyer_media_id"), table_name="event")
     op.drop_index(op.f("ix_event_created_by_starts_at_id"), table_name="event")
     op.drop_index(
@@ -887,6 +928,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_brand_follow_target_id_user_id"), table_name="brand_follow")
     op.drop_table("brand_follow")
     op.drop_index(
+        "ix_dj_search_text_trigram",
+        table_name="dj",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
         "ix_dj_search_name_trigram",
         table_name="dj",
         postgresql_using="gin",
@@ -894,7 +941,11 @@ def downgrade() -> None:
     )
     op.drop_index("ix_dj_search_name", table_name="dj")
     op.drop_index("ix_dj_search_aliases", table_name="dj", postgresql_using="gin")
-    op.drop_index("ix_dj_rank", table_name="dj", postgresql_include=["search_name"])
+    op.drop_index(
+        "ix_dj_rank",
+        table_name="dj",
+        postgresql_include=["search_text", "claimed_by", "draft_owner_id", "removed_at"],
+    )
     op.drop_index(op.f("ix_dj_photo_media_id"), table_name="dj")
     op.drop_index("ix_dj_genre_ids", table_name="dj", postgresql_using="gin")
     op.drop_index(op.f("ix_dj_draft_owner_id"), table_name="dj")
@@ -906,7 +957,11 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
-    op.drop_index("ix_brand_rank", table_name="brand", postgresql_include=["search_name"])
+    op.drop_index(
+        "ix_brand_rank",
+        table_name="brand",
+        postgresql_include=["search_name", "owner_id", "removed_at"],
+    )
     op.drop_index(op.f("ix_brand_owner_id"), table_name="brand")
     op.drop_index(op.f("ix_brand_logo_media_id"), table_name="brand")
     op.drop_table("brand")

@@ -16,6 +16,7 @@ export * from './media.ts';
 export * from './mixes.ts';
 export * from './notifications.ts';
 export * from './saved-events.ts';
+export * from './search.ts';
 export * from './tracks.ts';
 export * from './venues.ts';
 export * from './api.schemas.ts';
