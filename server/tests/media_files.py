@@ -48,3 +48,20 @@ def erase_video_payload(path):
 def read_probe(path):
     command = ["ffprobe", "-v", "error", "-of", "json", "-show_format", "-show_streams", path]
     return json.loads(subprocess.check_output(command))
+
+
+async def post_media(client, kind, content, file_name="upload"):
+    return await client.post("/media", params={"kind": kind}, files={"file": (file_name, content)})
+
+
+async def upload_media(client, kind, content):
+    """Return the `{id, url}` of a successful upload."""
+    response = await post_media(client, kind, content)
+    assert response.status_code == 201, response.text
+    return response.json()
+
+
+def list_stored_files(settings):
+    """Return the paths of all media files, relative to the media directory."""
+    root = settings.media_directory
+    return sorted(str(path.relative_to(root)) for path in root.rglob("*") if path.is_file())

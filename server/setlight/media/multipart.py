@@ -1,4 +1,4 @@
-"""Reads the one file of a multipart request, within the size limit of its kind."""
+"""Reads the one file of a multipart request, within a size limit."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -29,22 +29,25 @@ OPENAPI_REQUEST_BODY = {
 _MULTIPART_OVERHEAD_BYTES = 16 * KILOBYTE
 
 
-def _define_file_limit(plural_name: str, megabytes: int) -> BodyLimit:
+def define_file_limit(plural_name: str, megabytes: int) -> BodyLimit:
     message = f"{plural_name} can be up to {megabytes} MB. Choose a smaller file."
     return BodyLimit(megabytes * MEGABYTE, message)
 
 
-_IMAGE_LIMIT = _define_file_limit("Images", 10)
+_IMAGE_LIMIT = define_file_limit("Images", 10)
 _FILE_LIMITS = {
-    MediaKind.CLIP: _define_file_limit("Clips", 100),
-    MediaKind.TRACK: _define_file_limit("Tracks", 50),
+    MediaKind.CLIP: define_file_limit("Clips", 100),
+    MediaKind.TRACK: define_file_limit("Tracks", 50),
 }
 
 
+def get_file_limit(kind: MediaKind) -> BodyLimit:
+    return _FILE_LIMITS.get(kind, _IMAGE_LIMIT)
+
+
 @asynccontextmanager
-async def open_uploaded_file(request: Request, kind: MediaKind) -> AsyncIterator[BinaryIO]:
+async def open_file_part(request: Request, limit: BodyLimit) -> AsyncIterator[BinaryIO]:
     """Yield the `file` part, which Starlette spools to an anonymous temporary file."""
-    limit = _FILE_LIMITS.get(kind, _IMAGE_LIMIT)
     set_body_limit(request, BodyLimit(limit.max_bytes + _MULTIPART_OVERHEAD_BYTES, limit.message))
     try:
         async with request.form(max_files=1, max_fields=8, max_part_size=KILOBYTE) as form:
