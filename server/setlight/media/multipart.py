@@ -1,7 +1,7 @@
 """Reads the one file of a multipart request, within a size limit."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 from typing import BinaryIO
 
 from fastapi import Request
@@ -41,10 +41,6 @@ _FILE_LIMITS = {
 }
 
 
-def get_file_limit(kind: MediaKind) -> BodyLimit:
-    return _FILE_LIMITS.get(kind, _IMAGE_LIMIT)
-
-
 @asynccontextmanager
 async def open_file_part(request: Request, limit: BodyLimit) -> AsyncIterator[BinaryIO]:
     """Yield the `file` part, which Starlette spools to an anonymous temporary file."""
@@ -59,3 +55,7 @@ async def open_file_part(request: Request, limit: BodyLimit) -> AsyncIterator[Bi
             yield upload.file
     except ClientDisconnect:
         raise InvalidFieldError("file", "The upload was interrupted. Try again.") from None
+
+
+def open_uploaded_file(request: Request, kind: MediaKind) -> AbstractAsyncContextManager[BinaryIO]:
+    return open_file_part(request, _FILE_LIMITS.get(kind, _IMAGE_LIMIT))

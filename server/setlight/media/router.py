@@ -8,7 +8,7 @@ from setlight.core.context import RequestContext
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.media import service
 from setlight.media.models import MediaKind
-from setlight.media.multipart import OPENAPI_REQUEST_BODY, get_file_limit, open_file_part
+from setlight.media.multipart import OPENAPI_REQUEST_BODY, open_uploaded_file
 from setlight.media.schemas import UploadedMedia
 from setlight.media.urls import MediaVariant, get_media_url
 
@@ -44,7 +44,7 @@ async def upload_media(
     await enforce_rate_limit(context, UPLOAD_LIMIT, user_id)
     # Returns the database connection to the pool for the duration of the upload.
     await context.commit()
-    async with open_file_part(request, get_file_limit(kind)) as source:
+    async with open_uploaded_file(request, kind) as source:
         media = await service.store_media(context, user_id, kind, source)
     try:
         await context.commit()
