@@ -1,6 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
-import {getMe, updateMe, type MeUpdate} from './generated';
+import {deleteMe, getMe, updateMe, type MeUpdate} from './generated';
 import {invalidateResources} from './queryClient';
 import {queryKeys} from './queryKeys';
 
@@ -24,4 +24,9 @@ export function useUpdateMe() {
       }
     },
   });
+}
+
+/** Not queued offline: a deletion must not happen later, unasked. */
+export function useDeleteMe() {
+  return useMutation({mutationFn: () => deleteMe()});
 }

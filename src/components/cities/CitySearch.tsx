@@ -24,7 +24,6 @@ type CitySearchProps = {
   /** Listed before the popular cities while the search field is empty. */
   pinnedCity?: CitySummary | null;
   onSelect: (city: CitySummary) => void;
-  onSearchFocus?: () => void;
 };
 
 /** A search field over a list of cities. It needs a scrolling parent. */
@@ -32,7 +31,6 @@ export function CitySearch({
   selectedCity,
   pinnedCity,
   onSelect,
-  onSearchFocus,
 }: CitySearchProps) {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
@@ -79,7 +77,6 @@ export function CitySearch({
         value={searchText}
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={setSearchText}
-        onFocus={onSearchFocus}
       />
       <QueryContent
         query={citiesQuery}

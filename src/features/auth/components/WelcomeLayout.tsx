@@ -1,0 +1,55 @@
+import type {ReactNode} from 'react';
+import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import collage from '../../../assets/images/welcome-collage.jpg';
+import {AppText, Screen, Scrim, Wordmark} from '../../../components';
+import {spacing} from '../../../theme';
+import {useKeyboardHeight} from '../../../utils';
+
+/** The collage takes the height that `children` and the keyboard leave. */
+export function WelcomeLayout({children}: {children: ReactNode}) {
+  const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const paddingBottom = Math.max(
+    isKeyboardOpen ? 0 : insets.bottom + spacing.xs,
+    spacing.lg,
+  );
+
+  return (
+    <Screen isEdgeToEdge>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <View style={[styles.hero, {minHeight: insets.top + spacing.sm}]}>
+          <Image aria-hidden source={collage} style={styles.collage} />
+          <Scrim
+            opacities={[0.72, 0, 0, 0.7, 1]}
+            locations={[0, 0.22, 0.55, 0.85, 1]}
+          />
+        </View>
+        <View style={[styles.form, {paddingBottom}]}>
+          <Wordmark width={isKeyboardOpen ? 146 : 280} />
+          {!isKeyboardOpen && (
+            <View role="heading" accessible style={styles.tagline}>
+              <AppText variant="title">Follow the DJs.</AppText>
+              <AppText variant="title" color="textSecondary">
+                Find the night.
+              </AppText>
+            </View>
+          )}
+          {children}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1},
+  hero: {flex: 1},
+  collage: {position: 'absolute', width: '100%', height: '100%'},
+  form: {gap: spacing.buttonGap, paddingHorizontal: spacing.gutter},
+  tagline: {marginBottom: spacing.md},
+});

@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {getErrorMessage} from '../../../api/apiError';
+import type {CityChoice} from '../../../api/cities';
+import {useUpdateMe} from '../../../api/me';
+import {
+  Banner,
+  Button,
+  ScreenTitle,
+  ScrollScreen,
+  SectionHeader,
+  StickyFooter,
+} from '../../../components';
+import {CitySearch} from '../../../components/cities/CitySearch';
+import {LocateCity} from '../../../components/cities/LocateCity';
+import {spacing} from '../../../theme';
+import {useKeyboardHeight} from '../../../utils';
+import {StepHeader, type StepProps} from './StepHeader';
+
+/** Saving the home city completes the onboarding, which replaces this screen. */
+export function CityStep({onBack}: Pick<StepProps, 'onBack'>) {
+  const updateMe = useUpdateMe();
+  const [choice, setChoice] = useState<CityChoice>();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+
+  function saveHomeCity() {
+    if (choice) {
+      updateMe.mutate({homeCityId: choice.city.id, position: choice.position});
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={<StepHeader step={3} onBack={onBack} />}
+      footer={
+        <StickyFooter>
+          {updateMe.isError && (
+            <Banner tone="danger" title={getErrorMessage(updateMe.error)} />
+          )}
+          <Button
+            label={choice ? `Show me ${choice.city.name}` : 'Choose a city'}
+            isDisabled={!choice}
+            isLoading={updateMe.isPending}
+            onPress={saveHomeCity}
+          />
+        </StickyFooter>
+      }>
+      <View style={isKeyboardOpen && styles.hidden}>
+        <ScreenTitle
+          title="Where do you go out?"
+          subtitle="We use this to show nights near you."
+          style={styles.title}
+        />
+        <LocateCity hasArtwork onLocate={setChoice} />
+        <SectionHeader title="Or choose a city" />
+      </View>
+      <CitySearch
+        selectedCity={choice?.city ?? null}
+        onSelect={city => setChoice({city, position: null})}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {marginBottom: spacing.lg},
+  hidden: {display: 'none'},
+});

@@ -1,0 +1,73 @@
+import times from 'lodash/times';
+import {StyleSheet, View} from 'react-native';
+
+import type {useSuggestedDjs} from '../../../api/suggestions';
+import {
+  EmptyState,
+  PagedList,
+  ScreenTitle,
+  Skeleton,
+  SkeletonGroup,
+} from '../../../components';
+import {radii, spacing} from '../../../theme';
+import {DJ_TILE_ASPECT_RATIO, DjTile} from './DjTile';
+
+const CELL_PADDING = spacing.md / 2;
+
+type SuggestedDjGridProps = {
+  title: string;
+  subtitle: string;
+  query: ReturnType<typeof useSuggestedDjs>;
+};
+
+export function SuggestedDjGrid({
+  title,
+  subtitle,
+  query,
+}: SuggestedDjGridProps) {
+  return (
+    <PagedList
+      query={query}
+      items={query.data?.items}
+      numColumns={2}
+      keyExtractor={dj => dj.id}
+      renderItem={({item: dj}) => (
+        <View style={styles.cell}>
+          <DjTile dj={dj} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <ScreenTitle title={title} subtitle={subtitle} style={styles.title} />
+      }
+      skeleton={
+        <SkeletonGroup style={styles.skeleton}>
+          {times(6, index => (
+            <View key={index} style={[styles.cell, styles.skeletonCell]}>
+              <View style={styles.skeletonTile}>
+                <Skeleton height="100%" radius={radii.card} />
+              </View>
+            </View>
+          ))}
+        </SkeletonGroup>
+      }
+      empty={
+        <EmptyState
+          isCompact
+          icon="account-music-outline"
+          title="No DJs to suggest yet"
+          message="New DJs appear as events are listed. You can follow them from any lineup."
+        />
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.gutter - CELL_PADDING},
+  title: {paddingHorizontal: CELL_PADDING, marginBottom: spacing.md},
+  cell: {padding: CELL_PADDING},
+  skeleton: {flexDirection: 'row', flexWrap: 'wrap'},
+  skeletonCell: {width: '50%'},
+  skeletonTile: {aspectRatio: DJ_TILE_ASPECT_RATIO},
+});

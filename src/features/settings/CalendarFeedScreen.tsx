@@ -1,0 +1,119 @@
+import {useState} from 'react';
+import {Platform} from 'react-native';
+
+import {getErrorMessage} from '../../api/apiError';
+import {
+  useCalendarFeed,
+  useSetCalendarFeedEnabled,
+} from '../../api/calendarFeed';
+import {
+  AppText,
+  Banner,
+  Button,
+  ConfirmSheet,
+  FormScreen,
+  ListGroup,
+  ListRow,
+  QueryContent,
+  ScreenTitle,
+  showToast,
+  SkeletonRows,
+  StackHeader,
+  SwitchRow,
+  useOpenUrl,
+} from '../../components';
+import {useServices} from '../../services/ServicesProvider';
+
+export function CalendarFeedScreen() {
+  const feedQuery = useCalendarFeed();
+  const setFeedEnabled = useSetCalendarFeedEnabled();
+  const [isRevokeOpen, setIsRevokeOpen] = useState(false);
+
+  function revokeFeed() {
+    setFeedEnabled.mutate(false, {onSettled: () => setIsRevokeOpen(false)});
+  }
+
+  return (
+    <FormScreen header={<StackHeader />}>
+      <ScreenTitle
+        title="Calendar"
+        subtitle="Subscribe once and your saved events appear in your calendar. Changes and cancellations follow when it refreshes."
+      />
+      {setFeedEnabled.isError && (
+        <Banner tone="danger" title={getErrorMessage(setFeedEnabled.error)} />
+      )}
+      <QueryContent
+        query={feedQuery}
+        skeleton={<SkeletonRows count={1} />}
+        isCompact>
+        {({url}) => (
+          <>
+            <ListGroup>
+              <SwitchRow
+                icon="calendar-sync-outline"
+                title="Private calendar link"
+                value={url !== null}
+                isDisabled={setFeedEnabled.isPending}
+                onValueChange={isOn =>
+                  isOn ? setFeedEnabled.mutate(true) : setIsRevokeOpen(true)
+                }
+              />
+              {url !== null && (
+                <ListRow
+                  icon="lock-outline"
+                  title="Keep it to yourself"
+                  subtitle="Anyone with the link can see your saved events."
+                />
+              )}
+            </ListGroup>
+            {url !== null && <FeedActions url={url} />}
+          </>
+        )}
+      </QueryContent>
+      <ConfirmSheet
+        isOpen={isRevokeOpen}
+        title="Turn the link off?"
+        message="Calendars that use it stop updating. Turning it on again makes a new link."
+        confirmLabel="Turn off"
+        isDestructive
+        isLoading={setFeedEnabled.isPending}
+        onConfirm={revokeFeed}
+        onClose={() => setIsRevokeOpen(false)}
+      />
+    </FormScreen>
+  );
+}
+
+function FeedActions({url}: {url: string}) {
+  const {clipboard} = useServices();
+  const openUrl = useOpenUrl();
+  // Android's calendar apps do not handle the webcal scheme.
+  const canSubscribe = Platform.OS !== 'android';
+
+  function copyUrl() {
+    clipboard.setText(url);
+    showToast('Link copied', {tone: 'success'});
+  }
+
+  return (
+    <>
+      {canSubscribe && (
+        <Button
+          label="Subscribe in Calendar"
+          icon="calendar-plus"
+          onPress={() => openUrl(url.replace(/^https?:/, 'webcal:'))}
+        />
+      )}
+      <Button
+        label="Copy link"
+        icon="content-copy"
+        variant={canSubscribe ? 'neutral' : 'primary'}
+        onPress={copyUrl}
+      />
+      <AppText variant="caption" color="textSecondary">
+        For Google Calendar, open it in a browser, choose Other calendars, then
+        From URL, and paste the link.
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useFollowedBrands, useFollowedDjs} from '../../api/following';
+import {
+  BrandLogo,
+  EmptyState,
+  ListRow,
+  PagedList,
+  RoundButton,
+  Screen,
+  SegmentedControl,
+  StackHeader,
+} from '../../components';
+import {DjRow} from '../../components/follows/DjRow';
+import {FollowButton} from '../../components/follows/FollowButton';
+import {spacing} from '../../theme';
+import {formatCount, type RootScreenProps} from '../../utils';
+
+const TARGET_OPTIONS = [
+  {value: 'dj', label: 'DJs'},
+  {value: 'brand', label: 'Brands'},
+];
+
+export function FollowingScreen({navigation}: RootScreenProps<'Following'>) {
+  const [targetType, setTargetType] = useState('dj');
+  const openDiscover = () => navigation.navigate('DiscoverDjs');
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title="Following"
+          trailing={
+            <RoundButton
+              icon="account-plus-outline"
+              accessibilityLabel="Discover DJs"
+              onPress={openDiscover}
+            />
+          }
+        />
+      }>
+      <View style={styles.targets}>
+        <SegmentedControl
+          options={TARGET_OPTIONS}
+          value={targetType}
+          onChange={setTargetType}
+        />
+      </View>
+      {targetType === 'dj' ? (
+        <FollowedDjs onDiscover={openDiscover} />
+      ) : (
+        <FollowedBrands />
+      )}
+    </Screen>
+  );
+}
+
+function FollowedDjs({onDiscover}: {onDiscover: () => void}) {
+  const query = useFollowedDjs();
+  return (
+    <PagedList
+      query={query}
+      items={query.items}
+      keyExtractor={dj => dj.id}
+      renderItem={({item: dj}) => <DjRow dj={dj} />}
+      empty={
+        <EmptyState
+          icon="account-music-outline"
+          title="No DJs yet"
+          message="Follow a DJ and their clips and gigs come to you."
+          action={{label: 'Discover', onPress: onDiscover}}
+        />
+      }
+    />
+  );
+}
+
+function FollowedBrands() {
+  const navigation = useNavigation();
+  const query = useFollowedBrands();
+  return (
+    <PagedList
+      query={query}
+      items={query.items}
+      keyExtractor={brand => brand.id}
+      renderItem={({item: {id, name, logoUrl, followerCount}}) => (
+        <ListRow
+          isFlush
+          title={name}
+          subtitle={formatCount(followerCount, 'follower')}
+          leading={<BrandLogo id={id} name={name} url={logoUrl} />}
+          trailing={
+            <FollowButton targetType="brand" targetId={id} name={name} />
+          }
+          onPress={() => navigation.navigate('BrandProfile', {brandId: id})}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="star-outline"
+          title="No brands yet"
+          message="Follow a label, collective or party series from any of its events."
+          action={{
+            label: 'Browse events',
+            onPress: () =>
+              navigation.navigate('Tabs', {screen: 'Events'}, {pop: true}),
+          }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  targets: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
+});

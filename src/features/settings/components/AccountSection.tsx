@@ -1,0 +1,37 @@
+import {useState} from 'react';
+
+import type {Me} from '../../../api/generated';
+import {ListGroup, ListRow, SectionHeader} from '../../../components';
+import {SignOutSheet} from '../../../components/account/SignOutSheet';
+import {DeleteAccountSheet} from './DeleteAccountSheet';
+
+export function AccountSection({me}: {me: Me}) {
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'delete'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  return (
+    <>
+      <SectionHeader title="Account" />
+      <ListGroup>
+        <ListRow
+          icon="logout"
+          title="Sign out"
+          value={me.email ?? undefined}
+          hasChevron={false}
+          onPress={() => setOpenSheet('signOut')}
+        />
+        <ListRow
+          icon="trash-can-outline"
+          title="Delete account"
+          isDestructive
+          onPress={() => setOpenSheet('delete')}
+        />
+      </ListGroup>
+      <SignOutSheet isOpen={openSheet === 'signOut'} onClose={closeSheet} />
+      <DeleteAccountSheet
+        isOpen={openSheet === 'delete'}
+        hasDjPage={me.djId !== null}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

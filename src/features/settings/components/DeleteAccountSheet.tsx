@@ -1,0 +1,74 @@
+import {StyleSheet, View} from 'react-native';
+
+import {getErrorMessage} from '../../../api/apiError';
+import {useDeleteMe} from '../../../api/me';
+import {ConfirmSheet, ListRow, showToast} from '../../../components';
+import {useSession} from '../../../session/useSession';
+import {spacing} from '../../../theme';
+
+type DeleteAccountSheetProps = {
+  isOpen: boolean;
+  hasDjPage: boolean;
+  onClose: () => void;
+};
+
+export function DeleteAccountSheet({
+  isOpen,
+  hasDjPage,
+  onClose,
+}: DeleteAccountSheetProps) {
+  const {eraseAccount} = useSession();
+  const deleteMe = useDeleteMe();
+
+  function deleteAccount() {
+    deleteMe.mutate(undefined, {
+      onSuccess: ({needsManualAppleRevocation}) => {
+        showToast(
+          needsManualAppleRevocation
+            ? 'Your account is deleted. Also remove Setlight under Sign in with Apple in Settings.'
+            : 'Your account is deleted.',
+        );
+        eraseAccount();
+      },
+    });
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title="Delete your account?"
+      message="This can’t be undone."
+      confirmLabel="Delete my account"
+      cancelLabel="Keep my account"
+      isDestructive
+      isLoading={deleteMe.isPending}
+      error={deleteMe.isError ? getErrorMessage(deleteMe.error) : undefined}
+      onConfirm={deleteAccount}
+      onClose={onClose}>
+      <View style={styles.consequences}>
+        <ListRow
+          isFlush
+          icon="trash-can-outline"
+          title="Your data is removed"
+          subtitle="Follows, saves, clips, tracks, mixes, brands and drafts."
+        />
+        {hasDjPage && (
+          <ListRow
+            isFlush
+            icon="account-music-outline"
+            title="Your DJ page becomes unclaimed"
+            subtitle="It keeps its gigs, without your bio and photo."
+          />
+        )}
+        <ListRow
+          isFlush
+          icon="calendar-check-outline"
+          title="Published events stay"
+          subtitle="You won’t be able to edit or cancel them."
+        />
+      </View>
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({consequences: {gap: spacing.xs}});

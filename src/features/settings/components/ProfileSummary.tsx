@@ -1,0 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+
+import type {Me} from '../../../api/generated';
+import {useLibrary} from '../../../api/library';
+import {AppText, Avatar} from '../../../components';
+import {spacing} from '../../../theme';
+import {formatCount} from '../../../utils';
+
+/** Longer names use the smaller title, so that they wrap between words. */
+const MAX_DISPLAY_TITLE_LENGTH = 14;
+
+export function ProfileSummary({me}: {me: Me}) {
+  const {followedDjIds, followedBrandIds, isLoaded} = useLibrary();
+  const djCount = formatCount(followedDjIds.length, 'DJ');
+  const brandCount = formatCount(followedBrandIds.length, 'brand');
+  const isNameLong = me.displayName.length > MAX_DISPLAY_TITLE_LENGTH;
+
+  return (
+    <View style={styles.summary}>
+      <Avatar id={me.id} name={me.displayName} size={72} />
+      <View style={styles.text}>
+        <AppText role="heading" variant={isNameLong ? 'title' : 'display'}>
+          {me.displayName}
+        </AppText>
+        {isLoaded && (
+          <AppText variant="caption" color="textSecondary">
+            {`Following ${djCount} and ${brandCount}`}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.flyerGap,
+    marginTop: spacing.sm,
+  },
+  text: {flex: 1, gap: spacing.xs},
+});

@@ -1,0 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import {Image, StyleSheet, View} from 'react-native';
+
+import type {Role} from '../../../api/generated';
+import {useUpdateMe} from '../../../api/me';
+import djStudioImage from '../../../assets/images/dj-studio.jpg';
+import promoterStudioImage from '../../../assets/images/promoter-studio.jpg';
+import {AppText, Badge, Scrim, Touchable} from '../../../components';
+import {colors, radii, spacing} from '../../../theme';
+
+const STUDIOS = [
+  {
+    role: 'dj',
+    routeName: 'DjStudio',
+    title: 'DJ Studio',
+    subtitle: 'Clips, gigs and mixes',
+    image: djStudioImage,
+  },
+  {
+    role: 'promoter',
+    routeName: 'PromoterStudio',
+    title: 'Promoter Studio',
+    subtitle: 'Events and brands',
+    image: promoterStudioImage,
+  },
+] as const;
+
+/** Opening a studio adds its role to the account. */
+export function StudioCards({roles}: {roles: Role[]}) {
+  const navigation = useNavigation();
+  const updateMe = useUpdateMe();
+
+  function openStudio({role, routeName}: (typeof STUDIOS)[number]) {
+    // Permissions follow ownership, so the studio need not wait for the role.
+    if (!roles.includes(role)) {
+      updateMe.mutate({roles: [...roles, role]});
+    }
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <View style={styles.cards}>
+      {STUDIOS.map(studio => (
+        <Touchable
+          key={studio.role}
+          accessibilityLabel={studio.title}
+          accessibilityHint={studio.subtitle}
+          onPress={() => openStudio(studio)}
+          style={styles.card}>
+          <Image source={studio.image} style={styles.image} />
+          <Scrim opacities={[0, 0.68, 0.92]} locations={[0.15, 0.6, 1]} />
+          {roles.includes(studio.role) && (
+            <Badge label="Active" icon="check" style={styles.badge} />
+          )}
+          <View style={styles.text}>
+            <AppText variant="buttonMedium">{studio.title}</AppText>
+            <AppText variant="micro">{studio.subtitle}</AppText>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {flexDirection: 'row', gap: spacing.buttonGap},
+  card: {
+    flex: 1,
+    minHeight: 116,
+    borderWidth: 1,
+    borderColor: colors.artworkBorder,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
+  image: {position: 'absolute', width: '100%', height: '100%'},
+  badge: {margin: spacing.sm},
+  text: {marginTop: 'auto', padding: spacing.md},
+});
