@@ -1,12 +1,7 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
-import {
-  addLocalDays,
-  formatLocalDate,
-  parseTimeInput,
-  toInstant,
-  type LocalDate,
-} from './wallClock';
+import {addNights, formatNightDate} from './time';
+import {parseTimeInput, toInstant, type LocalDate} from './wallClock';
 
 /** An event's times as typed, in its venue's time zone. */
 export interface Schedule {
@@ -37,7 +32,7 @@ export const DEFAULT_SCHEDULE: Schedule = {
 export const INVALID_TIME_MESSAGE = 'Enter a time such as 23:00.';
 
 export function describeSkippedTime(date: LocalDate, time: string): string {
-  return `${time} does not exist on ${formatLocalDate(
+  return `${time} does not exist on ${formatNightDate(
     date,
   )}, because the clocks go forward.`;
 }
@@ -60,7 +55,7 @@ export function resolveSchedule(
     };
   }
 
-  const endDate = endTime > startTime ? date : addLocalDays(date, 1);
+  const endDate = endTime > startTime ? date : addNights(date, 1);
   const startsAt = toInstant(date, startTime, timeZone);
   const endsAt = toInstant(endDate, endTime, timeZone);
   if (!startsAt) {

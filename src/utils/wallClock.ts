@@ -1,6 +1,7 @@
 import {TZDate} from '@date-fns/tz';
-import {addDays, format, parseISO} from 'date-fns';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+
+import {formatInZone, formatTime, type Instant} from './time';
 
 /** A calendar date without a time zone, as `yyyy-MM-dd`. */
 export type LocalDate = string;
@@ -24,21 +25,8 @@ export function parseTimeInput(input: string): string | null {
   return `${hour}:${match[2] ?? '00'}`;
 }
 
-export function toLocalDate(instant: Date | string, timeZone: string) {
-  return format(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
-}
-
-export function toLocalTime(instant: Date | string, timeZone: string) {
-  return format(new TZDate(new Date(instant), timeZone), 'HH:mm');
-}
-
-export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
-  return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
-}
-
-/** Returns "Fri 15 Jan". */
-export function formatLocalDate(date: LocalDate): string {
-  return format(parseISO(date), 'EEE d MMM');
+export function toLocalDate(instant: Instant, timeZone: string): LocalDate {
+  return formatInZone(instant, timeZone, 'yyyy-MM-dd');
 }
 
 /**
@@ -63,7 +51,7 @@ export function toInstant(
     );
   });
   return (
-    candidates.find(candidate => toLocalTime(candidate, timeZone) === time) ??
+    candidates.find(candidate => formatTime(candidate, timeZone) === time) ??
     null
   );
 }
