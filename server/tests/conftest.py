@@ -1,11 +1,13 @@
 """Fixtures on real PostgreSQL and Redis, isolated by a database and a key prefix per process."""
 
+import asyncio
 import os
 from dataclasses import replace
 from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
+from aiosmtpd.smtp import SMTP
 from httpx2 import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url, select, text
@@ -24,6 +26,7 @@ from setlight.core.task_runner import run_pending_task
 from setlight.migration import migrate_database
 from setlight.models import register_models
 from tests.factories import Factory
+from tests.mailbox import Mailbox
 
 # Friday 15 January 2027, 20:00 in Berlin.
 START_TIME = datetime(2027, 1, 15, 19, tzinfo=UTC)
@@ -174,3 +177,15 @@ def run_pending_tasks(resources):
             await run_pending_task(resources, TASKS, task_id)
 
     return run_tasks
+
+
+@pytest.fixture
+async def mailbox(settings):
+    """Starts an SMTP server on a free loopback port and points `settings` at it."""
+    mailbox = Mailbox()
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0
+    )
+    settings.smtp_host, settings.smtp_port = server.sockets[0].getsockname()
+    yield mailbox
+    server.close()
