@@ -8,12 +8,14 @@ from setlight.core.clock import Clock, SystemClock
 from setlight.core.settings import Settings
 from setlight.imports.fetching.http_fetcher import HttpPageFetcher
 from setlight.imports.fetching.page_fetcher import PageFetcher
+from setlight.notifications.push_gateway import PushGateway, RedisPushGateway
 
 
 @dataclass(frozen=True)
 class Dependencies:
     clock: Clock
     apple_client: AppleClient
+    push_gateway: PushGateway
     page_fetcher: PageFetcher
 
 
@@ -21,5 +23,6 @@ def create_production_dependencies(settings: Settings) -> Dependencies:
     return Dependencies(
         clock=SystemClock(),
         apple_client=HttpAppleClient(settings),
+        push_gateway=RedisPushGateway(settings),
         page_fetcher=HttpPageFetcher(),
     )

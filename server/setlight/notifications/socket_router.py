@@ -65,7 +65,7 @@ async def _receive_handshake(websocket: WebSocket) -> SocketHandshake:
     except (TimeoutError, ValidationError):
         raise WebSocketException(
             status.WS_1008_POLICY_VIOLATION,
-            "Expected {token, installationId} as the first message.",
+            "Expected {token, installationId} first.",
         ) from None
 
 
