@@ -86,6 +86,7 @@ const environment = {
     `http://${getNetworkHost()}:${ports.API_PORT}`,
 };
 
+console.log('Preparing the database. The first start also loads the demo data.');
 // dev.prepare prints its own one-line reason when it fails.
 await runPythonModule(['dev.prepare'], environment).catch(() =>
   process.exit(1),
