@@ -86,7 +86,9 @@ const environment = {
     `http://${getNetworkHost()}:${ports.API_PORT}`,
 };
 
-console.log('Preparing the database. The first start also loads the demo data.');
+console.log(
+  'Preparing the database. The first start also loads the demo data.',
+);
 // dev.prepare prints its own one-line reason when it fails.
 await runPythonModule(['dev.prepare'], environment).catch(() =>
   process.exit(1),

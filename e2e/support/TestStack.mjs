@@ -5,7 +5,6 @@ import {closeSync, mkdirSync, mkdtempSync, openSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
-import {preview} from 'vite';
 
 import {findFreePort} from '../../dev/scripts/network.mjs';
 import {
@@ -18,7 +17,7 @@ import {computeFingerprint} from './fingerprint.mjs';
 
 export const STACK_DIRECTORY = path.resolve('build/test-stack');
 const SERVER_LOG_PATH = path.join(STACK_DIRECTORY, 'server.log');
-const VITE_CONFIG_PATH = 'dev/preview/vite.config.mjs';
+const VITE_PATH = 'node_modules/.bin/vite';
 const DEFAULT_DATABASE_URL = 'postgresql://localhost/setlight';
 
 const SOURCES = {
@@ -34,7 +33,12 @@ export class TestStack {
   #directory = mkdtempSync(path.join(tmpdir(), 'setlight-e2e-'));
   #environment;
   #serverExit;
-  #previewServer;
+  #previewProcess;
+  #viteArguments = [
+    '--config=dev/preview/vite.config.mjs',
+    `--outDir=${path.join(this.#directory, 'app')}`,
+    '--logLevel=error',
+  ];
 
   /** Applies changes to the sources, resets the data, and returns `{apiUrl, previewUrl}`. */
   async refresh() {
@@ -47,15 +51,14 @@ export class TestStack {
     if (failure) {
       throw failure.reason;
     }
-    this.#previewServer ??= await this.#servePreview();
-    return {
-      apiUrl: this.#environment.PUBLIC_BASE_URL,
-      previewUrl: this.#previewServer.resolvedUrls.local[0],
-    };
+    const previewUrl = `http://127.0.0.1:${this.#environment.PREVIEW_PORT}`;
+    this.#previewProcess ??= this.#startPreview();
+    await waitForUrl(previewUrl);
+    return {apiUrl: this.#environment.PUBLIC_BASE_URL, previewUrl};
   }
 
   async stop() {
-    await this.#previewServer?.close();
+    this.#previewProcess?.kill();
     await this.#stopServer();
     if (this.#environment) {
       await runPythonModule(['dev.snapshots', 'drop'], this.#environment);
@@ -75,6 +78,7 @@ export class TestStack {
       REDIS_PREFIX: `${name}:`,
       MEDIA_DIRECTORY: path.join(this.#directory, 'media'),
       API_PORT: String(apiPort),
+      PREVIEW_PORT: String(await findFreePort()),
       SMTP_PORT: String(await findFreePort()),
       PUBLIC_BASE_URL: `http://127.0.0.1:${apiPort}`,
     };
@@ -92,29 +96,33 @@ export class TestStack {
   /** A development build, so that React's warnings reach the console. */
   async #buildApp() {
     await promisify(execFile)(
-      'node_modules/.bin/vite',
+      VITE_PATH,
       [
         'build',
-        `--config=${VITE_CONFIG_PATH}`,
-        `--outDir=${path.join(this.#directory, 'app')}`,
+        ...this.#viteArguments,
         '--emptyOutDir',
         '--mode=development',
         '--minify=false',
-        '--logLevel=error',
       ],
       {env: {...process.env, NODE_ENV: 'development'}},
     );
   }
 
-  #servePreview() {
-    // vite.config.mjs reads the proxy's target from the environment.
-    process.env.API_PORT = this.#environment.API_PORT;
-    return preview({
-      configFile: VITE_CONFIG_PATH,
-      logLevel: 'silent',
-      build: {outDir: path.join(this.#directory, 'app')},
-      preview: {host: '127.0.0.1', port: 0},
-    });
+  /** A separate process, because Vite exits on SIGTERM before `stop` could clean up. */
+  #startPreview() {
+    return spawn(
+      VITE_PATH,
+      [
+        'preview',
+        ...this.#viteArguments,
+        '--host=127.0.0.1',
+        `--port=${this.#environment.PREVIEW_PORT}`,
+      ],
+      {
+        env: {...process.env, ...this.#environment},
+        stdio: ['ignore', 'ignore', 'inherit'],
+      },
+    );
   }
 
   async #refreshServer() {
