@@ -21,6 +21,7 @@ from setlight.dependencies import Dependencies
 from setlight.imports import tasks as imports_tasks
 from setlight.media import tasks as media_tasks
 from setlight.models import register_models
+from setlight.moderation import tasks as moderation_tasks
 from setlight.notifications import tasks as notifications_tasks
 from setlight.search import tasks as search_tasks
 from setlight.tracks import tasks as tracks_tasks
@@ -35,6 +36,7 @@ _DEFINITIONS = [
     *clips_tasks.TASKS,
     *imports_tasks.TASKS,
     *media_tasks.TASKS,
+    *moderation_tasks.TASKS,
     *notifications_tasks.TASKS,
     *search_tasks.TASKS,
     *tracks_tasks.TASKS,

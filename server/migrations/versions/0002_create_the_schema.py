@@ -134,6 +134,21 @@ def upgrade() -> None:
         "block",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.Column("public_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "clip",
+                "dj",
+                "event",
+                "brand",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_name", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["blocked_user_id"],
@@ -175,6 +190,80 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_created_at"), "media", ["created_at"], unique=False)
     op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "moderation_action",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "approve_claim",
+                "reject_claim",
+                "revoke_claim",
+                "dismiss_reports",
+                "remove_content",
+                "restore_content",
+                "suspend_account",
+                "reinstate_account",
+                "merge_djs",
+                "dismiss_duplicate",
+                name="actionkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "clip",
+                "dj",
+                "event",
+                "brand",
+                name="reporttargettype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("target_name", sa.Text(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("undone_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["app_user.id"],
+            name=op.f("fk_moderation_action_account_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["app_user.id"],
+            name=op.f("fk_moderation_action_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_action")),
+    )
+    op.create_index(
+        op.f("ix_moderation_action_account_id"), "moderation_action", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_action_created_at_id"),
+        "moderation_action",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_action_moderator_id"),
+        "moderation_action",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_action_target_id"), "moderation_action", ["target_id"], unique=False
+    )
     op.create_table(
         "notification",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -280,6 +369,7 @@ def upgrade() -> None:
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("details", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -288,6 +378,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
     )
     op.create_index(op.f("ix_report_user_id"), "report", ["user_id"], unique=False)
+    op.create_index(
+        "uq_report_open",
+        "report",
+        ["target_id", "target_type", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
     op.create_table(
         "user_session",
         sa.Column("token_hash", sa.Text(), nullable=False),
@@ -478,6 +575,7 @@ def upgrade() -> None:
         sa.Column("code", sa.Text(), nullable=True),
         sa.Column("evidence_url", sa.Text(), nullable=True),
         sa.Column("evidence_media_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -510,6 +608,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_claim_dj_id"), "claim", ["dj_id"], unique=False)
     op.create_index(
+        "ix_claim_evidence_age",
+        "claim",
+        ["decided_at"],
+        unique=False,
+        postgresql_where=sa.text("evidence_media_id IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_claim_evidence_media_id"), "claim", ["evidence_media_id"], unique=False
     )
     op.create_index(op.f("ix_claim_user_id"), "claim", ["user_id"], unique=False)
@@ -527,6 +632,20 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("state = 'pending'"),
     )
+    op.create_table(
+        "claim_code",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("dj_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dj_id"], ["dj.id"], name=op.f("fk_claim_code_dj_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["app_user.id"], name=op.f("fk_claim_code_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "dj_id", name=op.f("pk_claim_code")),
+    )
+    op.create_index(op.f("ix_claim_code_dj_id"), "claim_code", ["dj_id"], unique=False)
     op.create_table(
         "dj_follow",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -553,6 +672,62 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("merged_dj_id", name=op.f("pk_dj_redirect")),
     )
     op.create_index(op.f("ix_dj_redirect_dj_id"), "dj_redirect", ["dj_id"], unique=False)
+    op.create_table(
+        "duplicate_check",
+        sa.Column("dj_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dj_id"], ["dj.id"], name=op.f("fk_duplicate_check_dj_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("dj_id", name=op.f("pk_duplicate_check")),
+    )
+    op.create_table(
+        "duplicate_pair",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("first_dj_id", sa.Uuid(), nullable=False),
+        sa.Column("second_dj_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "basis",
+            sa.Enum(
+                "same_name",
+                "similar_name",
+                "same_event",
+                "flagged_by_owner",
+                name="duplicatebasis",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dismissed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("first_dj_id < second_dj_id", name=op.f("ck_duplicate_pair_order")),
+        sa.ForeignKeyConstraint(
+            ["first_dj_id"],
+            ["dj.id"],
+            name=op.f("fk_duplicate_pair_first_dj_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_dj_id"],
+            ["dj.id"],
+            name=op.f("fk_duplicate_pair_second_dj_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_duplicate_pair")),
+        sa.UniqueConstraint(
+            "first_dj_id", "second_dj_id", name=op.f("uq_duplicate_pair_first_dj_id_second_dj_id")
+        ),
+    )
+    op.create_index(
+        "ix_duplicate_pair_open",
+        "duplicate_pair",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("dismissed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_duplicate_pair_second_dj_id"), "duplicate_pair", ["second_dj_id"], unique=False
+    )
     op.create_table(
         "event",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -911,10 +1086,20 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_event_brand_id_starts_at_id"), table_name="event")
     op.drop_table("event")
+    op.drop_index(op.f("ix_duplicate_pair_second_dj_id"), table_name="duplicate_pair")
+    op.drop_index(
+        "ix_duplicate_pair_open",
+        table_name="duplicate_pair",
+        postgresql_where=sa.text("dismissed_at IS NULL"),
+    )
+    op.drop_table("duplicate_pair")
+    op.drop_table("duplicate_check")
     op.drop_index(op.f("ix_dj_redirect_dj_id"), table_name="dj_redirect")
     op.drop_table("dj_redirect")
     op.drop_index(op.f("ix_dj_follow_target_id_user_id"), table_name="dj_follow")
     op.drop_table("dj_follow")
+    op.drop_index(op.f("ix_claim_code_dj_id"), table_name="claim_code")
+    op.drop_table("claim_code")
     op.drop_index(
         "uq_claim_pending", table_name="claim", postgresql_where=sa.text("state = 'pending'")
     )
@@ -923,6 +1108,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_claim_user_id"), table_name="claim")
     op.drop_index(op.f("ix_claim_evidence_media_id"), table_name="claim")
+    op.drop_index(
+        "ix_claim_evidence_age",
+        table_name="claim",
+        postgresql_where=sa.text("evidence_media_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_claim_dj_id"), table_name="claim")
     op.drop_table("claim")
     op.drop_index(op.f("ix_brand_follow_target_id_user_id"), table_name="brand_follow")
@@ -977,6 +1167,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_session_user_id"), table_name="user_session")
     op.drop_index(op.f("ix_user_session_expires_at"), table_name="user_session")
     op.drop_table("user_session")
+    op.drop_index(
+        "uq_report_open", table_name="report", postgresql_where=sa.text("resolved_at IS NULL")
+    )
     op.drop_index(op.f("ix_report_user_id"), table_name="report")
     op.drop_table("report")
     op.drop_table("notification_preferences")
@@ -993,6 +1186,11 @@ def downgrade() -> None:
     )
     op.drop_index("ix_notification_created_at", table_name="notification")
     op.drop_table("notification")
+    op.drop_index(op.f("ix_moderation_action_target_id"), table_name="moderation_action")
+    op.drop_index(op.f("ix_moderation_action_moderator_id"), table_name="moderation_action")
+    op.drop_index(op.f("ix_moderation_action_created_at_id"), table_name="moderation_action")
+    op.drop_index(op.f("ix_moderation_action_account_id"), table_name="moderation_action")
+    op.drop_table("moderation_action")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_index(op.f("ix_media_created_at"), table_name="media")
     op.drop_table("media")

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Index, text
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from setlight.core.database import Base, PrimaryKey, define_foreign_key
 
@@ -33,6 +33,11 @@ class Claim(Base):
             unique=True,
             postgresql_where=text("state = 'pending'"),
         ),
+        Index(
+            "ix_claim_evidence_age",
+            "decided_at",
+            postgresql_where=text("evidence_media_id IS NOT NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -43,7 +48,18 @@ class Claim(Base):
     # The page on which `code` is posted.
     evidence_url: Mapped[str | None]
     evidence_media_id: Mapped[UUID | None] = define_foreign_key("media", "SET NULL")
+    note: Mapped[str] = mapped_column(default="")
     state: Mapped[ClaimState]
     decision_reason: Mapped[str | None]
     created_at: Mapped[datetime]
     decided_at: Mapped[datetime | None]
+
+
+class ClaimCode(Base):
+    """The code issued to one user for one page. It never changes, so a posted code stays valid."""
+
+    __tablename__ = "claim_code"
+
+    user_id: Mapped[UUID] = define_foreign_key("app_user", "CASCADE", index=False, primary_key=True)
+    dj_id: Mapped[UUID] = define_foreign_key("dj", "CASCADE", primary_key=True)
+    code: Mapped[str]
