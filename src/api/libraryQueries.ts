@@ -1,6 +1,11 @@
-import {queryOptions} from '@tanstack/react-query';
+import {queryOptions, type QueryClient} from '@tanstack/react-query';
 
-import {getLibrary, listSavedEvents, type EventCard} from './generated';
+import {
+  getLibrary,
+  listSavedEvents,
+  type EventCard,
+  type EventDetail,
+} from './generated';
 import {queryKeys} from './queryKeys';
 
 const MAX_PAGE_SIZE = 100;
@@ -13,7 +18,7 @@ export const libraryQuery = queryOptions({
 /** One query for all pages, so that the cache holds every upcoming save. */
 export const upcomingSavedEventsQuery = queryOptions({
   queryKey: [...queryKeys.saved.all, 'upcoming'],
-  queryFn: async ({signal}) => {
+  queryFn: async ({client, signal}) => {
     const events: EventCard[] = [];
     let cursor: string | undefined;
     do {
@@ -24,6 +29,22 @@ export const upcomingSavedEventsQuery = queryOptions({
       events.push(...page.items);
       cursor = page.nextCursor ?? undefined;
     } while (cursor !== undefined);
+    events.forEach(event => updateCachedDetail(client, event));
     return events;
   },
 });
+
+/** Otherwise an old detail would hide a cancellation or new set times offline. */
+function updateCachedDetail(queryClient: QueryClient, event: EventCard): void {
+  const queryKey = queryKeys.events.detail(event.id);
+  const state = queryClient.getQueryState<EventDetail>(queryKey);
+  if (state?.data) {
+    // The fields that a card lacks are no newer, so the detail stays stale.
+    queryClient.setQueryData(
+      queryKey,
+      {...state.data, ...event},
+      {updatedAt: state.dataUpdatedAt},
+    );
+    queryClient.invalidateQueries({queryKey, refetchType: 'none'});
+  }
+}

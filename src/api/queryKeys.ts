@@ -36,6 +36,7 @@ export const queryKeys = {
   me: createResourceKeys('me'),
   mixes: createResourceKeys('mixes'),
   moderation: createResourceKeys('moderation'),
+  notificationPermission: createResourceKeys('notificationPermission'),
   notifications: createResourceKeys('notifications'),
   notificationSettings: createResourceKeys('notificationSettings'),
   promoterEvents: createResourceKeys('promoterEvents'),

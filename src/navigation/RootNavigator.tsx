@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {colors} from '../theme';
+import {BackgroundSync} from './BackgroundSync';
 import {usePendingLinks} from './DeepLinkProvider';
 import {MainTabs} from './MainTabs';
 import {RootStack} from './navigators';
@@ -88,6 +89,7 @@ export function RootNavigator({group}: {group: ScreenGroup}) {
       <RootStack.Navigator screenOptions={{headerShown: false}}>
         {SCREEN_GROUPS[group]}
       </RootStack.Navigator>
+      {group === 'main' && isReady && <BackgroundSync />}
     </NavigationContainer>
   );
 }

@@ -15,3 +15,9 @@ export function useDataSaver() {
   const [isDataSaverOn, setDataSaverOn] = usePersistedState('dataSaver', false);
   return {isDataSaverOn, setDataSaverOn};
 }
+
+/** Reminders are scheduled on the phone, so their switch is stored there too. */
+export function useRemindersSetting() {
+  const [areRemindersOn, setRemindersOn] = usePersistedState('reminders', true);
+  return {areRemindersOn, setRemindersOn};
+}

@@ -36,15 +36,24 @@ export interface SessionManager {
 }
 
 export function createSessionManager(services: Services): SessionManager {
-  const {apiBaseUrl, connectivity, crashReporter, secureStorage} = services;
+  const {
+    apiBaseUrl,
+    connectivity,
+    crashReporter,
+    notifications,
+    secureStorage,
+  } = services;
   const changes = createEmitter();
   let state: SessionState = {status: 'restoring'};
+  // Kept after sign-out: a 401 can end the session before `eraseAccount` runs.
+  let lastAccount: Account | null = null;
 
   const getAccount = () => (state.status === 'signedIn' ? state.account : null);
 
   function setState(nextState: SessionState): void {
     getAccount()?.close();
     state = nextState;
+    lastAccount = getAccount() ?? lastAccount;
     configureHttpClient({
       baseUrl: apiBaseUrl,
       token: getAccount()?.token ?? null,
@@ -66,9 +75,18 @@ export function createSessionManager(services: Services): SessionManager {
     return {status: 'signedOut', hasExpired: false};
   }
 
-  function endSession({hasExpired}: {hasExpired: boolean}): Promise<void> {
+  async function cancelReminders(): Promise<void> {
+    const ids = await notifications.listScheduledIds();
+    await Promise.all(ids.map(id => notifications.cancel(id)));
+  }
+
+  async function endSession({
+    hasExpired,
+  }: {
+    hasExpired: boolean;
+  }): Promise<void> {
     setState({status: 'signedOut', hasExpired});
-    return removeStoredSession(secureStorage);
+    await Promise.all([removeStoredSession(secureStorage), cancelReminders()]);
   }
 
   function start(): () => void {
@@ -113,10 +131,9 @@ export function createSessionManager(services: Services): SessionManager {
       ]);
     },
     eraseAccount: async () => {
-      const account = getAccount();
       await Promise.all([
         endSession({hasExpired: false}),
-        account?.store.erase(),
+        lastAccount?.store.erase(),
       ]);
     },
   };

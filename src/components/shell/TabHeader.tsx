@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useMe} from '../../api/me';
-import {useUnreadNotificationCount} from '../../api/unreadCount';
+import {useUnreadNotificationCount} from '../../api/notifications';
 import {colors, getHitSlop, radii, sizes, spacing} from '../../theme';
 import {Avatar} from '../artwork/Avatar';
 import {AppText} from '../basics/AppText';

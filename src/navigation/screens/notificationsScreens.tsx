@@ -1,3 +1,8 @@
+import {NotificationSettingsScreen} from '../../features/notifications/NotificationSettingsScreen';
+import {NotificationsScreen} from '../../features/notifications/NotificationsScreen';
+import {TonightScreen} from '../../features/tonight/TonightScreen';
+import {RootStack} from '../navigators';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +13,13 @@ declare global {
   }
 }
 
-export const notificationsScreens = <></>;
+export const notificationsScreens = (
+  <>
+    <RootStack.Screen name="Notifications" component={NotificationsScreen} />
+    <RootStack.Screen
+      name="NotificationSettings"
+      component={NotificationSettingsScreen}
+    />
+    <RootStack.Screen name="Tonight" component={TonightScreen} />
+  </>
+);

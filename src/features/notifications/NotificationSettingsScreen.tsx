@@ -1,0 +1,105 @@
+import {StyleSheet} from 'react-native';
+
+import {useMe} from '../../api/me';
+import {useNotificationSettings} from '../../api/notifications';
+import {
+  AppText,
+  ListGroup,
+  QueryContent,
+  ScreenTitle,
+  ScrollScreen,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+  StackHeader,
+  SwitchRow,
+} from '../../components';
+import {NotificationSwitch} from '../../components/notifications/NotificationSwitch';
+import {PermissionBanner} from '../../components/notifications/PermissionBanner';
+import {useRemindersSetting} from '../../offline/preferences';
+import {radii, spacing} from '../../theme';
+
+export function NotificationSettingsScreen() {
+  const settingsQuery = useNotificationSettings();
+  return (
+    <ScrollScreen header={<StackHeader />} onRefresh={settingsQuery.refetch}>
+      <ScreenTitle overline="Settings" title="Notifications" />
+      <PermissionBanner
+        message="You won’t get reminders on this phone."
+        style={styles.banner}
+      />
+      <QueryContent query={settingsQuery} skeleton={<SettingsSkeleton />}>
+        {() => <SettingsGroups />}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
+
+function SettingsGroups() {
+  const {areRemindersOn, setRemindersOn} = useRemindersSetting();
+  const email = useMe().data?.email;
+  return (
+    <>
+      <SectionHeader title="Going out" />
+      <ListGroup>
+        <NotificationSwitch
+          name="newEvents"
+          subtitle="And from brands, in your city"
+        />
+        <NotificationSwitch
+          name="savedEventChanges"
+          subtitle="Cancelled, moved or set times"
+        />
+        <SwitchRow
+          icon="alarm"
+          title="Reminders"
+          subtitle="Before doors, and before DJs you follow. No signal needed."
+          value={areRemindersOn}
+          onValueChange={setRemindersOn}
+        />
+      </ListGroup>
+
+      <SectionHeader title="DJs and promoters" />
+      <ListGroup>
+        <NotificationSwitch name="lineupChanges" subtitle="And their answers" />
+        <NotificationSwitch name="claimResults" subtitle="Approved or not" />
+        <NotificationSwitch name="clipResults" subtitle="Live or failed" />
+      </ListGroup>
+
+      {email ? (
+        <>
+          <SectionHeader title="Email" />
+          <ListGroup>
+            <NotificationSwitch
+              name="updateEmails"
+              subtitle="Saved events and claim results"
+            />
+            <NotificationSwitch
+              name="digestEmails"
+              subtitle="New gigs you haven’t seen yet"
+            />
+          </ListGroup>
+          <AppText variant="caption" color="textSecondary" style={styles.note}>
+            {`Emails go to ${email}, only for what is on above. They are how news reaches you while Setlight is closed.`}
+          </AppText>
+        </>
+      ) : null}
+    </>
+  );
+}
+
+function SettingsSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={180} radius={radii.card} />
+      <Skeleton height={164} radius={radii.card} />
+      <Skeleton height={110} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.lg},
+  note: {marginTop: spacing.md},
+  skeleton: {gap: 46, paddingTop: 46},
+});

@@ -1,0 +1,107 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {CardSlot, EventCard} from '../../../api/generated';
+import {useLibrary} from '../../../api/library';
+import {
+  Avatar,
+  Banner,
+  EmptyState,
+  ListRow,
+  SectionHeader,
+} from '../../../components';
+import {isEventTonight} from '../../../components/events/eventText';
+import {spacing} from '../../../theme';
+import {formatTimeRange, joinDetails} from '../../../utils';
+import {buildTimetable, type Clash} from '../timetable';
+import {NowCard} from './NowCard';
+import {TimetableGrid} from './TimetableGrid';
+
+const MAX_LISTED_CLASH_COUNT = 3;
+
+export function TimetableContent({event, now}: {event: EventCard; now: Date}) {
+  const {followedDjIds} = useLibrary();
+  const timetable = useMemo(
+    () => buildTimetable(event, followedDjIds),
+    [event, followedDjIds],
+  );
+  const nowMs = now.getTime();
+  const clashes = timetable.clashes.filter(clash => clash.endMs > nowMs);
+
+  return (
+    <>
+      {isEventTonight(event, now) && (
+        <NowCard event={event} timetable={timetable} nowMs={nowMs} />
+      )}
+      {clashes.length > 0 && (
+        <Banner
+          tone="warning"
+          title={clashes.length === 1 ? 'Clash' : `${clashes.length} clashes`}
+          message={clashes
+            .slice(0, MAX_LISTED_CLASH_COUNT)
+            .map(clash => describeClash(clash, event.timeZone))
+            .join('\n')}
+        />
+      )}
+      {timetable.sets.length > 0 ? (
+        <View style={styles.grid}>
+          <TimetableGrid
+            timetable={timetable}
+            clashingSets={clashes.flatMap(clash => clash.sets)}
+            timeZone={event.timeZone}
+            nowMs={nowMs}
+          />
+        </View>
+      ) : (
+        <EmptyState
+          isCompact
+          icon="clock-outline"
+          tone="tonight"
+          title="No set times yet"
+          message="If this night is in Saved, we’ll tell you when they’re up."
+        />
+      )}
+      {timetable.unscheduledSlots.length > 0 && (
+        <View>
+          <SectionHeader title="Time to be announced" style={styles.section} />
+          {timetable.unscheduledSlots.map(slot => (
+            <SlotRow
+              key={slot.id}
+              slot={slot}
+              isFollowed={followedDjIds.includes(slot.djId)}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+function describeClash(
+  {sets, startMs, endMs}: Clash,
+  timeZone: string,
+): string {
+  const hours = formatTimeRange(startMs, endMs, timeZone);
+  return `${sets[0].name} and ${sets[1].name}, ${hours}`;
+}
+
+function SlotRow({slot, isFollowed}: {slot: CardSlot; isFollowed: boolean}) {
+  const navigation = useNavigation();
+  const {djId, name, photoThumbUrl, room} = slot;
+  return (
+    <ListRow
+      isFlush
+      title={name}
+      subtitle={joinDetails(isFollowed && 'Following', room)}
+      subtitleColor={isFollowed ? 'accentText' : 'textSecondary'}
+      leading={<Avatar id={djId} name={name} url={photoThumbUrl} />}
+      onPress={() => navigation.navigate('DjProfile', {djId})}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {paddingVertical: spacing.sm},
+  section: {paddingTop: spacing.sm, paddingBottom: spacing.xs},
+});
