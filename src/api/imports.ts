@@ -86,14 +86,19 @@ export function useSetOwnSchedule(sourceId: string) {
   );
 }
 
-export function useRemoveSource({id, djId}: LinkedSource) {
+export function useRemoveSource(
+  {id, djId}: LinkedSource,
+  onRemoved: () => void,
+) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deleteLinkedSource(id),
-    onSuccess: () =>
+    onSuccess: () => {
+      onRemoved();
       updateSources(queryClient, djId, sources =>
         sources.filter(source => source.id !== id),
-      ),
+      );
+    },
   });
 }
 

@@ -10,7 +10,6 @@ from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_or
 from setlight.imports.parsers.table import Row, Table, find_table
 from setlight.imports.parsers.text import clean_name, decode_text, split_cancellation_mark
 from setlight.imports.parsers.types import (
-    MAX_LINEUP_SIZE,
     MAX_YEAR,
     MIN_YEAR,
     OVERSIZED_LINEUP_REASON,
@@ -22,6 +21,7 @@ from setlight.imports.parsers.types import (
     ParseResult,
     SkippedItem,
 )
+from setlight.lineups.schemas import MAX_SLOT_COUNT
 
 _HEADINGS_BY_COLUMN = {
     "Event": ["event", "eventname", "title", "party"],
@@ -66,7 +66,7 @@ def parse_lineup_csv(content: bytes, date_order: DateOrder | None = None) -> Par
         except InvalidItemError as error:
             result.skipped_items.append(SkippedItem(f"Line {row.line_number}", str(error)))
     for key, sets in sets_by_event.items():
-        if len(sets) > MAX_LINEUP_SIZE:
+        if len(sets) > MAX_SLOT_COUNT:
             label = f"{key.title}, {key.day}"
             result.skipped_items.append(SkippedItem(label, OVERSIZED_LINEUP_REASON))
             continue

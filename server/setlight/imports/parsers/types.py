@@ -3,11 +3,12 @@
 from dataclasses import dataclass, field
 from datetime import date, datetime
 
+from setlight.lineups.schemas import MAX_SLOT_COUNT
+
 MIN_YEAR = 1971
 MAX_YEAR = 2100
-MAX_LINEUP_SIZE = 200
 UNTITLED_EVENT_LABEL = "Untitled event"
-OVERSIZED_LINEUP_REASON = f"Its lineup has more than {MAX_LINEUP_SIZE} entries."
+OVERSIZED_LINEUP_REASON = f"Its lineup has more than {MAX_SLOT_COUNT} entries."
 
 
 class ImportFileError(Exception):

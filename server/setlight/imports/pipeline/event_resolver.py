@@ -5,7 +5,6 @@ from zoneinfo import ZoneInfo
 from setlight.djs.models import Dj
 from setlight.events.models import EventStatus
 from setlight.imports.parsers.types import (
-    MAX_LINEUP_SIZE,
     OVERSIZED_LINEUP_REASON,
     InvalidItemError,
     ParsedEvent,
@@ -17,6 +16,7 @@ from setlight.imports.pipeline.resolved_event import ResolvedEvent, ResolvedSlot
 from setlight.imports.pipeline.schedule import build_schedule, convert_to_utc
 from setlight.imports.pipeline.venue_resolver import VenueResolver
 from setlight.lineups.parser import ParsedSlot
+from setlight.lineups.schemas import MAX_SLOT_COUNT
 
 _MAX_TITLE_LENGTH = 120
 
@@ -48,7 +48,7 @@ class EventResolver:
         entries = [(item, self._dj_resolver.split_entry(item.artists)) for item in event.sets]
         if self._linking_dj:
             entries = self._include_linking_dj(self._linking_dj, event, entries)
-        if sum(len(slots) for _, slots in entries) > MAX_LINEUP_SIZE:
+        if sum(len(slots) for _, slots in entries) > MAX_SLOT_COUNT:
             raise InvalidItemError(OVERSIZED_LINEUP_REASON)
         venue = await self._venue_resolver.resolve_venue(event.venue)
         zone = ZoneInfo(venue.city.tz)

@@ -124,6 +124,8 @@ class EventStore:
             event, set(record.dj_ids) - listed_dj_ids, other_records
         )
         record.dj_ids = sorted(listed_dj_ids)
+        if has_changed and not is_new:
+            event.sequence += 1
         return has_changed
 
     async def _delete_record(self, record: ImportRecord, event: Event) -> None:

@@ -6,12 +6,15 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from setlight.core.context import Context
+from setlight.core.errors import ApiError
 from setlight.djs.models import Dj
 from setlight.events.models import Event, EventSource, EventStatus, LineupSlot, SlotState
-from setlight.imports.parsers.types import MAX_LINEUP_SIZE
+from setlight.imports.parsers.types import InvalidItemError
 from setlight.imports.pipeline.resolved_event import ResolvedEvent, ResolvedSlot
+from setlight.lineups import requests
+from setlight.lineups.schemas import MAX_SLOT_COUNT
 from setlight.notifications import triggers
-from setlight.notifications.changes import EventChange, SlotChange
+from setlight.notifications.changes import EventChange
 
 
 def create_event(context: Context, listing: ResolvedEvent) -> Event:
@@ -45,7 +48,6 @@ def update_event(context: Context, event: Event, listing: ResolvedEvent) -> bool
             _assign_values(slot, _fit_set_times(event, set_start, set_end))
     if not _assign_values(event, _get_event_values(listing)) and not changes:
         return False
-    event.sequence += 1
     if changes and event.ends_at > context.now:
         triggers.notify_event_changed(context, event, changes[0])
     return True
@@ -59,7 +61,7 @@ def write_lineup(
     for stored_slot in event.slots:
         stored_slots_by_dj[stored_slot.dj_id].append(stored_slot)
     # The slots of other listings sort after those of the primary one, which may still grow.
-    index_offset = 0 if is_primary else MAX_LINEUP_SIZE + len(event.slots)
+    index_offset = 0 if is_primary else MAX_SLOT_COUNT + len(event.slots)
     has_changed = has_new_dj = False
     for index, slot in enumerate(listing.slots):
         values = _get_slot_values(event, slot, index, index_offset)
@@ -70,8 +72,8 @@ def write_lineup(
             continue
         if stored_slots:
             has_changed |= _assign_values(stored_slots.pop(0), values)
-        elif len(event.slots) < MAX_LINEUP_SIZE:
-            _assign_values(_append_slot(context, event, slot.dj, SlotState.CONFIRMED), values)
+        elif len(event.slots) < MAX_SLOT_COUNT:
+            _assign_values(_append_slot(context, event, slot.dj), values)
             has_changed = has_new_dj = True
     if is_primary:
         surplus_slots = [item for dj_id in listing.dj_ids for item in stored_slots_by_dj[dj_id]]
@@ -87,24 +89,20 @@ def remove_djs(event: Event, dj_ids: Collection[UUID]) -> bool:
 
 async def request_slot(context: Context, event: Event, dj: Dj) -> bool:
     """Ask the event's owner to add `dj`, unless the DJ has a slot in any state."""
-    if len(event.slots) >= MAX_LINEUP_SIZE or any(slot.dj_id == dj.id for slot in event.slots):
+    if dj.claimed_by is None or any(slot.dj_id == dj.id for slot in event.slots):
         return False
-    needs_confirmation = event.created_by not in (None, dj.claimed_by)
-    state = SlotState.REQUESTED if needs_confirmation else SlotState.CONFIRMED
-    slot = _append_slot(context, event, dj, state)
-    await context.session.flush()
-    if needs_confirmation:
-        triggers.notify_slot_changed(context, slot, SlotChange.REQUESTED)
-    else:
-        triggers.notify_event_published(context, event)
+    try:
+        await requests.request_slot(context, dj.claimed_by, event.id)
+    except ApiError as error:
+        raise InvalidItemError(error.message) from error
     return True
 
 
-def _append_slot(context: Context, event: Event, dj: Dj, state: SlotState) -> LineupSlot:
+def _append_slot(context: Context, event: Event, dj: Dj) -> LineupSlot:
     # A page that only a draft used becomes public with its first public event.
     dj.draft_owner_id = None
     context.session.add(dj)
-    slot = LineupSlot(dj_id=dj.id, state=state, sort_index=len(event.slots))
+    slot = LineupSlot(dj_id=dj.id, state=SlotState.CONFIRMED)
     event.slots.append(slot)
     return slot
 

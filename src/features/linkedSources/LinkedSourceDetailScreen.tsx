@@ -1,0 +1,122 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+
+import {getErrorMessage} from '../../api/apiError';
+import {
+  useLinkedSources,
+  useRemoveSource,
+  useSetOwnSchedule,
+  type LinkedSource,
+} from '../../api/imports';
+import {
+  ConfirmSheet,
+  EmptyState,
+  QueryContent,
+  RoundButton,
+  Screen,
+  ScrollScreen,
+  showToast,
+  StackHeader,
+} from '../../components';
+import {SourceListSkeleton} from '../../components/linkedSources/SourceList';
+import type {RootScreenProps} from '../../utils';
+import {OwnScheduleSwitch} from './components/OwnScheduleSwitch';
+import {SourceResults} from './components/SourceResults';
+import {SourceStatusCard} from './components/SourceStatusCard';
+
+const TITLE = 'Linked source';
+
+export function LinkedSourceDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'LinkedSourceDetail'>) {
+  const {djId, sourceId} = route.params;
+  const query = useLinkedSources(djId);
+  const source = query.data?.find(({id}) => id === sourceId);
+
+  if (source) {
+    return <SourceDetail source={source} onRefresh={query.refetch} />;
+  }
+  return (
+    <ScrollScreen header={<StackHeader title={TITLE} />}>
+      <QueryContent query={query} skeleton={<SourceListSkeleton />}>
+        {() => (
+          <EmptyState
+            icon="link-variant-off"
+            title="Source removed"
+            message="Its gigs stay on your page."
+            action={{label: 'Go back', onPress: navigation.goBack}}
+          />
+        )}
+      </QueryContent>
+    </ScrollScreen>
+  );
+}
+
+type SourceDetailProps = {
+  source: LinkedSource;
+  onRefresh: () => Promise<unknown>;
+};
+
+function SourceDetail({source, onRefresh}: SourceDetailProps) {
+  const navigation = useNavigation();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const setOwnSchedule = useSetOwnSchedule(source.id);
+  const removal = useRemoveSource(source, () => {
+    showToast('Source removed');
+    navigation.goBack();
+  });
+
+  function changeOwnSchedule(isOwnSchedule: boolean) {
+    setOwnSchedule.mutate(isOwnSchedule, {
+      onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          title={TITLE}
+          trailing={
+            <RoundButton
+              icon="trash-can-outline"
+              accessibilityLabel="Remove source"
+              onPress={() => setIsConfirmingRemoval(true)}
+            />
+          }
+        />
+      }>
+      <SourceResults
+        source={source}
+        onRefresh={onRefresh}
+        header={
+          <>
+            <SourceStatusCard source={source} />
+            {source.url !== null && !source.isUnsupported && (
+              <OwnScheduleSwitch
+                value={
+                  setOwnSchedule.isPending
+                    ? setOwnSchedule.variables
+                    : source.isOwnSchedule
+                }
+                onValueChange={changeOwnSchedule}
+              />
+            )}
+          </>
+        }
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingRemoval}
+        onClose={() => setIsConfirmingRemoval(false)}
+        title="Remove this source?"
+        message="The gigs it imported stay on your page, but won’t be updated any more."
+        confirmLabel="Remove"
+        isDestructive
+        isLoading={removal.isPending}
+        error={removal.error ? getErrorMessage(removal.error) : undefined}
+        onConfirm={removal.mutate}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect} from 'react';
+import {useForm} from 'react-hook-form';
+
+import {applyFieldErrors} from '../../../api/apiError';
+import {
+  useLinkSourceUrl,
+  useUploadCalendarFile,
+  type LinkedSource,
+} from '../../../api/imports';
+import {usePersistedState} from '../../../offline/usePersistedState';
+import {useServices} from '../../../services/ServicesProvider';
+import {
+  EMPTY_SOURCE_FORM,
+  sourceFormSchema,
+  type SourceFormValues,
+} from '../sourceForm';
+
+type FormOptions = ReactNavigation.RootParamList['AddLinkedSource'];
+
+/** The input, file included, stays on the device until the server accepts it. */
+export function useSourceForm(
+  {djId, kind, replacedFile}: FormOptions,
+  onSaved: (source: LinkedSource) => void,
+) {
+  const {documentPicker, files} = useServices();
+  const linkUrl = useLinkSourceUrl();
+  const uploadFile = useUploadCalendarFile();
+  const [draft, setDraft, clearDraft] = usePersistedState(
+    `linkedSourceDraft/${replacedFile?.name ?? ''}`,
+    {...EMPTY_SOURCE_FORM, isOwnSchedule: replacedFile?.isOwnSchedule ?? false},
+  );
+  const form = useForm<SourceFormValues>({
+    resolver: zodResolver(sourceFormSchema),
+    defaultValues: {...draft, kind: kind ?? draft.kind},
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: {values: true},
+        callback: ({values}) => setDraft({...values}),
+      }),
+    [form, setDraft],
+  );
+
+  async function pickFile() {
+    try {
+      const pickedFile = await documentPicker.pickDocument('calendar');
+      if (pickedFile) {
+        const previousFile = form.getValues('file');
+        const file = await files.moveToAppStorage(pickedFile);
+        form.setValue('file', file, {shouldValidate: true});
+        await (previousFile && files.delete(previousFile));
+      }
+    } catch {
+      form.setError('file', {
+        message: 'We couldn’t open that file. Try again.',
+      });
+    }
+  }
+
+  function sendSource({url, file, isOwnSchedule, ...values}: SourceFormValues) {
+    if (values.kind === 'url' || file === null) {
+      return linkUrl.mutateAsync({djId, url, isOwnSchedule});
+    }
+    const fileName = replacedFile?.name ?? file.name;
+    return uploadFile.mutateAsync({djId, file, fileName, isOwnSchedule});
+  }
+
+  const submitForm = form.handleSubmit(async values => {
+    try {
+      const source = await sendSource(values);
+      clearDraft();
+      onSaved(source);
+      await (values.file && files.delete(values.file));
+    } catch (error) {
+      applyFieldErrors(error, form.setError);
+    }
+  });
+
+  return {form, pickFile, submitForm};
+}
