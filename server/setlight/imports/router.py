@@ -12,6 +12,7 @@ from setlight.events.card import EventCard
 from setlight.events.models import Event
 from setlight.events.timeline import EventTimeline, Period
 from setlight.imports import service
+from setlight.imports.fetching.http_fetcher import MAX_PAGE_MEGABYTES
 from setlight.imports.flyers import reading
 from setlight.imports.models import ImportRecord
 from setlight.imports.schemas import (
@@ -21,14 +22,14 @@ from setlight.imports.schemas import (
     LinkedSourceResponse,
     LinkedSourceUpdate,
 )
-from setlight.media.models import MediaKind
-from setlight.media.multipart import OPENAPI_REQUEST_BODY, open_uploaded_file
+from setlight.media.multipart import OPENAPI_REQUEST_BODY, define_file_limit, open_file_part
 from setlight.moderation.visibility import is_event_public
 
 router = APIRouter(tags=["imports"])
 
 DjId = Annotated[UUID, Query(alias="djId")]
 
+_CALENDAR_FILE_LIMIT = define_file_limit("Calendar files", MAX_PAGE_MEGABYTES)
 _SOURCE_EVENT_IDS = select(ImportRecord.event_id).where(
     ImportRecord.source_id == bindparam("source_id", type_=Uuid)
 )
@@ -66,7 +67,7 @@ async def upload_calendar_file(
     """Limit: 5 MB. A file with the `fileName` of an earlier one is its new version."""
     # Returns the database connection to the pool for the duration of the upload.
     await context.commit()
-    async with open_uploaded_file(request, MediaKind.EVIDENCE) as file:
+    async with open_file_part(request, _CALENDAR_FILE_LIMIT) as file:
         content = file.read()
     source = await service.upload_calendar(
         context,

@@ -34,7 +34,8 @@ export function AddLinkedSourceScreen({
     control,
     name: ['kind', 'file', 'isOwnSchedule'],
   });
-  const serverError = formState.errors.root?.server?.message;
+  const {errors} = formState;
+  const serverError = errors[kind] ? undefined : errors.root?.server?.message;
 
   function showSource({id, djId}: LinkedSource) {
     if (replacedFile) {
@@ -89,7 +90,7 @@ export function AddLinkedSourceScreen({
       ) : (
         <CalendarFileField
           file={file}
-          error={formState.errors.file?.message}
+          error={errors.file?.message}
           onPick={pickFile}
         />
       )}
