@@ -49,7 +49,7 @@ class HttpAppleClient:
         try:
             return jwt.decode(
                 identity_token,
-                self._key_client.get_signing_key_from_jwt(identity_token).key,
+                self._key_client.get_signing_key_from_jwt(identity_token),
                 algorithms=["RS256"],
                 audience=self._settings.apple_client_ids,
                 issuer=APPLE_ISSUER,
@@ -88,7 +88,7 @@ class HttpAppleClient:
         }
         return jwt.encode(
             claims,
-            settings.apple_private_key.get_secret_value(),
+            jwt.Key.load(settings.apple_private_key.get_secret_value(), "ES256"),
             algorithm="ES256",
             headers={"kid": settings.apple_key_id},
         )

@@ -13,11 +13,15 @@ MAX_DISPLAY_NAME_LENGTH = 60
 
 
 def normalize_email(email: str) -> str:
-    """Return `email` trimmed and in lowercase, or raise `ValueError` if it is malformed."""
+    """Return `email` trimmed and in lowercase, or raise `ValueError` if it is malformed.
+
+    An internationalized domain becomes Punycode, which every SMTP server accepts.
+    """
     try:
-        return validate_email(email.strip(), check_deliverability=False).normalized.lower()
+        address = validate_email(email.strip(), check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
         raise ValueError("Enter an email address, like name@example.com.") from None
+    return (address.ascii_email or address.normalized).lower()
 
 
 EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]

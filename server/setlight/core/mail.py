@@ -4,7 +4,7 @@ import asyncio
 from collections.abc import Mapping
 from email.message import EmailMessage
 from email.policy import SMTP
-from email.utils import formatdate, make_msgid
+from email.utils import formatdate, make_msgid, parseaddr
 from urllib.parse import urlsplit
 
 import aiosmtplib
@@ -35,7 +35,6 @@ async def send_email(
     message = EmailMessage()
     message.set_content(text, cte="quoted-printable")
     message.add_alternative(html, subtype="html", cte="quoted-printable")
-    message.policy = HEADER_POLICY
     message["From"] = settings.smtp_sender
     message["To"] = to
     # A subject can contain users' text, and a header value cannot contain a line break.
@@ -49,7 +48,8 @@ async def send_email(
     try:
         async with asyncio.timeout(DELIVERY_TIMEOUT_SECONDS):
             await aiosmtplib.send(
-                message,
+                message.as_bytes(policy=HEADER_POLICY),
+                sender=parseaddr(settings.smtp_sender)[1],
                 recipients=[to],
                 hostname=settings.smtp_host,
                 port=settings.smtp_port,

@@ -17,8 +17,9 @@
 {%- endmacro %}
 
 {% macro hours(event) -%}
+{% set start = event.starts_at.strftime("%H:%M" if event.starts_at.date() == event.night_date else "%a %H:%M") %}
 {% if not event.is_start_time_known %}Time to be announced
-{%- elif event.is_end_estimated %}From {{ event.starts_at.strftime("%H:%M") }}
-{%- else %}{{ event.starts_at.strftime("%H:%M") }}–{{ event.ends_at.strftime("%H:%M") }}
+{%- elif event.is_end_estimated %}From {{ start }}
+{%- else %}{{ start }}–{{ event.ends_at.strftime("%H:%M") }}
 {%- endif %}
 {%- endmacro %}

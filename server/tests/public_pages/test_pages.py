@@ -1,0 +1,160 @@
+from datetime import UTC, datetime, timedelta
+
+import extruct
+import pytest
+
+from setlight.djs.models import DjRedirect
+from setlight.events.models import EventStatus, SlotState
+
+MARKUP = '"></script><img src=x>'
+
+
+def extract_json_ld(page):
+    return extruct.extract(page.text, syntaxes=["json-ld"])["json-ld"][0]
+
+
+def extract_open_graph(page):
+    return dict(extruct.extract(page.text, syntaxes=["opengraph"])["opengraph"][0]["properties"])
+
+
+async def test_event_page_has_open_graph_data(anonymous_client, factory, settings):
+    flyer = await factory.create_media()
+    event = await factory.create_event(djs=[await factory.create_dj()], flyer_media_id=flyer.id)
+
+    properties = extract_open_graph(await anonymous_client.get(f"/e/{event.id}"))
+
+    assert properties["og:title"] == "Hollow Frequencies"
+    assert properties["og:description"] == "Fri 15 Jan 2027 · Kesselwerk, Berlin · Madra Vey"
+    assert properties["og:image"] == f"{settings.public_base_url}/media/{flyer.id}/full.jpg"
+
+
+async def test_event_page_has_schema_org_data(anonymous_client, factory):
+    event = await factory.create_event(djs=[await factory.create_dj()])
+
+    data = extract_json_ld(await anonymous_client.get(f"/e/{event.id}"))
+
+    assert (data["@type"], data["startDate"]) == ("MusicEvent", "2027-01-15T23:00:00+01:00")
+    assert (data["location"]["name"], data["performer"][0]["name"]) == ("Kesselwerk", "Madra Vey")
+
+
+async def test_event_page_shows_the_time_in_the_venue_zone(anonymous_client, factory):
+    event = await factory.create_event(
+        venue=await factory.create_venue(city_name="New York"),
+        starts_at=datetime(2027, 1, 16, 4, 30, tzinfo=UTC),
+    )
+
+    page = await anonymous_client.get(f"/e/{event.id}")
+
+    assert "Fri 15 Jan 2027" in page.text
+    assert "23:30–05:30" in page.text
+
+
+async def test_event_after_midnight_names_its_night_and_its_day(anonymous_client, factory):
+    event = await factory.create_event(starts_at=datetime(2027, 1, 15, 23, tzinfo=UTC))
+
+    page = await anonymous_client.get(f"/e/{event.id}")
+
+    assert "Fri 15 Jan 2027" in page.text
+    assert "Sat 00:00–06:00" in page.text
+
+
+async def test_cancelled_event_has_a_banner_and_no_ticket_link(anonymous_client, factory):
+    event = await factory.create_event(
+        status=EventStatus.CANCELLED, ticket_url="https://tickets.example.com/"
+    )
+
+    page = await anonymous_client.get(f"/e/{event.id}")
+
+    assert "This event is cancelled" in page.text
+    assert "tickets.example.com" not in page.text
+
+
+async def test_each_page_links_to_its_screen_in_the_app(anonymous_client, factory):
+    for prefix, screen, row in [
+        ("e", "events", await factory.create_event()),
+        ("d", "djs", await factory.create_dj()),
+        ("b", "brands", await factory.create_brand()),
+    ]:
+        page = await anonymous_client.get(f"/{prefix}/{row.id}")
+
+        assert f'href="setlight://{screen}/{row.id}">Open in Setlight' in page.text
+
+
+async def test_text_from_users_stays_text(anonymous_client, factory):
+    dj = await factory.create_dj(MARKUP, bio=MARKUP)
+    brand = await factory.create_brand(MARKUP, description=MARKUP)
+    venue = await factory.create_venue(MARKUP, address=MARKUP)
+    event = await factory.create_event(
+        MARKUP, venue=venue, djs=[dj], brand_id=brand.id, description=MARKUP, price_text=MARKUP
+    )
+
+    for path in (f"/e/{event.id}", f"/d/{dj.id}", f"/b/{brand.id}"):
+        page = await anonymous_client.get(path)
+
+        assert "<img src=x>" not in page.text
+        assert extract_open_graph(page)["og:title"] == extract_json_ld(page)["name"] == MARKUP
+
+
+async def test_drafts_and_removed_content_are_not_found(anonymous_client, factory, user):
+    now = factory.now
+    for prefix, row in [
+        ("e", await factory.create_event(status=EventStatus.DRAFT)),
+        ("e", await factory.create_event(removed_at=now)),
+        ("d", await factory.create_dj(draft_owner_id=user.id)),
+        ("d", await factory.create_dj(removed_at=now)),
+        ("b", await factory.create_brand(removed_at=now)),
+    ]:
+        page = await anonymous_client.get(f"/{prefix}/{row.id}")
+
+        assert (page.status_code, "Page not found" in page.text) == (404, True)
+
+
+async def test_truncated_link_shows_the_not_found_page(anonymous_client):
+    page = await anonymous_client.get("/e/3f2a")
+
+    assert (page.status_code, "Page not found" in page.text) == (404, True)
+
+
+async def test_profiles_list_only_upcoming_public_events(anonymous_client, factory):
+    dj, brand = await factory.create_dj(), await factory.create_brand()
+    shared_values = {"djs": [dj], "brand_id": brand.id}
+    await factory.create_event("Upcoming", **shared_values)
+    await factory.create_event("Draft", status=EventStatus.DRAFT, **shared_values)
+    await factory.create_event("Past", starts_at=factory.now - timedelta(days=1), **shared_values)
+    await factory.create_slot(await factory.create_event("Requested"), dj, SlotState.REQUESTED)
+
+    for path in (f"/d/{dj.id}", f"/b/{brand.id}"):
+        data = extract_json_ld(await anonymous_client.get(path))
+
+        assert [event["name"] for event in data["event"]] == ["Upcoming"]
+
+
+async def test_merged_dj_redirects_to_the_surviving_page(anonymous_client, factory, settings):
+    dj, merged_id = await factory.create_dj(), "00000000-0000-4000-8000-000000000001"
+    await factory.insert_row(DjRedirect(merged_dj_id=merged_id, dj_id=dj.id))
+
+    response = await anonymous_client.get(f"/d/{merged_id}")
+
+    assert response.status_code == 301
+    assert response.headers["Location"] == f"{settings.public_base_url}/d/{dj.id}"
+
+
+@pytest.mark.parametrize("path", ["/terms", "/privacy", "/delete-account", "/static/pages.css"])
+async def test_static_page_needs_no_account(anonymous_client, path):
+    assert (await anonymous_client.get(path)).status_code == 200
+
+
+async def test_apple_association_names_the_app(anonymous_client, settings):
+    settings.apple_team_id = "TEAM1"
+
+    response = await anonymous_client.get("/.well-known/apple-app-site-association")
+
+    assert response.json()["applinks"]["details"][0]["appIDs"] == ["TEAM1.app.setlight"]
+
+
+async def test_android_association_names_the_certificates(anonymous_client, settings):
+    settings.android_certificate_fingerprints = ["AA:BB"]
+
+    response = await anonymous_client.get("/.well-known/assetlinks.json")
+
+    assert response.json()[0]["target"]["sha256_cert_fingerprints"] == ["AA:BB"]
