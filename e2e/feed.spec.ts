@@ -1,0 +1,53 @@
+import {expect, test} from './support/fixtures';
+
+test('acceptance check 2: a user with no follows sees the empty feed with a Discover button', async ({
+  page,
+  phone,
+  server,
+}) => {
+  await phone.launch({account: await server.createAccount()});
+
+  await expect(page.getByText('Follow DJs to fill your feed')).toBeVisible();
+  await page.getByRole('button', {name: 'Discover'}).click();
+
+  await expect(
+    page.getByRole('button', {name: /^Follow /}).first(),
+  ).toBeVisible();
+});
+
+test('a clip plays muted, and its next gig can be saved', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const targetId = await server.getDemoId('djs', 'Madra Vey');
+  await account.api.post('/follows', {targetType: 'dj', targetId});
+  const [item] = (await account.api.get('/feed')).items;
+  await phone.launch({account});
+
+  const video = page.locator('video');
+  await expect(video).toHaveJSProperty('paused', false);
+  await expect(video).toHaveJSProperty('muted', true);
+  await page
+    .getByRole('button', {name: `Save ${item.upcomingEvent.title}`})
+    .click();
+  await page.getByRole('tab', {name: 'Saved'}).click();
+
+  await expect(
+    page.getByTestId('event-row').filter({hasText: item.upcomingEvent.title}),
+  ).toBeVisible();
+  await expect(video).toHaveJSProperty('paused', true);
+});
+
+test('with Reduce Motion a clip waits for a tap', async ({
+  page,
+  phone,
+  server,
+}) => {
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await phone.launch({account: await server.getDemoAccount('fan')});
+
+  await expect(page.getByRole('button', {name: 'Play clip'})).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+});

@@ -1,0 +1,39 @@
+import {expect, test} from '../support/fixtures';
+import {captureScreen} from '../support/screenshots';
+
+test('feed with clips', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('fan')});
+  await expect(page.getByRole('button', {name: 'Unmute'})).toBeVisible();
+  await captureScreen(page, 'feed/clip');
+
+  await phone.setAirplaneMode(true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(page, 'feed/offline');
+});
+
+test('feed with a flyer page', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  const targetId = await server.getDemoId('djs', 'Otis Varrow');
+  await account.api.post('/follows', {targetType: 'dj', targetId});
+  await phone.launch({account});
+  await expect(page.getByRole('button', {name: 'Lineup'})).toBeVisible();
+  await captureScreen(page, 'feed/flyer');
+});
+
+test('feed without content', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  const releaseRequests = await phone.holdRequests('/feed');
+  await phone.launch({account});
+  await expect(page.getByRole('tab', {name: 'Feed'})).toBeVisible();
+  await captureScreen(page, 'feed/loading');
+
+  await releaseRequests();
+  await phone.restart();
+  await expect(page.getByRole('button', {name: 'Discover'})).toBeVisible();
+  await captureScreen(page, 'feed/empty');
+
+  await phone.failRequests('/feed');
+  await phone.launch({account});
+  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await captureScreen(page, 'feed/error');
+});

@@ -1,0 +1,102 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Text} from 'react-native';
+
+import {createTestEnvironment, renderScreen} from '../../dev/testing';
+import {TestSafeArea} from '../../dev/testing/TestSafeArea';
+import {AppProviders} from '../AppProviders';
+import {Avatar, FormScreen, showToast, StackHeader} from '.';
+
+function DirtyForm() {
+  return (
+    <FormScreen header={<StackHeader />} hasUnsavedChanges>
+      <Text>Form</Text>
+    </FormScreen>
+  );
+}
+
+test.each([
+  ['Discard', 'Previous'],
+  ['Keep editing', 'Subject'],
+])(
+  'leaving a form with changes and choosing %s ends on %s',
+  async (name, expectedRouteName) => {
+    const {getCurrentRouteName} = await renderScreen(DirtyForm);
+
+    await fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+    await fireEvent.press(await screen.findByRole('button', {name}));
+
+    expect(getCurrentRouteName()).toBe(expectedRouteName);
+  },
+);
+
+test('a toast can be shown from outside React', async () => {
+  await renderScreen(() => null);
+
+  await act(() => showToast('That event is no longer listed.'));
+
+  expect(screen.getByText('That event is no longer listed.')).toBeOnTheScreen();
+});
+
+test('an avatar whose image fails shows the initials', async () => {
+  await renderScreen(() => (
+    <Avatar id="dj-1" name="Pia Halden" url="https://media.example.com/1.jpg" />
+  ));
+  const [image] = screen.container.queryAll(
+    element => element.type === 'Image',
+  );
+
+  await fireEvent(image, 'error');
+
+  expect(
+    screen.getByText('PH', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+});
+
+describe('after a render error', () => {
+  const error = new Error('Render failed.');
+  let isBroken: boolean;
+
+  function BreakableScreen() {
+    if (isBroken) {
+      throw error;
+    }
+    return <Text>Recovered</Text>;
+  }
+
+  async function renderBrokenScreen() {
+    const recordError = jest.fn();
+    const {services} = await createTestEnvironment({
+      services: {crashReporter: {recordError}},
+    });
+    await render(
+      <AppProviders services={services}>
+        <BreakableScreen />
+      </AppProviders>,
+      {wrapper: TestSafeArea},
+    );
+    await screen.findByText('Something went wrong');
+    return recordError;
+  }
+
+  beforeEach(() => {
+    isBroken = true;
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  test('the error is reported', async () => {
+    const recordError = await renderBrokenScreen();
+
+    expect(recordError).toHaveBeenCalledWith(error);
+  });
+
+  test('Try again renders the content again', async () => {
+    await renderBrokenScreen();
+    isBroken = false;
+
+    await fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+
+    expect(await screen.findByText('Recovered')).toBeOnTheScreen();
+  });
+});
