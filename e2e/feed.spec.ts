@@ -51,3 +51,31 @@ test('with Reduce Motion a clip waits for a tap', async ({
   await expect(page.getByRole('button', {name: 'Play clip'})).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
 });
+
+test('scrolling snaps to the next page', async ({page, phone, server}) => {
+  const account = await server.getDemoAccount('fan');
+  const {items} = await account.api.get('/feed');
+  await phone.launch({account});
+  await expect(page.getByRole('button', {name: 'Unmute'})).toBeVisible();
+
+  await page.mouse.move(195, 300);
+  await page.mouse.wheel(0, 500);
+
+  const currentPage = page.locator(
+    '[data-testid="feed-page"]:not([aria-hidden="true"])',
+  );
+  await expect(currentPage).toContainText(items[1].dj.name);
+  await expect(currentPage).toBeInViewport({ratio: 0.99});
+});
+
+test('Lineup opens the event scrolled to its lineup', async ({
+  page,
+  phone,
+  server,
+}) => {
+  await phone.launch({account: await server.getDemoAccount('fan')});
+
+  await page.getByRole('button', {name: 'Lineup'}).click();
+
+  await expect(page.getByRole('heading', {name: 'Lineup'})).toBeInViewport();
+});

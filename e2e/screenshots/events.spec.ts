@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {subMinutes} from 'date-fns';
 import {times} from 'lodash';
 
 import {expect, test} from '../support/fixtures';
@@ -9,7 +10,11 @@ async function openTab(page: Page, name: string) {
 }
 
 test('events and saved', async ({page, phone, server}) => {
-  await phone.launch({account: await server.getDemoAccount('fan')});
+  const account = await server.getDemoAccount('fan');
+  const eventId = await server.getDemoId('events', 'Hollow Frequencies');
+  const {startsAt} = await account.api.get(`/events/${eventId}`);
+  const frozenTime = subMinutes(startsAt, 112).toISOString();
+  await phone.launch({account, device: {frozenTime}});
   const visibleRow = page
     .getByTestId('event-row')
     .filter({visible: true})

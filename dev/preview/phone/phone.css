@@ -34,6 +34,12 @@ textarea {
   outline: none;
 }
 
+/* react-native-web snaps to a scroll view's direct children, and FlashList has only one. */
+[data-testid='feed-page'] {
+  scroll-snap-align: start;
+  scroll-snap-stop: always;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the element that is measured. */
 body > div[style*='safe-area-inset'] {
   padding-top: var(--inset-top) !important;

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {FLYER_ASPECT_RATIO} from '../../theme';
 import {FallbackGradient} from './FallbackGradient';
 import {RemoteImage} from './RemoteImage';
 import {Scrim} from './Scrim';
@@ -39,10 +40,10 @@ const styles = StyleSheet.create({
   // The offset keeps the transparent edge of the blur outside the frame.
   enlarged: {
     position: 'absolute',
-    top: '-40%',
-    left: '-30%',
+    top: -80,
+    left: -80,
     width: '400%',
-    height: '400%',
+    aspectRatio: FLYER_ASPECT_RATIO,
   },
   header: {
     position: 'absolute',

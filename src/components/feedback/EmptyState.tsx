@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.xxl,
   },
-  title: {maxWidth: 290, marginTop: spacing.md},
+  title: {maxWidth: 320, marginTop: spacing.md},
   message: {maxWidth: 300},
   action: {marginTop: spacing.md},
   wideAction: {minWidth: 220},

@@ -42,7 +42,7 @@ export function SkeletonGroup({style, ...viewProps}: ViewProps) {
 
   useEffect(() => {
     if (!isMotionReduced) {
-      opacity.set(withRepeat(withTiming(0.55, motion.skeletonLoop), -1, true));
+      opacity.set(withRepeat(withTiming(0.65, motion.skeletonLoop), -1, true));
     }
   }, [isMotionReduced, opacity]);
 

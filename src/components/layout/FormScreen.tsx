@@ -6,11 +6,14 @@ import {ScrollScreen, type ScrollScreenProps} from './ScrollScreen';
 type FormScreenProps = ScrollScreenProps & {
   /** While true, leaving the screen asks for confirmation. */
   hasUnsavedChanges?: boolean;
+  /** Called when the user confirms leaving without saving. */
+  onDiscard?: () => void;
 };
 
 /** A `ScrollScreen` with even spacing between its fields. */
 export function FormScreen({
   hasUnsavedChanges = false,
+  onDiscard,
   contentStyle,
   ...screenProps
 }: FormScreenProps) {
@@ -20,7 +23,10 @@ export function FormScreen({
         {...screenProps}
         contentStyle={[styles.fields, contentStyle]}
       />
-      <DiscardChangesSheet hasUnsavedChanges={hasUnsavedChanges} />
+      <DiscardChangesSheet
+        hasUnsavedChanges={hasUnsavedChanges}
+        onDiscard={onDiscard}
+      />
     </>
   );
 }

@@ -7,11 +7,16 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {ConfirmSheet} from './ConfirmSheet';
 
-type DiscardChangesSheetProps = {hasUnsavedChanges: boolean};
+type DiscardChangesSheetProps = {
+  hasUnsavedChanges: boolean;
+  /** Called when the user confirms, before the screen closes. */
+  onDiscard?: () => void;
+};
 
 /** Intercepts the back button, the back gesture and Android's back. */
 export function DiscardChangesSheet({
   hasUnsavedChanges,
+  onDiscard,
 }: DiscardChangesSheetProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -24,6 +29,7 @@ export function DiscardChangesSheet({
   function discardChanges() {
     setBlockedAction(undefined);
     if (blockedAction) {
+      onDiscard?.();
       navigation.dispatch(blockedAction);
     }
   }

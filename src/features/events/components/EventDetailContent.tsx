@@ -1,11 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useRef} from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import Animated, {
   useAnimatedRef,
   useAnimatedScrollHandler,
@@ -20,12 +15,12 @@ import {
   SectionHeader,
 } from '../../../components';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
-import {colors, FLYER_ASPECT_RATIO, sizes, spacing} from '../../../theme';
+import {colors, sizes, spacing} from '../../../theme';
 import {EventFooter} from './EventFooter';
 import {EventHeader} from './EventHeader';
 import {EventSummary} from './EventSummary';
 import {Lineup} from './Lineup';
-import {ParallaxFlyer} from './ParallaxFlyer';
+import {ParallaxFlyer, useFlyerHeight} from './ParallaxFlyer';
 import {VenueCard} from './VenueCard';
 
 type EventDetailContentProps = {
@@ -48,7 +43,7 @@ export function EventDetailContent({
     scrollOffset.set(contentOffset.y),
   );
   const headerHeight = useSafeAreaInsets().top + sizes.stackHeader;
-  const flyerHeight = useWindowDimensions().width / FLYER_ASPECT_RATIO;
+  const flyerHeight = useFlyerHeight(event);
 
   function scrollToLineup({nativeEvent}: LayoutChangeEvent) {
     if (isLineupScrollPendingRef.current) {
@@ -88,7 +83,7 @@ export function EventDetailContent({
           <EventSummary event={event} detail={detail} />
         </View>
         <View onLayout={scrollToLineup} style={styles.section}>
-          <Lineup event={event} />
+          <Lineup event={event} lineupDjs={detail?.lineupDjs} />
         </View>
         <View style={[styles.section, styles.lastSection]}>
           {detail?.description ? (

@@ -19,6 +19,8 @@ import {fonts, getHitSlop, spacing} from '../../../theme';
 import {useNow} from '../../../utils';
 import {EventFacts} from './EventFacts';
 
+const LONG_TITLE_LENGTH = 32;
+
 type EventSummaryProps = {event: EventCard; detail: EventDetail | undefined};
 
 export function EventSummary({event, detail}: EventSummaryProps) {
@@ -45,7 +47,10 @@ export function EventSummary({event, detail}: EventSummaryProps) {
         />
       )}
       {event.brand && <BrandLine brand={event.brand} />}
-      <AppText role="heading" variant="display">
+      <AppText
+        role="heading"
+        variant="display"
+        style={event.title.length > LONG_TITLE_LENGTH && styles.longTitle}>
         {event.title}
       </AppText>
       <View style={styles.badges}>
@@ -93,6 +98,7 @@ function BrandLine({brand}: {brand: CardBrand}) {
 const styles = StyleSheet.create({
   summary: {gap: 6, paddingTop: spacing.lg},
   banner: {marginBottom: spacing.buttonGap},
+  longTitle: {fontSize: 26, lineHeight: 30},
   badges: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 4},
   brand: {
     flexDirection: 'row',

@@ -1,10 +1,16 @@
 import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
-import type {EventCard} from '../../../api/generated';
+import type {EventCard, LineupDj} from '../../../api/generated';
 import {AppText, Divider, SectionHeader} from '../../../components';
 import {LineupRow, TIME_COLUMN_WIDTH} from './LineupRow';
 
-export function Lineup({event}: {event: EventCard}) {
+type LineupProps = {
+  event: EventCard;
+  /** Undefined until the event's detail has loaded. */
+  lineupDjs: LineupDj[] | undefined;
+};
+
+export function Lineup({event, lineupDjs}: LineupProps) {
   const hasSetTimes = event.lineup.some(slot => slot.setStart);
   return (
     <>
@@ -15,7 +21,12 @@ export function Lineup({event}: {event: EventCard}) {
       {event.lineup.map((slot, index) => (
         <Fragment key={slot.id}>
           {index > 0 && <Divider style={hasSetTimes && styles.indented} />}
-          <LineupRow event={event} slot={slot} hasTimeColumn={hasSetTimes} />
+          <LineupRow
+            event={event}
+            slot={slot}
+            dj={lineupDjs?.find(dj => dj.id === slot.djId)}
+            hasTimeColumn={hasSetTimes}
+          />
         </Fragment>
       ))}
     </>

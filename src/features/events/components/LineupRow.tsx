@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
-import type {CardSlot, EventCard} from '../../../api/generated';
+import type {CardSlot, EventCard, LineupDj} from '../../../api/generated';
+import {useGenreNames} from '../../../api/genres';
 import {useFollowState} from '../../../api/library';
 import {AppText, Avatar, ListRow} from '../../../components';
 import {formatTime, joinDetails} from '../../../utils';
@@ -10,12 +11,14 @@ export const TIME_COLUMN_WIDTH = 44;
 type LineupRowProps = {
   event: EventCard;
   slot: CardSlot;
+  dj: LineupDj | undefined;
   hasTimeColumn: boolean;
 };
 
-export function LineupRow({event, slot, hasTimeColumn}: LineupRowProps) {
+export function LineupRow({event, slot, dj, hasTimeColumn}: LineupRowProps) {
   const navigation = useNavigation();
   const {isActive: isFollowed} = useFollowState('dj', slot.djId);
+  const [genreName] = useGenreNames(dj?.genreIds ?? []);
   const partnerNames = getB2bPartnerNames(event.lineup, slot);
 
   return (
@@ -41,7 +44,7 @@ export function LineupRow({event, slot, hasTimeColumn}: LineupRowProps) {
       subtitle={joinDetails(
         slot.room,
         partnerNames.length > 0 && `b2b ${partnerNames.join(', ')}`,
-        isFollowed && 'Following',
+        isFollowed ? 'Following' : genreName,
       )}
       onPress={() => navigation.navigate('DjProfile', {djId: slot.djId})}
     />

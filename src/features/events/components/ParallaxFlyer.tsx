@@ -8,15 +8,22 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {EventCard} from '../../../api/generated';
 import {Flyer, RemoteImage, Scrim} from '../../../components';
-import {sizes} from '../../../theme';
+import {FLYER_ASPECT_RATIO, sizes} from '../../../theme';
 
 type ParallaxFlyerProps = {event: EventCard; scrollOffset: SharedValue<number>};
+
+/** A cancelled event's flyer fades out early, to leave room for the banner. */
+export function useFlyerHeight(event: EventCard): number {
+  const fullHeight = useWindowDimensions().width / FLYER_ASPECT_RATIO;
+  return event.status === 'cancelled' ? fullHeight * 0.86 : fullHeight;
+}
 
 /** The full-width flyer. It scrolls at half speed and opens uncropped. */
 export function ParallaxFlyer({event, scrollOffset}: ParallaxFlyerProps) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
+  const height = useFlyerHeight(event);
   const speed = useReducedMotion() ? 0 : 0.5;
   const parallaxStyle = useAnimatedStyle(() => ({
     transform: [{translateY: Math.max(0, scrollOffset.get()) * speed}],
@@ -24,7 +31,7 @@ export function ParallaxFlyer({event, scrollOffset}: ParallaxFlyerProps) {
   const {flyerUrl, title} = event;
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, {height}]}>
       <Animated.View style={parallaxStyle}>
         {/* The thumbnail is cached, so it shows while the full image loads. */}
         <Flyer

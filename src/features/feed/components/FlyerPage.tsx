@@ -20,7 +20,7 @@ export function FlyerPage({item: {dj}, event}: FlyerPageProps) {
 
   return (
     <>
-      <BlurredArtwork id={event.id} url={event.flyerThumbUrl} opacity={0.7} />
+      <BlurredArtwork id={event.id} url={event.flyerThumbUrl} opacity={0.6} />
       <View
         style={[styles.frame, {marginTop: insets.top + sizes.tabHeader + 16}]}
         onLayout={({nativeEvent: {layout}}) =>
