@@ -50,7 +50,7 @@ function startProcesses(environment) {
       },
       {
         name: 'preview',
-        command: `vite --config dev/preview/vite.config.mjs --logLevel warn --port ${environment.PREVIEW_PORT}`,
+        command: `vite --config dev/preview/vite.config.mjs --port ${environment.PREVIEW_PORT}`,
         env: environment,
       },
     ],

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
-import {defineConfig} from 'vite';
+import {createLogger, defineConfig} from 'vite';
 
 import {createDeviceFilesPlugin} from './deviceFilesPlugin.mjs';
 import {createWorkletsPlugin} from './workletsPlugin.mjs';
@@ -17,13 +17,25 @@ const EXTENSIONS = [
   '.json',
 ];
 
+/** Omits the proxy error that each reload causes by dropping the app's socket. */
+function createQuietLogger() {
+  const logger = createLogger('warn', {allowClearScreen: false});
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!message.includes('ws proxy')) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
 export default defineConfig(() => {
   const workletsPlugin = createWorkletsPlugin(
     path.resolve('node_modules/.cache/worklets'),
   );
   return {
     root: 'dev/preview',
-    clearScreen: false,
+    customLogger: createQuietLogger(),
     plugins: [react(), workletsPlugin, createDeviceFilesPlugin()],
     define: {__DEV__: 'true', global: 'globalThis'},
     resolve: {

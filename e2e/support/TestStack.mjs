@@ -37,7 +37,6 @@ export class TestStack {
   #viteArguments = [
     '--config=dev/preview/vite.config.mjs',
     `--outDir=${path.join(this.#directory, 'app')}`,
-    '--logLevel=error',
   ];
 
   /** Applies changes to the sources, resets the data, and returns `{apiUrl, previewUrl}`. */

@@ -56,7 +56,7 @@ async def create_moderation_queue(context: Context, djs: DemoDjs) -> None:
                 dj_id=djs.ids["Søren Halvik"],
                 user_id=code_claimant.id,
                 method=ClaimMethod.CODE,
-                code="SL-7K4Q",
+                code="SET-7K4Q-92",
                 evidence_url="https://social.example.com/sorenhalvik",
                 state=ClaimState.PENDING,
                 created_at=context.now - timedelta(hours=20),
