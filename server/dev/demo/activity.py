@@ -1,6 +1,6 @@
 """Recent actions that fill the demo accounts' notifications and the moderator's queue."""
 
-from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -11,7 +11,9 @@ from dev.demo.schedule import get_event_id
 from setlight.accounts.models import Role
 from setlight.accounts.service import get_or_create_user, grant_role
 from setlight.brands.models import Brand
-from setlight.claims.models import Claim, ClaimMethod, ClaimState
+from setlight.claims.models import ClaimMethod
+from setlight.claims.schemas import ClaimCreate
+from setlight.claims.service import issue_claim_code, submit_claim
 from setlight.clips.models import Clip
 from setlight.core.context import Context
 from setlight.events.models import Event, EventStatus
@@ -19,7 +21,10 @@ from setlight.events.schemas import EventUpdate
 from setlight.events.service import update_event
 from setlight.lineups.requests import request_slot
 from setlight.media.models import MediaKind
-from setlight.moderation.models import Report, ReportTargetType
+from setlight.moderation.duplicates import suggest_duplicates
+from setlight.moderation.models import ReportReason, ReportTargetType
+from setlight.moderation.reports import create_report
+from setlight.moderation.schemas import ReportCreate
 from setlight.notifications.triggers import notify_event_published
 
 _ANNOUNCED_TITLES = ["Madhouse Turns Five", "Nachtregen", "Low Tide"]
@@ -40,41 +45,45 @@ async def create_event_activity(context: Context, djs: DemoDjs, brands: dict[str
 
 
 async def create_moderation_queue(context: Context, djs: DemoDjs) -> None:
-    code_claimant = await get_or_create_user(context, "soren-halvik@example.com", "Søren Halvik")
-    evidence_claimant = await get_or_create_user(context, "cass@example.com", "Cass Delorme")
-    grant_role(code_claimant, Role.DJ)
-    grant_role(evidence_claimant, Role.DJ)
-    evidence_ids = await upload_files(
-        context, MediaKind.EVIDENCE, {_EVIDENCE_PATH: evidence_claimant.id}
+    await _submit_code_claim(context, djs.ids["Søren Halvik"])
+    await _submit_evidence_claim(context, djs.ids["Cass Delorme"])
+    await _report_clip(context, djs.ids["Maddox Rhee"])
+    await suggest_duplicates(context)
+
+
+async def _create_claimant(context: Context, email: str, display_name: str) -> UUID:
+    claimant = await get_or_create_user(context, email, display_name)
+    grant_role(claimant, Role.DJ)
+    return claimant.id
+
+
+async def _submit_code_claim(context: Context, dj_id: UUID) -> None:
+    claimant_id = await _create_claimant(context, "soren@example.com", "Søren Halvik")
+    await issue_claim_code(context, claimant_id, dj_id)
+    request = ClaimCreate(
+        dj_id=dj_id, method=ClaimMethod.CODE, evidence_url="https://social.example.com/sorenhalvik"
     )
-    reported_clip_id = await context.session.scalar(
-        select(Clip.id).where(Clip.dj_id == djs.ids["Maddox Rhee"])
+    await submit_claim(context, claimant_id, request)
+
+
+async def _submit_evidence_claim(context: Context, dj_id: UUID) -> None:
+    claimant_id = await _create_claimant(context, "cass@example.com", "Cass Delorme")
+    media_ids = await upload_files(context, MediaKind.EVIDENCE, {_EVIDENCE_PATH: claimant_id})
+    request = ClaimCreate(
+        dj_id=dj_id,
+        method=ClaimMethod.EVIDENCE,
+        evidence_media_id=media_ids[_EVIDENCE_PATH],
+        note="This is the press photo that Low End Society uses for me.",
     )
-    context.session.add_all(
-        [
-            Claim(
-                dj_id=djs.ids["Søren Halvik"],
-                user_id=code_claimant.id,
-                method=ClaimMethod.CODE,
-                code="SET-7K4Q-92",
-                evidence_url="https://social.example.com/sorenhalvik",
-                state=ClaimState.PENDING,
-                created_at=context.now - timedelta(hours=20),
-            ),
-            Claim(
-                dj_id=djs.ids["Cass Delorme"],
-                user_id=evidence_claimant.id,
-                method=ClaimMethod.EVIDENCE,
-                evidence_media_id=evidence_ids[_EVIDENCE_PATH],
-                state=ClaimState.PENDING,
-                created_at=context.now - timedelta(hours=3),
-            ),
-            Report(
-                user_id=await get_user_id(context, FAN),
-                target_type=ReportTargetType.CLIP,
-                target_id=reported_clip_id,
-                reason="I’m in this clip and didn’t agree to be filmed.",
-                created_at=context.now - timedelta(hours=1),
-            ),
-        ]
+    await submit_claim(context, claimant_id, request)
+
+
+async def _report_clip(context: Context, dj_id: UUID) -> None:
+    clip_ids = await context.session.scalars(select(Clip.id).where(Clip.dj_id == dj_id))
+    request = ReportCreate(
+        target_type=ReportTargetType.CLIP,
+        target_id=clip_ids.one(),
+        reason=ReportReason.OTHER,
+        details="I’m in this clip and didn’t agree to be filmed.",
     )
+    await create_report(context, await get_user_id(context, FAN), request)

@@ -10,11 +10,11 @@ from dev.demo.accounts import DEMO_ACCOUNTS, create_demo_user
 from dev.demo.activity import create_event_activity, create_moderation_queue
 from dev.demo.audience import create_audience
 from dev.demo.catalog import Catalog, read_catalog
-from dev.demo.djs import create_djs, post_clips
+from dev.demo.djs import DemoDjs, create_djs, post_clips
 from dev.demo.events import create_brands, create_events
 from dev.demo.schedule import advance_events, list_event_ids
 from setlight.celery_app import TASKS
-from setlight.core.context import Context
+from setlight.core.context import Context, open_context
 from setlight.core.resources import Resources
 from setlight.core.task_queue import PendingTask
 from setlight.core.task_runner import run_pending_task
@@ -31,11 +31,14 @@ async def load_demo_data(resources: Resources) -> None:
         if await session.scalar(select(exists().where(Event.id.in_(list_event_ids(catalog))))):
             await advance_events(context, catalog)
             return
-        await _create_rows(context, catalog)
+        djs = await _create_rows(context, catalog)
     await _run_pending_tasks(resources)
+    # Only a live clip can be reported, so this follows the transcoding.
+    async with open_context(resources) as context:
+        await create_moderation_queue(context, djs)
 
 
-async def _create_rows(context: Context, catalog: Catalog) -> None:
+async def _create_rows(context: Context, catalog: Catalog) -> DemoDjs:
     for account in DEMO_ACCOUNTS:
         await create_demo_user(context, account)
     djs = await create_djs(context, catalog)
@@ -47,7 +50,7 @@ async def _create_rows(context: Context, catalog: Catalog) -> None:
     await post_clips(context, catalog, djs)
     await create_audience(context, catalog, djs, brands)
     await create_event_activity(context, djs, brands)
-    await create_moderation_queue(context, djs)
+    return djs
 
 
 async def _run_pending_tasks(resources: Resources) -> None:
