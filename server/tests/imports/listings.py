@@ -1,6 +1,9 @@
 """Builders of small listing files."""
 
 import json
+from io import BytesIO
+
+from PIL import Image, ImageDraw
 
 LINEUP_HEADER = "Event,Date,Venue,City,Room,Artist,Set start,Set end"
 
@@ -43,3 +46,13 @@ def build_calendar(*components):
 
 def build_lineup_csv(*rows):
     return "\n".join([LINEUP_HEADER, *rows]).encode()
+
+
+def build_flyer(*lines):
+    """Return a PNG with light lettering on a dark ground."""
+    image = Image.new("RGB", (600, 100 * len(lines) + 40), "#101020")
+    for index, line in enumerate(lines):
+        ImageDraw.Draw(image).text((40, 40 + 100 * index), line, fill="white", font_size=48)
+    output = BytesIO()
+    image.save(output, "PNG")
+    return output.getvalue()
