@@ -203,6 +203,12 @@ def test_unusable_entry_is_skipped_and_the_others_are_read(entry, expected_reaso
     assert expected_reason in result.skipped_items[0].reason
 
 
+def test_blank_lines_and_trailing_spaces_change_nothing():
+    calendar = build_calendar(build_entry("STATUS:CANCELLED"))
+
+    assert parse_one(calendar.replace(b"\r\n", b"  \n\n")) == parse_one(calendar)
+
+
 def test_truncated_calendar_is_refused():
     with pytest.raises(ImportFileError, match="Export it again"):
         parse_listing(build_calendar(build_entry())[:-20], WINDOW)

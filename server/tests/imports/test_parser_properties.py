@@ -12,6 +12,7 @@ from setlight.imports.parsers.listing import parse_listing
 from setlight.imports.parsers.running_order import date_sets, split_sets
 from setlight.imports.parsers.setlists import parse_setlists
 from setlight.imports.parsers.spreadsheet_dates import DateOrder, parse_date_cell
+from setlight.imports.parsers.text import decode_text
 from setlight.imports.parsers.types import ImportFileError, ParsedSet
 from tests.imports.listings import (
     LINEUP_HEADER,
@@ -101,3 +102,9 @@ def test_running_order_keeps_every_set_in_events_of_at_most_24_hours(day, rows):
     for part in parts:
         last_end = max(item.end or item.start for item in part)
         assert last_end - part[0].start <= timedelta(hours=24)
+
+
+@seeded
+@given(st.text("Røza €$¥\u00a0ÄШ", min_size=1), st.sampled_from(["utf-8", "utf-8-sig", "utf-16"]))
+def test_unicode_text_is_never_misread(text, encoding):
+    assert decode_text(text.encode(encoding)) == text

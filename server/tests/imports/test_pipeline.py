@@ -188,7 +188,7 @@ async def test_weekend_becomes_two_events_with_their_sets(run_import, list_event
 
 
 async def test_second_run_changes_nothing(run_import):
-    content = build_lineup_csv(*WEEKEND_ROWS, "WEEKENDER,2019-03-16,Tiefbau,Berlin,,Røza,,")
+    content = build_lineup_csv(*WEEKEND_ROWS, "The Weekender,2019-03-16,Tiefbau,Berlin,,Røza,,")
     await run_import(parse_lineup_csv(content))
 
     report = await run_import(parse_lineup_csv(content))

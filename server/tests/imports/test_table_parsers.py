@@ -30,6 +30,7 @@ def parse_sets(*times):
         CLEAN_TEXT.replace(",", "\t").encode("utf-16"),
         CLEAN_TEXT.replace("\n", "\r\n").encode("utf-8-sig"),
         f"Running orders,,\n\n{LINEUP_HEADER.upper()}\n,,,,,,,\n{ROW}\n{ROW}\n\n".encode(),
+        build_lineup_csv(ROW, "SAULE,2019-03-15,Tiefbau.,berlin,Hall,RØZA,,"),
         CLEAN_TEXT.replace("2019-03-15", "15.03.2019").encode(),
         CLEAN_TEXT.replace("2019-03-15", "3/15/19").replace("23:00", "11:00:00 PM").encode(),
         CLEAN_TEXT.replace("2019-03-15", "Fri 15 March 2019").encode(),

@@ -30,7 +30,6 @@ _RECURRENCE_HORIZON = timedelta(days=180)
 # A rule that never matches costs seconds to evaluate, so a calendar's rules share a CPU budget.
 _MAX_EXPANSION_SECONDS = 30
 _FREQUENT_RULE = re.compile(r"FREQ=(SECONDLY|MINUTELY|HOURLY)|BY(HOUR|MINUTE|SECOND)=\d+,")
-_BLANK_LINES = re.compile(r"\n[ \t]*(?=\n)")
 _RECURRENCE_PROPERTIES = ("RRULE", "RDATE")
 # What icalendar and recurring-ical-events raise for malformed properties.
 _MALFORMED_DATA_ERRORS = (ValueError, TypeError, LookupError, AttributeError, OverflowError)
@@ -73,8 +72,9 @@ def parse_calendar(text: str, window: RecurrenceWindow) -> ParseResult:
 
 
 def _read_components(text: str) -> list[Component]:
-    lines = _BLANK_LINES.sub("", re.sub(r"\r+\n?", "\n", text)).strip()
-    lines = re.sub(r"(?im)^((?:BEGIN|END|DT\w+|RRULE|UID)\b.*\S)[ \t]+$(?!\n[ \t])", r"\1", lines)
+    # Editors add blank lines and trailing spaces, which icalendar takes for content.
+    unfolded_text = re.sub(r"\n[ \t]", "", re.sub(r"[\r\n]+", "\n", text))
+    lines = "\n".join(line.strip() for line in unfolded_text.split("\n"))
     try:
         # Bytes, because `from_ical` may treat a string as a file path.
         calendars = Calendar.from_ical(lines.encode(errors="replace"), multiple=True)

@@ -2,9 +2,11 @@
 
 import re
 from collections import defaultdict
+from dataclasses import replace
 from datetime import date, datetime
 from typing import NamedTuple
 
+from setlight.core.text import normalize_name
 from setlight.imports.parsers.running_order import date_sets, split_sets
 from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_order, parse_date_cell
 from setlight.imports.parsers.table import Row, Table, find_table
@@ -37,6 +39,7 @@ _COLUMNS_BY_HEADING = {
     heading: column for column, headings in _HEADINGS_BY_COLUMN.items() for heading in headings
 }
 _REQUIRED_COLUMNS = ["Event", "Date", "Venue", "City", "Artist"]
+_GROUPING_COLUMNS = {"Event", "Venue", "City", "Room"}
 _DATE_COLUMNS = ["Date", "Set start", "Set end"]
 _MAX_DAYS_FROM_EVENT_DATE = 7
 # In an artist's cell, the text after "presents" names their show.
@@ -49,6 +52,21 @@ class _EventKey(NamedTuple):
     venue: ParsedVenue
 
 
+class _Spellings:
+    """Keeps the rows of an event together when a name varies in case, accents or punctuation."""
+
+    def __init__(self) -> None:
+        self._first_spellings: dict[tuple[str, ...], str] = {}
+
+    def unify_row(self, row: Row) -> Row:
+        cells = dict(row.cells)
+        for column in cells.keys() & _GROUPING_COLUMNS:
+            letters = re.sub(r"\W", "", normalize_name(cells[column])) or cells[column]
+            key = (column, letters, row.cells["Date"])
+            cells[column] = self._first_spellings.setdefault(key, cells[column])
+        return replace(row, cells=cells)
+
+
 def parse_lineup_csv(content: bytes, date_order: DateOrder | None = None) -> ParseResult:
     table = _find_lineup_table(decode_text(content))
     date_order = date_order or detect_date_order(
@@ -57,20 +75,21 @@ def parse_lineup_csv(content: bytes, date_order: DateOrder | None = None) -> Par
         for column in _DATE_COLUMNS
     )
     result = ParseResult()
-    # The inner dictionary is an ordered set, which drops repeated rows.
-    sets_by_event: dict[_EventKey, dict[ParsedSet, None]] = defaultdict(dict)
+    spellings = _Spellings()
+    sets_by_event: dict[_EventKey, list[ParsedSet]] = defaultdict(list)
     for row in table.iterate_rows():
         try:
-            key, parsed_set = _parse_row(row, date_order)
-            sets_by_event[key][parsed_set] = None
+            key, parsed_set = _parse_row(spellings.unify_row(row), date_order)
+            sets_by_event[key].append(parsed_set)
         except InvalidItemError as error:
             result.skipped_items.append(SkippedItem(f"Line {row.line_number}", str(error)))
-    for key, sets in sets_by_event.items():
+    for key, listed_sets in sets_by_event.items():
+        sets = _drop_repeated_sets(listed_sets)
         if len(sets) > MAX_SLOT_COUNT:
             label = f"{key.title}, {key.day}"
             result.skipped_items.append(SkippedItem(label, OVERSIZED_LINEUP_REASON))
             continue
-        for part_index, part in enumerate(split_sets(date_sets(list(sets)))):
+        for part_index, part in enumerate(split_sets(date_sets(sets))):
             result.events.append(_build_event(key, part, part_index))
     if not result.events and not result.skipped_items:
         raise ImportFileError("The file has no rows below its header.")
@@ -116,6 +135,16 @@ def _parse_set_time(text: str, event_day: date, date_order: DateOrder) -> dateti
     return None if clock_time is None else datetime.combine(day or event_day, clock_time)
 
 
+def _drop_repeated_sets(sets: list[ParsedSet]) -> list[ParsedSet]:
+    """Drop repeated rows, and the rows without a time of an artist who has one with a time."""
+    timed_artists = {item.artists.casefold() for item in sets if item.start}
+    return [
+        item
+        for item in dict.fromkeys(sets)
+        if item.start or item.artists.casefold() not in timed_artists
+    ]
+
+
 def _build_event(key: _EventKey, sets: list[ParsedSet], part_index: int) -> ParsedEvent:
     title, is_cancelled = split_cancellation_mark(key.title)
     last_start = max((item.start for item in sets if item.start), default=None)
@@ -127,5 +156,5 @@ def _build_event(key: _EventKey, sets: list[ParsedSet], part_index: int) -> Pars
         venue=key.venue,
         sets=tuple(sets),
         is_cancelled=is_cancelled,
-        external_id=f"{title}/{key.day}/{part_index}",
+        external_id=f"{normalize_name(title)}/{key.day}/{part_index}",
     )

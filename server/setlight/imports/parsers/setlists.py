@@ -53,6 +53,7 @@ def parse_setlists(content: bytes, date_order: DateOrder | None = None) -> Parse
         except InvalidItemError as error:
             label = f"Line {line_numbers_by_title[title]}"
             result.skipped_items.append(SkippedItem(label, str(error)))
+    result.events = list(dict.fromkeys(result.events))
     return result
 
 

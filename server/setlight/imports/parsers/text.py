@@ -4,14 +4,12 @@ import html
 import re
 import unicodedata
 
-from charset_normalizer import from_bytes
-
-from setlight.imports.parsers.types import ImportFileError
+from bs4 import UnicodeDammit
 
 MAX_TEXT_LENGTH = 500
 MAX_DESCRIPTION_LENGTH = 5000
 
-_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+_ENCODINGS = ["utf-8", "windows-1252"]
 # Control characters, lone surrogates, zero-width spaces and stray byte order marks.
 _UNPRINTABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\u200b\u2060\ufeff]")
 # `html.unescape` also replaces entities without a semicolon, which would corrupt "Rock&noted".
@@ -29,10 +27,8 @@ _CANCELLATION_MARK = re.compile(
 
 
 def decode_text(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=_ENCODINGS, threshold=1.1).best()
-    if match is None:
-        raise ImportFileError("The file isn’t text. Save it as UTF-8 and try again.")
-    return str(match)
+    """Decode by the byte order mark, or else with the first of `_ENCODINGS` that fits."""
+    return UnicodeDammit(content, user_encodings=_ENCODINGS).unicode_markup or ""
 
 
 def clean_text(text: str, max_length: int = MAX_TEXT_LENGTH) -> str:
