@@ -6,6 +6,8 @@ import unicodedata
 
 from bs4 import UnicodeDammit
 
+from setlight.imports.parsers.types import ImportFileError
+
 MAX_TEXT_LENGTH = 500
 MAX_DESCRIPTION_LENGTH = 5000
 
@@ -28,6 +30,8 @@ _CANCELLATION_MARK = re.compile(
 
 def decode_text(content: bytes) -> str:
     """Decode by the byte order mark, or else with the first of `_ENCODINGS` that fits."""
+    if not content:
+        raise ImportFileError("The file or page is empty.")
     return UnicodeDammit(content, user_encodings=_ENCODINGS).unicode_markup or ""
 
 
