@@ -113,23 +113,23 @@ describe('list', () => {
 
   test('the section links to the full list from three sources', async () => {
     const sources = ['a', 'b', 'c'].map(id => buildSource({id}));
-    const {getCurrentRouteName} = await renderScreen(
+    const {navigations} = await renderScreen(
       () => <LinkedSourcesSection djId={DJ_ID} />,
       {routes: {'GET /linked-sources': buildPage(sources)}},
     );
 
     await pressButton(/See all 3 sources/);
 
-    expect(getCurrentRouteName()).toBe('LinkedSources');
+    expect(navigations).toMatchObject([{name: 'LinkedSources'}]);
   });
 });
 
 describe('form', () => {
   test('a saved link opens its source', async () => {
-    const {getCurrentRouteName} = await submitLink(buildSource());
+    const {navigations} = await submitLink(buildSource());
 
     await waitFor(() =>
-      expect(getCurrentRouteName()).toBe('LinkedSourceDetail'),
+      expect(navigations).toMatchObject([{name: 'LinkedSourceDetail'}]),
     );
   });
 
