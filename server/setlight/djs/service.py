@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from setlight.accounts.models import Role, User
+from setlight.accounts.service import grant_role
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError, InvalidFieldError
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
@@ -48,8 +49,7 @@ async def create_own_dj(context: Context, user: User, request: OwnDjCreate) -> D
         raise ConflictError(
             f"{namesake.name} already has a page. If that’s you, claim it.", "dj_name_taken"
         )
-    if Role.DJ not in user.roles:
-        user.roles = [*user.roles, Role.DJ]
+    grant_role(user, Role.DJ)
     return await _insert_dj(context, user.id, request, claimed_by=user.id)
 
 

@@ -21,12 +21,15 @@ export interface Transfer {
   /** The completed fraction of the phase, from 0 to 1. */
   progress: number;
   errorMessage: string | null;
+  /** The error concerns the transfer and not the file, so a retry can help. */
+  canRetry: boolean;
 }
 
 const IDLE_TRANSFER: Transfer = {
   phase: 'idle',
   progress: 0,
   errorMessage: null,
+  canRetry: false,
 };
 
 /** A retry cannot succeed with this file. `message` is written for the user. */
@@ -48,10 +51,10 @@ export function createFileUploader(
   const isBusy = () => transferStore.getState().phase !== 'idle';
 
   function setPhase(phase: Transfer['phase'], progress = 0) {
-    transferStore.setState({phase, progress, errorMessage: null});
+    transferStore.setState({...IDLE_TRANSFER, phase, progress});
   }
 
-  function setError(error: unknown) {
+  function setError(error: unknown, canRetry: boolean) {
     const isExpected =
       error instanceof UnusableFileError || error instanceof ApiError;
     if (!isExpected && error instanceof Error) {
@@ -60,6 +63,7 @@ export function createFileUploader(
     transferStore.setState({
       ...IDLE_TRANSFER,
       errorMessage: isExpected ? error.message : getErrorMessage(error),
+      canRetry,
     });
   }
 
@@ -101,7 +105,7 @@ export function createFileUploader(
       setPhase('idle');
       return file;
     } catch (error) {
-      setError(error);
+      setError(error, false);
       return null;
     }
   }
@@ -149,7 +153,9 @@ export function createFileUploader(
           transferStore.getState().phase === 'uploading' &&
           setPhase('uploading', fraction),
       });
-      await storePending({file, needsCompression: false, media});
+      if (!signal.aborted) {
+        await storePending({file, needsCompression: false, media});
+      }
       return media;
     } catch (error) {
       throw isRefusal(error) ? new UnusableFileError(error.message) : error;
@@ -164,7 +170,7 @@ export function createFileUploader(
       // The server deletes an upload that stays unused, so the retry resends it.
       await storePending({...pending, media: null});
     }
-    setError(error);
+    setError(error, !(error instanceof UnusableFileError));
   }
 
   /**
@@ -188,7 +194,8 @@ export function createFileUploader(
       }
       setPhase('finishing', 1);
       await attachMedia(media);
-      await discardFile();
+      await storePending(undefined);
+      setPhase('idle');
       return true;
     } catch (error) {
       if (signal.aborted) {
@@ -206,6 +213,7 @@ export function createFileUploader(
   }
 
   async function discardFile() {
+    cancel();
     await storePending(undefined);
     setPhase('idle');
   }

@@ -1,0 +1,34 @@
+import type {DjMatch} from '../../api/generated';
+import {formatNightDate, joinDetails} from '../../utils';
+import {Avatar} from '../artwork/Avatar';
+import {ListRow, type ListRowProps} from '../lists/ListRow';
+
+export const DJ_MATCH_DIVIDER_INSET = 70;
+
+const SHOWN_GENRE_COUNT = 2;
+
+/** The genres and the last event, which tell two DJs with one name apart. */
+export function describeDjMatch({genreNames, lastEvent}: DjMatch): string {
+  return joinDetails(
+    genreNames.slice(0, SHOWN_GENRE_COUNT).join(', '),
+    lastEvent
+      ? `Last at ${lastEvent.venueName}, ${formatNightDate(
+          lastEvent.nightDate,
+          'MMM yyyy',
+        )}`
+      : 'No past gigs',
+  );
+}
+
+type DjMatchRowProps = Partial<ListRowProps> & {dj: DjMatch};
+
+export function DjMatchRow({dj, ...rowProps}: DjMatchRowProps) {
+  return (
+    <ListRow
+      leading={<Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} />}
+      title={dj.name}
+      subtitle={describeDjMatch(dj)}
+      {...rowProps}
+    />
+  );
+}

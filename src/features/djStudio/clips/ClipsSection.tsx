@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {useOwnClips} from '../../../api/clips';
+import {
+  IconTile,
+  ListGroup,
+  ListRow,
+  QueryContent,
+  SectionHeader,
+} from '../../../components';
+import {CLIP_COLUMN_COUNT, OwnClipRow, OwnClipRowSkeleton} from './OwnClipRow';
+import {UnsentClipCard} from './UnsentClipCard';
+import {useClipActions} from './useClipActions';
+
+export function ClipsSection({djId}: {djId: string}) {
+  const navigation = useNavigation();
+  const clipsQuery = useOwnClips();
+  const latestClips = clipsQuery.items.slice(0, CLIP_COLUMN_COUNT);
+  const {openActions, sheets} = useClipActions(latestClips);
+  const seeAllAction = {
+    label: 'See all',
+    onPress: () => navigation.navigate('StudioClips', {djId}),
+  };
+
+  return (
+    <>
+      <SectionHeader
+        title="Clips"
+        variant="title"
+        action={latestClips.length > 0 ? seeAllAction : undefined}
+      />
+      <UnsentClipCard djId={djId} />
+      <QueryContent
+        query={clipsQuery}
+        isCompact
+        skeleton={<OwnClipRowSkeleton />}>
+        {() =>
+          latestClips.length > 0 ? (
+            <OwnClipRow clips={latestClips} onPress={openActions} />
+          ) : (
+            <ListGroup>
+              <ListRow
+                leading={<IconTile icon="movie-open-outline" tone="accent" />}
+                title="Post your first clip"
+                subtitle="Followers see it with your next gig underneath."
+                onPress={() => navigation.navigate('PostClip', {djId})}
+              />
+            </ListGroup>
+          )
+        }
+      </QueryContent>
+      {sheets}
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+
+import {getErrorMessage} from '../../../api/apiError';
+import {useCreateOwnDj} from '../../../api/djStudio';
+import type {DjNameMatch} from '../../../api/generated';
+import {
+  AppText,
+  Badge,
+  Button,
+  ConfirmSheet,
+  HeaderBackdrop,
+  ListGroup,
+  QueryContent,
+  ScreenTitle,
+  ScrollScreen,
+  SearchField,
+  SectionHeader,
+  SkeletonRows,
+  StackHeader,
+} from '../../../components';
+import {
+  DJ_MATCH_DIVIDER_INSET,
+  DjMatchRow,
+} from '../../../components/djs/DjMatchRow';
+import {spacing} from '../../../theme';
+import {MAX_NAME_LENGTH} from '../profile/profileForm';
+import {OpenClaims} from './OpenClaims';
+import {StudioBenefits} from './StudioBenefits';
+import {useDjNameSearch} from './useDjNameSearch';
+
+/** DJ Studio for an account without a page: claim one, or create one. */
+export function DjSetup() {
+  const {text, setText, name, matchesQuery, isCurrent} = useDjNameSearch('');
+  return (
+    <ScrollScreen
+      backdrop={<HeaderBackdrop id="dj-studio" />}
+      header={<StackHeader isOverArtwork />}>
+      <ScreenTitle overline="DJ Studio" title="Find your page" />
+      <AppText style={styles.introduction}>
+        If you’ve been on a lineup, your page may already be here, with its gigs
+        and followers.
+      </AppText>
+      <SearchField
+        placeholder="Your DJ name"
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+        value={text}
+        onChangeText={setText}
+      />
+      {name === '' ? (
+        <>
+          <OpenClaims />
+          <StudioBenefits />
+        </>
+      ) : (
+        <QueryContent
+          query={matchesQuery}
+          isCompact
+          skeleton={<SkeletonRows count={3} style={styles.skeleton} />}>
+          {matches => (
+            <>
+              {matches.length > 0 && <ClaimablePages matches={matches} />}
+              <NewPageOffer
+                name={name}
+                matches={matches}
+                isDisabled={!isCurrent}
+              />
+            </>
+          )}
+        </QueryContent>
+      )}
+    </ScrollScreen>
+  );
+}
+
+function ClaimablePages({matches}: {matches: DjNameMatch[]}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeader title="Is this you?" />
+      <ListGroup dividerInset={DJ_MATCH_DIVIDER_INSET}>
+        {matches.map(dj => (
+          <DjMatchRow
+            key={dj.id}
+            dj={dj}
+            onPress={() => navigation.navigate('DjProfile', {djId: dj.id})}
+            trailing={
+              dj.isClaimed ? (
+                <Badge label="Claimed" tone="neutral" />
+              ) : (
+                <Button
+                  label="Claim"
+                  accessibilityLabel={`Claim ${dj.name}`}
+                  variant="tinted"
+                  size="small"
+                  onPress={() => navigation.navigate('ClaimDj', {djId: dj.id})}
+                />
+              )
+            }
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+type NewPageOfferProps = {
+  name: string;
+  matches: DjNameMatch[];
+  isDisabled: boolean;
+};
+
+function NewPageOffer({name, matches, isDisabled}: NewPageOfferProps) {
+  const createOwnDj = useCreateOwnDj();
+  const [isConfirming, setConfirming] = useState(false);
+  const isNameTaken = matches.some(dj => dj.isExactMatch);
+
+  return (
+    <>
+      <SectionHeader title={matches.length > 0 ? 'Not you?' : 'No page yet'} />
+      <AppText color="textSecondary">
+        {isNameTaken
+          ? 'This name is taken. If you’re a different DJ, add something to it, such as your city.'
+          : `Start a page as ${name}. It’s yours straight away.`}
+      </AppText>
+      {!isNameTaken && (
+        <Button
+          label="Create my page"
+          icon="plus"
+          variant={matches.length > 0 ? 'neutral' : 'primary'}
+          isDisabled={isDisabled}
+          onPress={() => {
+            Keyboard.dismiss();
+            createOwnDj.reset();
+            setConfirming(true);
+          }}
+          style={styles.createButton}
+        />
+      )}
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={`Create “${name}”?`}
+        message="Check the spelling. An account has one DJ page, and its name stays as it is."
+        confirmLabel="Create page"
+        isLoading={createOwnDj.isPending}
+        error={
+          createOwnDj.error ? getErrorMessage(createOwnDj.error) : undefined
+        }
+        onConfirm={() => createOwnDj.mutate({name})}
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {marginTop: spacing.sm, marginBottom: spacing.lg},
+  skeleton: {marginTop: spacing.xl},
+  createButton: {marginTop: spacing.md},
+});

@@ -1,0 +1,20 @@
+import {useState} from 'react';
+
+import {useDjMatches} from '../../../api/djStudio';
+import {useDebouncedValue} from '../../../utils';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function useDjNameSearch(initialText: string) {
+  const [text, setText] = useState(initialText);
+  const name = useDebouncedValue(text.trim(), SEARCH_DEBOUNCE_MS);
+  const matchesQuery = useDjMatches(name);
+  return {
+    text,
+    setText,
+    name,
+    matchesQuery,
+    /** The matches on screen are those of the text in the field. */
+    isCurrent: name === text.trim() && !matchesQuery.isPlaceholderData,
+  };
+}
