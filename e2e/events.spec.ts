@@ -60,9 +60,10 @@ test('acceptance check 6: Tickets opens the seller’s page, and without a URL r
   server,
 }) => {
   const ticketUrl = 'https://tickets.example.com/mare-alta';
-  await page
-    .context()
-    .route(ticketUrl, route => route.fulfill({body: 'Seller'}));
+  // The fake device records the URL; the browser must not request it.
+  await page.addInitScript(() => {
+    window.open = () => null;
+  });
   const account = await server.createAccount({
     cityName: CITY_NAME,
     roles: ['promoter'],
@@ -71,15 +72,28 @@ test('acceptance check 6: Tickets opens the seller’s page, and without a URL r
   const unticketedEvent = await publishEvent(account, {});
   await phone.launch({account, link: `setlight://events/${ticketedEvent.id}`});
 
-  const [browserPage] = await Promise.all([
-    page.context().waitForEvent('page'),
-    page.getByRole('button', {name: 'Tickets', exact: true}).click(),
-  ]);
-  await expect(browserPage).toHaveURL(ticketUrl);
-  await browserPage.close();
+  await page.getByRole('button', {name: 'Tickets', exact: true}).click();
+  expect((await phone.getState()).openedUrls).toEqual([ticketUrl]);
 
   await phone.openDeepLink(`setlight://events/${unticketedEvent.id}`);
   await expect(
     page.getByRole('button', {name: 'Tickets not listed'}),
   ).toBeDisabled();
+});
+
+test('a link to an event survives sign-in', async ({page, phone, server}) => {
+  const {email} = await server.createAccount();
+  const eventId = await server.getDemoId('events', 'Hollow Frequencies');
+  await phone.launch({link: `setlight://events/${eventId}`});
+  await expect(page.getByLabel('Email address')).toBeVisible();
+
+  await server.api.post('/auth/email', {email});
+  const {text} = await server.waitForEmail(email);
+  await phone.openDeepLink(text.match(/\S+sign-in\?token=\S+/)![0]);
+
+  await expect(
+    page
+      .getByTestId('event-detail')
+      .getByRole('heading', {name: 'Hollow Frequencies'}),
+  ).toBeVisible();
 });

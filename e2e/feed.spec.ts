@@ -11,7 +11,7 @@ test('acceptance check 2: a user with no follows sees the empty feed with a Disc
   await page.getByRole('button', {name: 'Discover'}).click();
 
   await expect(
-    page.getByRole('button', {name: /^Follow /}).first(),
+    page.getByRole('checkbox', {name: /^Follow /}).first(),
   ).toBeVisible();
 });
 

@@ -11,6 +11,13 @@ test('feed with clips', async ({page, phone, server}) => {
   await captureScreen(page, 'feed/offline');
 });
 
+test('feed with Reduce Motion', async ({page, phone, server}) => {
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await phone.launch({account: await server.getDemoAccount('fan')});
+  await expect(page.getByRole('button', {name: 'Play clip'})).toBeVisible();
+  await captureScreen(page, 'feed/paused');
+});
+
 test('feed with a flyer page', async ({page, phone, server}) => {
   const account = await server.createAccount();
   const targetId = await server.getDemoId('djs', 'Otis Varrow');

@@ -4,6 +4,8 @@ const IGNORED_MESSAGES = [
   // Chromium reports each failed request, which tests of error states cause on purpose.
   /^Failed to load resource/,
   /^WebSocket connection to .* failed/,
+  // Reanimated announces the setting in development builds.
+  /Reduced motion setting is enabled/,
   // react-native-web reports these React Native APIs, which are correct on a phone.
   /props\.pointerEvents is deprecated/,
   /style props are deprecated/,

@@ -272,3 +272,13 @@ test('the clip viewer reports a clip that no longer exists', async () => {
 
   expect(await screen.findByText('This clip is gone')).toBeOnTheScreen();
 });
+
+test('the menu of a clip offers to report it', async () => {
+  await renderFeed([buildFeedItem('a')]);
+
+  await fireEvent.press(
+    await screen.findByRole('button', {name: 'More options'}),
+  );
+
+  expect(await screen.findByText('Report clip')).toBeOnTheScreen();
+});

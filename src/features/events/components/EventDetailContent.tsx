@@ -60,7 +60,7 @@ export function EventDetailContent({
       header={
         <EventHeader
           event={event}
-          isOwner={detail?.isOwner ?? false}
+          detail={detail}
           scrollOffset={scrollOffset}
           collapseOffset={flyerHeight - headerHeight}
         />

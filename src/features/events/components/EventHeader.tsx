@@ -4,7 +4,7 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import type {EventCard} from '../../../api/generated';
+import type {EventCard, EventDetail} from '../../../api/generated';
 import {
   AppText,
   BlurredArtwork,
@@ -20,7 +20,7 @@ const TITLE_FADE_DISTANCE = 60;
 
 type EventHeaderProps = {
   event: EventCard;
-  isOwner: boolean;
+  detail: EventDetail | undefined;
   scrollOffset: SharedValue<number>;
   /** The scroll offset at which the flyer has passed under the header. */
   collapseOffset: number;
@@ -28,7 +28,7 @@ type EventHeaderProps = {
 
 export function EventHeader({
   event,
-  isOwner,
+  detail,
   scrollOffset,
   collapseOffset,
 }: EventHeaderProps) {
@@ -67,7 +67,7 @@ export function EventHeader({
                 onPress={() => shareEvent(event)}
               />
             )}
-            <EventMenu event={event} isOwner={isOwner} />
+            <EventMenu event={event} detail={detail} />
           </>
         }
       />

@@ -1,20 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
 import compact from 'lodash/compact';
 import {useState} from 'react';
-import type {EventCard} from '../../../api/generated';
+import type {EventCard, EventDetail} from '../../../api/generated';
 import {ActionSheet, RoundButton, type SheetAction} from '../../../components';
 import {hasEventEnded} from '../../../components/events/eventText';
+import {useSafetyMenu} from '../../../components/safety/useSafetyMenu';
 import {useAddToCalendar} from '../../../components/sharing/useAddToCalendar';
 import {useNow} from '../../../utils';
 
-type EventMenuProps = {event: EventCard; isOwner: boolean};
+type EventMenuProps = {event: EventCard; detail: EventDetail | undefined};
 
-export function EventMenu({event, isOwner}: EventMenuProps) {
+export function EventMenu({event, detail}: EventMenuProps) {
   const navigation = useNavigation();
   const addToCalendar = useAddToCalendar();
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
   const eventId = event.id;
+  const isOwner = detail?.isOwner ?? false;
+  const safetyMenu = useSafetyMenu({
+    targetType: 'event',
+    targetId: eventId,
+    name: event.title,
+    hasOwner: detail?.source !== 'import',
+  });
   const isUpcoming = event.status === 'published' && !hasEventEnded(event, now);
   const hasSetTimes = event.lineup.some(slot => slot.setStart);
 
@@ -55,8 +63,9 @@ export function EventMenu({event, isOwner}: EventMenuProps) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={event.title}
-        actions={actions}
+        actions={isOwner ? actions : [...actions, ...safetyMenu.actions]}
       />
+      {safetyMenu.sheets}
     </>
   );
 }

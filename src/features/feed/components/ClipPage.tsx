@@ -11,6 +11,7 @@ import {
   Video,
 } from '../../../components';
 import {spacing} from '../../../theme';
+import {ClipMenu} from './ClipMenu';
 import {ClipProgress} from './ClipProgress';
 import {DjByline} from './DjByline';
 import {PageOverlay} from './PageOverlay';
@@ -111,6 +112,7 @@ function ClipPlayback({
           />
         )}
       </View>
+      <ClipMenu clipId={clip.id} dj={item.dj} />
       <PageOverlay upcomingEvent={item.upcomingEvent}>
         <DjByline
           dj={item.dj}
