@@ -6,6 +6,8 @@ const IGNORED_MESSAGES = [
   /^WebSocket connection to .* failed/,
   // Reanimated announces the setting in development builds.
   /Reduced motion setting is enabled/,
+  // @gorhom/bottom-sheet does this when the safe area changes under an open sheet.
+  /Reading from `value` during component render/,
   // react-native-web reports these React Native APIs, which are correct on a phone.
   /props\.pointerEvents is deprecated/,
   /style props are deprecated/,
