@@ -4,7 +4,9 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@react-navigation',
   '@shopify/flash-list',
+  'fast-check',
   'kdbush',
+  'pure-rand',
   'supercluster',
   'uuid',
 ];

@@ -67,7 +67,9 @@ test('an event saved from the feed opens after a restart with a server that neve
 
   // Shorter than the request timeout of 8 s: the cache must render first.
   const options = {timeout: 6_000};
-  await expect(page.getByText(event.venue.address)).toBeVisible(options);
+  await expect(page.getByText(event.venue.address).first()).toBeVisible(
+    options,
+  );
   await expect(
     page.getByRole('button', {name: new RegExp(event.lineup[0].name)}).first(),
   ).toBeVisible(options);

@@ -7,15 +7,14 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
+import noop from 'lodash/noop';
 import orderBy from 'lodash/orderBy';
-import throttle from 'lodash/throttle';
 
 import type {ResourceName} from '../api/queryKeys';
 import type {AccountStore} from './accountStore';
 
 /** Increase this when the shape of a persisted response changes. */
 const CACHE_VERSION = 1;
-const SAVE_INTERVAL_MS = 1_000;
 
 /** Per resource and kind (list, detail, part), the number of queries kept. */
 export const MAX_QUERIES_PER_GROUP = 40;
@@ -42,7 +41,7 @@ interface StoredQueries {
 }
 
 export interface QueryPersistence {
-  /** Stores the changed resources now, without waiting for the throttle. */
+  /** Resolves once every change made so far is in storage. */
   save(): Promise<void>;
   /** Stops observing the cache. */
   stop(): void;
@@ -57,6 +56,7 @@ export function startQueryPersistence(
   store: AccountStore,
 ): QueryPersistence {
   const changedResources = new Set<ResourceName>();
+  let lastSave = Promise.resolve();
   let isStopped = false;
 
   for (const resource of PERSISTED_RESOURCES) {
@@ -82,16 +82,19 @@ export function startQueryPersistence(
   async function save(): Promise<void> {
     const resources = isStopped ? [] : [...changedResources];
     changedResources.clear();
-    await Promise.all(resources.map(saveResource));
+    lastSave = Promise.all([lastSave, ...resources.map(saveResource)]).then(
+      noop,
+    );
+    await lastSave;
   }
 
-  const saveThrottled = throttle(save, SAVE_INTERVAL_MS);
   const unsubscribe = queryClient.getQueryCache().subscribe(event => {
     const hasNewData =
       event.type === 'updated' && event.action.type === 'success';
     if (hasNewData || event.type === 'removed') {
       changedResources.add(event.query.queryKey[0]);
-      saveThrottled();
+      // No timer, because timers stop as soon as the app is in the background.
+      Promise.resolve().then(save);
     }
   });
 
@@ -100,7 +103,6 @@ export function startQueryPersistence(
     stop: () => {
       isStopped = true;
       unsubscribe();
-      saveThrottled.cancel();
     },
   };
 }

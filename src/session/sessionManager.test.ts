@@ -1,5 +1,5 @@
 import {onlineManager} from '@tanstack/react-query';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import times from 'lodash/times';
 
 import {buildEventCard, buildPage, buildUser} from '../../dev/testing/builders';

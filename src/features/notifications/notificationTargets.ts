@@ -17,7 +17,7 @@ export function createOpenAction({kind, eventId, claimId}: NotificationTarget) {
     case 'set_times_changed':
       return StackActions.push('Tonight', {eventId});
     case 'slot_requested':
-      return StackActions.push('PromoterStudio');
+      return StackActions.push('ManagedEvent', {eventId});
     case 'slot_added':
     case 'clip_live':
     case 'clip_failed':
