@@ -7,12 +7,13 @@ from sqlalchemy import bindparam, delete, select
 
 from setlight.accounts.models import User, UserSession
 from setlight.core.context import Context
-from setlight.core.json_queries import NOW, execute_query
+from setlight.core.json_queries import NOW, fetch_rows
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.core.tokens import generate_token, hash_token
 
 SESSION_LIFETIME = timedelta(days=180)
 
-_SELECT_SESSION_USER_ID = (
+_SELECT_SESSION_USER_ID = PreparedQuery(
     select(User.id)
     .join(UserSession, UserSession.user_id == User.id)
     .where(
@@ -34,8 +35,8 @@ def create_session(context: Context, user: User) -> str:
 
 
 async def find_session_user_id(context: Context, token: str) -> UUID | None:
-    result = await execute_query(context, _SELECT_SESSION_USER_ID, token_hash=hash_token(token))
-    return result.scalar()
+    rows = await fetch_rows(context, _SELECT_SESSION_USER_ID, token_hash=hash_token(token))
+    return rows[0]["id"] if rows else None
 
 
 async def revoke_session(context: Context, token: str) -> None:

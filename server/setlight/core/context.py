@@ -1,7 +1,9 @@
 """One unit of work: what a service function needs in a route, a task or a command."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
+from functools import cached_property
 from typing import Annotated
 
 import structlog
@@ -15,15 +17,26 @@ logger = structlog.get_logger()
 
 
 class Context:
-    def __init__(self, resources: Resources, session: AsyncSession) -> None:
+    def __init__(self, resources: Resources, *, autocommit: bool = False) -> None:
         self.resources = resources
-        self.session = session
         self.settings = resources.settings
         self.dependencies = resources.dependencies
         self.redis = resources.redis
         self.now = resources.dependencies.clock.get_current_time()
-        self.task_queue = TaskQueue(session, resources.celery, self.now)
+        self._engine = resources.autocommit_engine if autocommit else resources.engine
+        self._session: AsyncSession | None = None
         self._commit_callbacks: list[Callable[[], Awaitable[object]]] = []
+
+    @property
+    def session(self) -> AsyncSession:
+        """Created on first use, since a request that runs only prepared queries needs none."""
+        if self._session is None:
+            self._session = AsyncSession(self._engine, expire_on_commit=False)
+        return self._session
+
+    @cached_property
+    def task_queue(self) -> TaskQueue:
+        return TaskQueue(self.session, self.resources.celery, self.now)
 
     def run_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
         """Register a best-effort side effect. Work that must not be lost is a task."""
@@ -31,8 +44,9 @@ class Context:
 
     async def commit(self) -> None:
         """Commit and return the connection to the pool, then publish tasks and run callbacks."""
-        await self.session.commit()
-        await self.task_queue.publish()
+        if self._session is not None:
+            await self._session.commit()
+            await self.task_queue.publish()
         callbacks, self._commit_callbacks = self._commit_callbacks, []
         for callback in callbacks:
             try:
@@ -40,15 +54,21 @@ class Context:
             except Exception:
                 logger.exception("commit_callback_failed")
 
+    async def close(self) -> None:
+        """Roll back whatever is not committed."""
+        if self._session is not None:
+            await asyncio.shield(self._session.close())
+
 
 @asynccontextmanager
 async def open_context(resources: Resources, *, autocommit: bool = False) -> AsyncIterator[Context]:
     """Commit when the block ends, and roll back if it raises."""
-    engine = resources.autocommit_engine if autocommit else resources.engine
-    async with AsyncSession(engine, expire_on_commit=False) as session:
-        context = Context(resources, session)
+    context = Context(resources, autocommit=autocommit)
+    try:
         yield context
         await context.commit()
+    finally:
+        await context.close()
 
 
 async def open_request_context(request: Request) -> AsyncIterator[Context]:

@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import asyncpg
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -14,6 +15,7 @@ from setlight.core.errors import ApiError, ConflictError, ServiceUnavailableErro
 from setlight.core.schemas import ErrorResponse
 
 _DATA_EXCEPTION_CLASS = "22"
+_DEFECT_CLASSES = {"23", "42"}  # integrity violations, syntax and access errors
 _CONFLICT_STATES = {"23503", "23505"}  # foreign_key_violation, unique_violation
 
 logger = structlog.get_logger()
@@ -30,9 +32,14 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(database_errors.DBAPIError)
     async def handle_query_error(_: Request, error: database_errors.DBAPIError) -> JSONResponse:
-        return _render_error(_convert_query_error(error))
+        return _render_error(_convert_query_error(error, getattr(error.orig, "sqlstate", None)))
+
+    @app.exception_handler(asyncpg.PostgresError)
+    async def handle_driver_error(_: Request, error: asyncpg.PostgresError) -> JSONResponse:
+        return _render_error(_convert_query_error(error, getattr(error, "sqlstate", None)))
 
     @app.exception_handler(OSError)
+    @app.exception_handler(asyncpg.InterfaceError)
     @app.exception_handler(database_errors.TimeoutError)
     async def handle_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("dependency_unavailable", exc_info=error)
@@ -69,12 +76,11 @@ def _convert_validation_error(error: RequestValidationError) -> ApiError:
     return ApiError(422, "invalid_input", f"{label}: {message}", field_errors=field_errors)
 
 
-def _convert_query_error(error: database_errors.DBAPIError) -> ApiError:
-    sql_state: str = getattr(error.orig, "sqlstate", None) or ""
-    if sql_state.startswith(_DATA_EXCEPTION_CLASS):
+def _convert_query_error(error: Exception, sql_state: str | None) -> ApiError:
+    error_class = (sql_state or "")[:2]
+    if error_class == _DATA_EXCEPTION_CLASS:
         return ApiError(422, "invalid_input", "That contains a character or value we can’t use.")
     if sql_state in _CONFLICT_STATES:
         return ConflictError("Someone changed this at the same time. Please try again.")
     logger.error("query_failed", sql_state=sql_state, exc_info=error)
-    is_defect = isinstance(error, database_errors.IntegrityError | database_errors.ProgrammingError)
-    return _create_internal_error() if is_defect else ServiceUnavailableError()
+    return _create_internal_error() if error_class in _DEFECT_CLASSES else ServiceUnavailableError()

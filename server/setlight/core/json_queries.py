@@ -3,6 +3,7 @@
 Their routes declare `response_model` for the OpenAPI file only; tests validate the bodies.
 """
 
+from collections.abc import Sequence
 from enum import StrEnum
 from typing import Any
 
@@ -24,10 +25,12 @@ from sqlalchemy.sql.elements import SQLCoreOperations
 
 from setlight.core.context import Context
 from setlight.core.errors import NotFoundError
+from setlight.core.prepared_queries import PreparedQuery
 
 Expression = SQLCoreOperations[Any]
+ReadQuery = Select[*tuple[Any, ...]] | PreparedQuery
 
-# `execute_query` binds the first two. The caller passes `user_id`.
+# The first two are bound for every query. The caller passes `user_id`.
 NOW = bindparam("now", type_=DateTime(timezone=True))
 PUBLIC_BASE_URL = bindparam("public_base_url", type_=Text)
 USER_ID = bindparam("user_id", type_=Uuid)
@@ -62,15 +65,25 @@ async def execute_query(
     """Execute `statement` without the ORM's result processing."""
     await context.session.flush()
     connection = await context.session.connection()
-    shared_parameters = {"now": context.now, "public_base_url": context.settings.public_base_url}
-    return await connection.execute(statement, shared_parameters | parameters)
+    return await connection.execute(statement, _get_shared_parameters(context) | parameters)
+
+
+async def fetch_rows(context: Context, query: ReadQuery, **parameters: object) -> Sequence[Any]:
+    if isinstance(query, PreparedQuery):
+        pool = context.resources.read_pool
+        return await query.fetch_rows(pool, _get_shared_parameters(context) | parameters)
+    return (await execute_query(context, query, **parameters)).all()
 
 
 async def fetch_json_object(
-    context: Context, statement: Select[str], resource_name: str, **parameters: object
+    context: Context, query: ReadQuery, resource_name: str, **parameters: object
 ) -> RawJsonResponse:
-    """Respond with the single value of `statement`, or raise 404 for `resource_name`."""
-    body = (await execute_query(context, statement, **parameters)).scalar()
-    if body is None:
+    """Respond with the single value of `query`, or raise 404 for `resource_name`."""
+    rows = await fetch_rows(context, query, **parameters)
+    if not rows:
         raise NotFoundError(resource_name)
-    return RawJsonResponse(body)
+    return RawJsonResponse(rows[0][0])
+
+
+def _get_shared_parameters(context: Context) -> dict[str, object]:
+    return {"now": context.now, "public_base_url": context.settings.public_base_url}

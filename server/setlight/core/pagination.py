@@ -14,7 +14,13 @@ from sqlalchemy import DateTime, Integer, Select, Uuid, bindparam, tuple_
 
 from setlight.core.context import Context
 from setlight.core.errors import InvalidFieldError
-from setlight.core.json_queries import Expression, RawJsonResponse, execute_query, serialize_json
+from setlight.core.json_queries import (
+    Expression,
+    RawJsonResponse,
+    ReadQuery,
+    fetch_rows,
+    serialize_json,
+)
 from setlight.core.schemas import Instant
 
 KeyT = TypeVar("KeyT")
@@ -45,9 +51,15 @@ def decode_cursor(cursor: str, key_type: TypeAdapter[KeyT]) -> KeyT:
         raise InvalidFieldError("cursor", "This list has changed. Refresh it.") from None
 
 
-def decode_time_cursor(cursor: str | None, *, descending: bool = False) -> dict[str, object]:
-    """Return the parameters of `TIME_CURSOR`; without `cursor`, a key before the first row."""
-    first_key = (MAX_TIME if descending else MIN_TIME, UUID(int=0))
+def decode_time_cursor(
+    cursor: str | None, *, descending: bool = False, first_time: datetime | None = None
+) -> dict[str, object]:
+    """Return the parameters of `TIME_CURSOR`; without `cursor`, a key before the first row.
+
+    PostgreSQL starts its index scan at this key and ignores other bounds on the same column, so
+    an ascending list that excludes history passes its lower bound as `first_time`.
+    """
+    first_key = (first_time or (MAX_TIME if descending else MIN_TIME), UUID(int=0))
     time, row_id = decode_cursor(cursor, _TIME_KEY) if cursor else first_key
     return {"cursor_time": time, "cursor_id": row_id}
 
@@ -71,14 +83,14 @@ def paginate_by_time(
 
 
 async def fetch_json_page(
-    context: Context, statement: Select[*tuple[Any, ...]], limit: int, **parameters: object
+    context: Context, query: ReadQuery, limit: int, **parameters: object
 ) -> RawJsonResponse:
     """Respond with a `Page`.
 
-    `statement` ends with `.limit(ROW_LIMIT)` and selects each item's JSON text, then its sort key.
-    A statement without sort key columns yields a single page.
+    `query` ends with `.limit(ROW_LIMIT)` and selects each item's JSON text, then its sort key.
+    A query without sort key columns yields a single page.
     """
-    rows = (await execute_query(context, statement, row_limit=limit + 1, **parameters)).all()
+    rows = await fetch_rows(context, query, row_limit=limit + 1, **parameters)
     sort_key = rows[limit - 1][1:] if len(rows) > limit else None
     next_cursor = encode_cursor(sort_key) if sort_key else None
     items = ",".join(row[0] for row in rows[:limit])

@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Any
 
+import asyncpg
 from celery import Celery
 from limits.aio.storage import RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
@@ -12,6 +13,7 @@ from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from setlight.core.database import create_engine
+from setlight.core.prepared_queries import create_read_pool
 from setlight.core.settings import Settings
 from setlight.core.task_queue import create_celery_client
 from setlight.dependencies import Dependencies
@@ -25,6 +27,7 @@ class Resources:
     dependencies: Dependencies
     engine: AsyncEngine
     autocommit_engine: AsyncEngine
+    read_pool: "asyncpg.Pool[asyncpg.Record]"
     redis: Redis
     rate_limiter: FixedWindowRateLimiter
     celery: Celery
@@ -35,6 +38,7 @@ async def open_resources(
     settings: Settings, dependencies: Dependencies, **engine_options: Any
 ) -> AsyncIterator[Resources]:
     engine = create_engine(settings.database_url, **engine_options)
+    read_pool = await create_read_pool(settings.database_url)
     redis = Redis.from_url(
         settings.redis_url,
         socket_timeout=_REDIS_TIMEOUT_SECONDS,
@@ -53,6 +57,7 @@ async def open_resources(
             dependencies=dependencies,
             engine=engine,
             autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+            read_pool=read_pool,
             redis=redis,
             rate_limiter=FixedWindowRateLimiter(rate_limit_storage),
             celery=celery,
@@ -60,4 +65,5 @@ async def open_resources(
     finally:
         celery.close()
         await redis.aclose()
+        await read_pool.close()
         await engine.dispose()

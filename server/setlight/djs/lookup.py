@@ -17,6 +17,9 @@ CURRENT_DJ_ID = func.coalesce(
     _REQUESTED_ID,
 )
 
+# Few pages are removed, so excluding this set is cheaper than joining each DJ's row.
+REMOVED_DJ_IDS = select(Dj.id).where(Dj.removed_at.is_not(None)).correlate(None)
+
 
 async def get_public_dj(context: Context, dj_id: UUID) -> Dj:
     statement = select(Dj).where(Dj.id == CURRENT_DJ_ID, is_dj_public())

@@ -15,6 +15,7 @@ class Dj(NamedModel, Base):
         Index("ix_dj_search_name", "search_name"),
         define_trigram_index("dj", "search_name"),
         Index("ix_dj_search_aliases", "search_aliases", postgresql_using="gin"),
+        Index("ix_dj_removed", "id", postgresql_where=text("removed_at IS NOT NULL")),
         Index("ix_dj_genre_ids", "genre_ids", postgresql_using="gin"),
         define_trigram_index("dj", "search_text"),
         Index(

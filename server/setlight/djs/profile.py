@@ -15,14 +15,15 @@ from setlight.core.json_queries import (
     inline_text,
     serialize_json,
 )
-from setlight.core.pagination import decode_time_cursor, fetch_json_page, paginate_by_time
+from setlight.core.pagination import fetch_json_page, paginate_by_time
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.djs.lookup import CURRENT_DJ_ID
 from setlight.djs.models import Dj
 from setlight.djs.read_schemas import DjStatus
 from setlight.djs.summary import build_dj_summary
 from setlight.events.card import build_event_card
 from setlight.events.models import Event, LineupSlot
-from setlight.events.timeline import Period
+from setlight.events.timeline import Period, decode_period_cursor
 from setlight.moderation.visibility import (
     is_dj_public,
     is_event_public,
@@ -77,8 +78,10 @@ _PROFILE = build_dj_summary(
     .where(LineupSlot.dj_id == Dj.id, _IS_UPCOMING)
     .scalar_subquery(),
 )
-_SELECT_PROFILE = select(serialize_json(_PROFILE)).where(
-    Dj.id == CURRENT_DJ_ID, is_dj_public() | (Dj.draft_owner_id == USER_ID)
+_SELECT_PROFILE = PreparedQuery(
+    select(serialize_json(_PROFILE)).where(
+        Dj.id == CURRENT_DJ_ID, is_dj_public() | (Dj.draft_owner_id == USER_ID)
+    )
 )
 
 
@@ -89,7 +92,7 @@ async def fetch_dj_profile(context: Context, user_id: UUID, dj_id: UUID) -> RawJ
 async def fetch_dj_event_page(
     context: Context, dj_id: UUID, period: Period, cursor: str | None, limit: int
 ) -> RawJsonResponse:
-    cursor_parameters = decode_time_cursor(cursor, descending=period is Period.PAST)
+    cursor_parameters = decode_period_cursor(context, period, cursor)
     return await fetch_json_page(
         context, _SELECT_EVENTS[period], limit, dj_id=dj_id, **cursor_parameters
     )

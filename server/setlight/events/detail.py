@@ -13,6 +13,7 @@ from setlight.core.json_queries import (
     fetch_json_object,
     serialize_json,
 )
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.djs.models import Dj
 from setlight.events.card import build_event_card
 from setlight.events.models import Event, LineupSlot
@@ -40,8 +41,10 @@ _DETAIL = build_event_card(
     .where(Dj.id.in_(_LINEUP_DJ_IDS), Dj.removed_at.is_(None))
     .scalar_subquery(),
 )
-_SELECT_DETAIL = select(serialize_json(_DETAIL)).where(
-    Event.id == bindparam("event_id"), or_(is_event_public(), _IS_OWNER)
+_SELECT_DETAIL = PreparedQuery(
+    select(serialize_json(_DETAIL)).where(
+        Event.id == bindparam("event_id"), or_(is_event_public(), _IS_OWNER)
+    )
 )
 
 

@@ -18,7 +18,6 @@ from sqlalchemy import (
     cast,
     distinct,
     func,
-    or_,
     select,
     tuple_,
 )
@@ -37,6 +36,7 @@ from setlight.core.json_queries import (
     serialize_json,
 )
 from setlight.core.pagination import MIN_TIME, ROW_LIMIT, decode_cursor, fetch_json_page
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.core.schemas import Instant
 from setlight.djs.models import Dj
 from setlight.events.card import build_event_card
@@ -118,20 +118,6 @@ def _build_reason(event: type[Event]) -> Expression:
     return func.coalesce(*reasons)
 
 
-def _build_may_score() -> ColumnElement[bool]:
-    """A cheap test that spares the score's subqueries for most unrelated events."""
-    slot = aliased(LineupSlot)
-    dj_ids = select(_FOLLOWED_DJS).union_all(select(SAVED_DJS.c.dj_id))
-    event_ids = select(slot.event_id).where(
-        slot.dj_id.in_(dj_ids), slot.event_ends_at > bindparam("range_start")
-    )
-    return or_(
-        Event.genre_ids.op("&&", is_comparison=True)(_USER_GENRE_IDS),
-        Event.brand_id.in_(select(_FOLLOWED_BRANDS)),
-        Event.id.in_(event_ids),
-    )
-
-
 def _select_page() -> Select[*tuple[Any, ...]]:
     cursor_night = bindparam("cursor_night", type_=Date)
     cursor = tuple_(
@@ -143,7 +129,7 @@ def _select_page() -> Select[*tuple[Any, ...]]:
     # OFFSET 0 keeps this subquery in night order, so the sort stops after the page's last night.
     scored = (
         select(Event, _build_score().label("score"))
-        .where(MATCHES_FILTER, Event.night_date >= cursor_night, _build_may_score())
+        .where(MATCHES_FILTER, Event.night_date >= cursor_night)
         .order_by(Event.night_date)
         .offset(0)
         .subquery("scored")
@@ -159,13 +145,13 @@ def _select_page() -> Select[*tuple[Any, ...]]:
     )
 
 
-_SELECT_PAGE = _select_page()
+_SELECT_PAGE = PreparedQuery(_select_page())
 
 
 async def fetch_for_you_page(
     context: Context, event_filter: EventFilter, cursor: str | None, limit: int
 ) -> RawJsonResponse:
-    # In every time zone, a night's date is at most a day before the UTC date of its events.
+    # The UTC offset and the 06:00 boundary each put a night's date up to a day before the UTC date.
     night_before_range = event_filter.get_earliest_start(context.now).date() - timedelta(days=2)
     first_key = (night_before_range, 0, MIN_TIME, UUID(int=0))
     night, rank, time, event_id = decode_cursor(cursor, _SORT_KEY) if cursor else first_key

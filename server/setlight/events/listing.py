@@ -15,8 +15,9 @@ from setlight.core.json_queries import (
     serialize_json,
 )
 from setlight.core.pagination import decode_time_cursor, fetch_json_page, paginate_by_time
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.events.card import build_event_card
-from setlight.events.listing_filter import MATCHES_FILTER, EventFilter
+from setlight.events.listing_filter import MATCHES_FILTER, STARTS_IN_RANGE, EventFilter
 from setlight.events.models import Event
 from setlight.media.urls import MediaVariant, build_media_url
 from setlight.venues.models import Venue
@@ -25,8 +26,13 @@ _MAX_NIGHT_COUNT = 90
 # The extra hour is the end of daylight saving time.
 _MAX_PIN_RANGE = timedelta(days=_MAX_NIGHT_COUNT, hours=1)
 
-_SELECT_EVENTS = paginate_by_time(
-    select(Event).where(MATCHES_FILTER), build_event_card(), Event.starts_at, Event.id
+_SELECT_EVENTS = PreparedQuery(
+    paginate_by_time(
+        select(Event).where(MATCHES_FILTER, STARTS_IN_RANGE),
+        build_event_card(),
+        Event.starts_at,
+        Event.id,
+    )
 )
 
 _FIRST_EVENTS = (
@@ -38,7 +44,7 @@ _FIRST_EVENTS = (
         Event.flyer_media_id,
         func.count().over(partition_by=Event.venue_id).label("event_count"),
     )
-    .where(MATCHES_FILTER)
+    .where(MATCHES_FILTER, STARTS_IN_RANGE)
     .ext(distinct_on(Event.venue_id))
     .order_by(Event.venue_id, Event.starts_at, Event.id)
     .subquery()
@@ -54,15 +60,21 @@ _PIN = build_json_object(
     nightDate=_FIRST_EVENTS.c.night_date,
     flyerThumbUrl=build_media_url(_FIRST_EVENTS.c.flyer_media_id, MediaVariant.THUMB),
 )
-_SELECT_PINS = select(
-    serialize_json(build_json_object(items=aggregate_json_array(_PIN, Venue.id), nextCursor=null()))
-).where(Venue.id == _FIRST_EVENTS.c.venue_id, Venue.lat.is_not(None))
+_SELECT_PINS = PreparedQuery(
+    select(
+        serialize_json(
+            build_json_object(items=aggregate_json_array(_PIN, Venue.id), nextCursor=null())
+        )
+    ).where(Venue.id == _FIRST_EVENTS.c.venue_id, Venue.lat.is_not(None))
+)
 
 
 async def fetch_event_page(
     context: Context, event_filter: EventFilter, cursor: str | None, limit: int
 ) -> RawJsonResponse:
-    parameters = event_filter.build_parameters(context.now) | decode_time_cursor(cursor)
+    parameters = event_filter.build_parameters(context.now) | decode_time_cursor(
+        cursor, first_time=event_filter.get_earliest_start(context.now)
+    )
     return await fetch_json_page(context, _SELECT_EVENTS, limit, **parameters)
 
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Uuid, and_, any_, bindparam, or_
+from sqlalchemy import DateTime, Uuid, and_, any_, bindparam, case, func, true
 
 from setlight.core.errors import InvalidFieldError
 from setlight.core.pagination import MAX_TIME
@@ -15,16 +15,22 @@ _VENUE_ID = bindparam("venue_id", type_=Uuid)
 _GENRE_ID = bindparam("genre_id", type_=Uuid)
 _INSTANT = DateTime(timezone=True)
 
+_RANGE_END = bindparam("range_end", type_=_INSTANT)
+
+# The optional conditions use CASE and COALESCE rather than OR, whose row estimates in a generic
+# plan are so low that the planner stops using index order.
 MATCHES_FILTER = and_(
     Event.city_id == bindparam("city_id"),
     is_event_listed(),
     Event.ends_at > bindparam("range_start", type_=_INSTANT),
-    Event.starts_at > bindparam("earliest_start", type_=_INSTANT),
-    Event.starts_at < bindparam("range_end", type_=_INSTANT),
-    or_(_VENUE_ID.is_(None), Event.venue_id == _VENUE_ID),
-    or_(_GENRE_ID.is_(None), any_(Event.genre_ids) == _GENRE_ID),
+    func.coalesce(Event.starts_at < _RANGE_END, true()),
+    func.coalesce(Event.venue_id == _VENUE_ID, true()),
+    case((_GENRE_ID.is_(None), true()), else_=any_(Event.genre_ids) == _GENRE_ID),
     is_not_blocked(Event.created_by),
 )
+
+# Implied by `MATCHES_FILTER`. It bounds a scan of the city's index on `starts_at`.
+STARTS_IN_RANGE = Event.starts_at.between(bindparam("earliest_start", type_=_INSTANT), _RANGE_END)
 
 
 @dataclass(frozen=True)
@@ -47,7 +53,7 @@ class EventFilter:
         return self._get_effective_start(now) - MAX_EVENT_DURATION
 
     def build_parameters(self, now: datetime) -> dict[str, object]:
-        """Return the parameters of `MATCHES_FILTER`."""
+        """Return the parameters of `MATCHES_FILTER` and `STARTS_IN_RANGE`."""
         return {
             "user_id": self.user_id,
             "city_id": self.city_id,

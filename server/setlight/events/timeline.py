@@ -22,6 +22,12 @@ def is_event_upcoming(event: type[Event] = Event) -> ColumnElement[bool]:
     return and_(event.ends_at > NOW, event.starts_at > NOW - MAX_EVENT_DURATION)
 
 
+def decode_period_cursor(context: Context, period: Period, cursor: str | None) -> dict[str, object]:
+    if period is Period.PAST:
+        return decode_time_cursor(cursor, descending=True)
+    return decode_time_cursor(cursor, first_time=context.now - MAX_EVENT_DURATION)
+
+
 class EventTimeline:
     """Upcoming events soonest first, and past events latest first. Create it at module level.
 
@@ -42,7 +48,7 @@ class EventTimeline:
     async def fetch_page(
         self, context: Context, period: Period, cursor: str | None, limit: int, **parameters: object
     ) -> RawJsonResponse:
-        cursor_parameters = decode_time_cursor(cursor, descending=period is Period.PAST)
+        cursor_parameters = decode_period_cursor(context, period, cursor)
         return await fetch_json_page(
             context, self._statements[period], limit, **cursor_parameters, **parameters
         )

@@ -10,6 +10,7 @@ from setlight.clips.models import Clip
 from setlight.core.context import Context
 from setlight.core.json_queries import Expression, RawJsonResponse, serialize_json
 from setlight.core.pagination import ROW_LIMIT, TIME_CURSOR, decode_time_cursor, fetch_json_page
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.djs.lookup import CURRENT_DJ_ID
 from setlight.djs.models import Dj
 from setlight.feed.items import build_feed_item, select_next_event
@@ -61,11 +62,15 @@ def _select_page(entries: Statement | CompoundSelect[*tuple[Any, ...]]) -> State
     )
 
 
-_SELECT_FEED = _select_page(_select_followed_clips().union_all(_select_flyer_pages()))
+_SELECT_FEED = PreparedQuery(
+    _select_page(_select_followed_clips().union_all(_select_flyer_pages()))
+)
 _VISIBLE_DJ_ID = select(Dj.id).where(
     Dj.id == CURRENT_DJ_ID, is_dj_public(), is_not_blocked(Dj.claimed_by)
 )
-_SELECT_DJ_CLIPS = _select_page(_select_newest_clips(_VISIBLE_DJ_ID.scalar_subquery()))
+_SELECT_DJ_CLIPS = PreparedQuery(
+    _select_page(_select_newest_clips(_VISIBLE_DJ_ID.scalar_subquery()))
+)
 
 
 async def fetch_feed_page(

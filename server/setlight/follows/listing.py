@@ -15,6 +15,7 @@ from setlight.core.json_queries import (
     serialize_json,
 )
 from setlight.core.pagination import decode_time_cursor, fetch_json_page, paginate_by_time
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.djs.models import Dj
 from setlight.djs.summary import build_dj_summary
 from setlight.events.models import Event
@@ -24,14 +25,16 @@ from setlight.follows.schemas import FollowTargetType
 from setlight.moderation.visibility import is_dj_public, is_event_public
 from setlight.saved_events.queries import SAVED_EVENT_IDS
 
-_SELECT_LIBRARY = select(
-    serialize_json(
-        build_json_object(
-            followedDjIds=func.array(FOLLOWED_DJ_IDS.scalar_subquery()),
-            followedBrandIds=func.array(FOLLOWED_BRAND_IDS.scalar_subquery()),
-            savedEventIds=func.array(
-                SAVED_EVENT_IDS.join(Event).where(is_event_public()).scalar_subquery()
-            ),
+_SELECT_LIBRARY = PreparedQuery(
+    select(
+        serialize_json(
+            build_json_object(
+                followedDjIds=func.array(FOLLOWED_DJ_IDS.scalar_subquery()),
+                followedBrandIds=func.array(FOLLOWED_BRAND_IDS.scalar_subquery()),
+                savedEventIds=func.array(
+                    SAVED_EVENT_IDS.join(Event).where(is_event_public()).scalar_subquery()
+                ),
+            )
         )
     )
 )

@@ -5,16 +5,13 @@ from sqlalchemy.orm import aliased
 
 from setlight.brands.models import Brand
 from setlight.core.json_queries import USER_ID
-from setlight.djs.models import Dj
+from setlight.djs.lookup import REMOVED_DJ_IDS
 from setlight.follows.models import BrandFollow, DjFollow
-from setlight.moderation.visibility import is_dj_public
 
-_dj, _brand = aliased(Dj), aliased(Brand)
+_brand = aliased(Brand)
 
-FOLLOWED_DJ_IDS = (
-    select(DjFollow.target_id)
-    .join(_dj, _dj.id == DjFollow.target_id)
-    .where(DjFollow.user_id == USER_ID, is_dj_public(_dj))
+FOLLOWED_DJ_IDS = select(DjFollow.target_id).where(
+    DjFollow.user_id == USER_ID, DjFollow.target_id.not_in(REMOVED_DJ_IDS)
 )
 FOLLOWED_BRAND_IDS = (
     select(BrandFollow.target_id)
