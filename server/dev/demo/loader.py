@@ -4,7 +4,6 @@ import asyncio
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.demo.accounts import DEMO_ACCOUNTS, create_demo_user
 from dev.demo.activity import create_event_activity, create_moderation_queue
@@ -26,8 +25,8 @@ _TASK_CONCURRENCY = 3
 async def load_demo_data(resources: Resources) -> None:
     catalog = read_catalog()
     # Unlike `open_context`, this publishes no task: the worker is not running yet.
-    async with AsyncSession(resources.engine) as session, session.begin():
-        context = Context(resources, session)
+    context = Context(resources)
+    async with context.session as session, session.begin():
         if await session.scalar(select(exists().where(Event.id.in_(list_event_ids(catalog))))):
             await advance_events(context, catalog)
             return

@@ -524,6 +524,13 @@ def upgrade() -> None:
         postgresql_include=["search_text", "claimed_by", "draft_owner_id", "removed_at"],
     )
     op.create_index(
+        "ix_dj_removed",
+        "dj",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("removed_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_dj_search_aliases", "dj", ["search_aliases"], unique=False, postgresql_using="gin"
     )
     op.create_index("ix_dj_search_name", "dj", ["search_name"], unique=False)
@@ -1131,6 +1138,9 @@ def downgrade() -> None:
     )
     op.drop_index("ix_dj_search_name", table_name="dj")
     op.drop_index("ix_dj_search_aliases", table_name="dj", postgresql_using="gin")
+    op.drop_index(
+        "ix_dj_removed", table_name="dj", postgresql_where=sa.text("removed_at IS NOT NULL")
+    )
     op.drop_index(
         "ix_dj_rank",
         table_name="dj",
