@@ -1,0 +1,136 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {applyFieldErrors} from '../../../api/apiError';
+import type {useCreateClaim} from '../../../api/claims';
+import type {DjSummary, UploadedMedia} from '../../../api/generated';
+import {
+  AppText,
+  Avatar,
+  Banner,
+  Button,
+  FormScreen,
+  FormTextField,
+  HeaderBackdrop,
+  ScreenTitle,
+  StackHeader,
+  StickyFooter,
+} from '../../../components';
+import {ImageUploadField} from '../../../components/uploads/ImageUploadField';
+import {useFileUpload} from '../../../components/uploads/useFileUpload';
+import {usePersistedState} from '../../../offline/usePersistedState';
+import {spacing} from '../../../theme';
+import {
+  buildClaimRequest,
+  claimFormSchema,
+  EMPTY_CLAIM_FORM,
+  MAX_NOTE_LENGTH,
+} from '../claimForm';
+import {CodeFields} from './CodeFields';
+import {MethodCards} from './MethodCards';
+
+type ClaimFormProps = {
+  dj: DjSummary;
+  createClaim: ReturnType<typeof useCreateClaim>;
+};
+
+/** The draft is stored, because posting the code means leaving the app. */
+export function ClaimForm({dj, createClaim}: ClaimFormProps) {
+  const draftName = `claim/${dj.id}`;
+  const [draft, setDraft, clearDraft] = usePersistedState(
+    draftName,
+    EMPTY_CLAIM_FORM,
+  );
+  const upload = useFileUpload('evidence', draftName);
+  const {control, formState, handleSubmit, setError, subscribe} = useForm({
+    resolver: zodResolver(claimFormSchema),
+    defaultValues: draft,
+  });
+  const method = useController({control, name: 'method'}).field;
+  const evidence = useController({control, name: 'evidence'});
+  const serverError = formState.errors.root?.server?.message;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: {values: true},
+        callback: ({values}) => setDraft({...values}),
+      }),
+    [subscribe, setDraft],
+  );
+
+  function changeEvidence(media: UploadedMedia | null) {
+    evidence.field.onChange(media);
+    // An upload can finish after this screen has closed.
+    setDraft(values => ({...values, evidence: media}));
+  }
+
+  const sendClaim = handleSubmit(async values => {
+    try {
+      await createClaim.mutateAsync(buildClaimRequest(dj.id, values));
+      clearDraft();
+      upload.discardFile();
+    } catch (error) {
+      applyFieldErrors(error, setError);
+    }
+  });
+
+  return (
+    <FormScreen
+      backdrop={
+        <HeaderBackdrop id={dj.id} url={dj.photoThumbUrl} height={210} />
+      }
+      header={<StackHeader isOverArtwork />}
+      footer={
+        <StickyFooter>
+          {serverError ? <Banner tone="danger" title={serverError} /> : null}
+          <Button
+            label="Send claim"
+            isDisabled={method.value === 'evidence' && upload.file !== null}
+            isLoading={createClaim.isPending}
+            onPress={() => sendClaim()}
+          />
+        </StickyFooter>
+      }>
+      <View style={styles.title}>
+        <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={60} />
+        <ScreenTitle
+          overline="Claim this page"
+          title={dj.name}
+          style={styles.name}
+        />
+      </View>
+      <AppText color="textSecondary">
+        Show us that it’s you. Once a moderator agrees, you can edit the page,
+        post clips and join lineups.
+      </AppText>
+      <MethodCards value={method.value} onChange={method.onChange} />
+      {method.value === 'code' ? (
+        <CodeFields djId={dj.id} control={control} />
+      ) : (
+        <ImageUploadField
+          label="Photo or screenshot"
+          kind="evidence"
+          name={draftName}
+          value={evidence.field.value}
+          onChange={changeEvidence}
+          hint="It should show your artist name. Only moderators see it, and we delete it 30 days after deciding."
+          error={evidence.fieldState.error?.message}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note for the moderator (optional)"
+        maxLength={MAX_NOTE_LENGTH}
+        multiline
+      />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {flexDirection: 'row', alignItems: 'center', gap: spacing.flyerGap},
+  name: {flex: 1},
+});

@@ -1,0 +1,70 @@
+import upperFirst from 'lodash/upperFirst';
+import {getErrorMessage} from '../../api/apiError';
+import type {BlockedAccount} from '../../api/generated';
+import {useBlockedAccounts, useDeleteBlock} from '../../api/safety';
+import {
+  Button,
+  EmptyState,
+  IconTile,
+  ListRow,
+  PagedList,
+  Screen,
+  showToast,
+  StackHeader,
+} from '../../components';
+import {CONTENT_TYPES, getOwnerName} from '../../components/safety/safetyText';
+import {formatRelativeTime, joinDetails, useNow} from '../../utils';
+
+export function BlockedAccountsScreen() {
+  const blocks = useBlockedAccounts();
+  return (
+    <Screen header={<StackHeader title="Blocked accounts" />}>
+      <PagedList
+        query={blocks}
+        items={blocks.items}
+        keyExtractor={block => block.id}
+        renderItem={({item}) => <BlockRow key={item.id} block={item} />}
+        empty={
+          <EmptyState
+            icon="shield-check-outline"
+            title="Nobody is blocked"
+            message="To block someone, open the menu on their clip, page, event or brand."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+function BlockRow({block}: {block: BlockedAccount}) {
+  const deleteBlock = useDeleteBlock();
+  const age = formatRelativeTime(block.createdAt, useNow());
+  const ownerName = getOwnerName(block.targetType, block.targetName);
+  const {icon, label} = CONTENT_TYPES[block.targetType];
+
+  function unblockAccount() {
+    deleteBlock.mutate(block.id, {
+      onSuccess: () => showToast(`Unblocked ${ownerName}`),
+      onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+    });
+  }
+
+  return (
+    <ListRow
+      isFlush
+      title={block.targetType === 'event' ? upperFirst(ownerName) : ownerName}
+      subtitle={joinDetails(label, age)}
+      leading={<IconTile icon={icon} size={44} />}
+      trailing={
+        <Button
+          label="Unblock"
+          accessibilityLabel={`Unblock ${ownerName}`}
+          variant="neutral"
+          size="small"
+          isLoading={deleteBlock.isPending || deleteBlock.isSuccess}
+          onPress={unblockAccount}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import {useClaimEvidence, useClaimReview} from '../../api/moderation';
+import {
+  QueryContent,
+  ScrollScreen,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+  StackHeader,
+  StickyFooter,
+} from '../../components';
+import {radii} from '../../theme';
+import {
+  formatCount,
+  formatRelativeTime,
+  useNow,
+  type RootScreenProps,
+} from '../../utils';
+import {AccountSection} from './components/AccountSection';
+import {ClaimCard, ClaimDecision} from './components/ClaimCard';
+import {FactRow} from './components/FactRow';
+import {REVIEW_MEDIA_HEIGHT, ReviewImage} from './components/ReviewMedia';
+import {ReviewSkeleton} from './components/ReviewSkeleton';
+import {createRevocation} from './moderatorActions';
+import {useModeratorSheet} from './useModeratorSheet';
+
+export function ClaimReviewScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ClaimReview'>) {
+  const claimQuery = useClaimReview(route.params.claimId);
+  const {startAction, sheet} = useModeratorSheet();
+  const now = useNow();
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Review claim" />}
+      footer={
+        claimQuery.data && (
+          <StickyFooter>
+            <ClaimDecision
+              claim={claimQuery.data}
+              size="large"
+              onAction={startAction}
+            />
+          </StickyFooter>
+        )
+      }
+      onRefresh={claimQuery.refetch}>
+      <QueryContent query={claimQuery} skeleton={<ReviewSkeleton />}>
+        {claim => (
+          <>
+            <SectionHeader
+              title="Claim"
+              detail={formatRelativeTime(claim.createdAt, now)}
+            />
+            <ClaimCard
+              claim={claim}
+              onPress={() =>
+                navigation.navigate('DjProfile', {djId: claim.dj.id})
+              }>
+              <FactRow label="Page has">
+                {formatCount(claim.dj.followerCount, 'follower')}
+              </FactRow>
+              <FactRow label="Account has">
+                {formatCount(claim.rejectedClaimCount, 'other failed claim')}
+              </FactRow>
+              {claim.note ? <FactRow label="Note">{claim.note}</FactRow> : null}
+            </ClaimCard>
+            {claim.hasEvidence && <EvidenceSection claimId={claim.id} />}
+            <AccountSection
+              title="Claimant"
+              account={claim.claimant}
+              revocation={
+                claim.state === 'approved'
+                  ? createRevocation(claim.dj.id, claim.dj.name)
+                  : undefined
+              }
+              onAction={startAction}
+            />
+          </>
+        )}
+      </QueryContent>
+      {sheet}
+    </ScrollScreen>
+  );
+}
+
+function EvidenceSection({claimId}: {claimId: string}) {
+  const evidenceQuery = useClaimEvidence(claimId);
+  return (
+    <>
+      <SectionHeader title="Evidence" />
+      <QueryContent
+        query={evidenceQuery}
+        isCompact
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton
+              width="100%"
+              height={REVIEW_MEDIA_HEIGHT}
+              radius={radii.card}
+            />
+          </SkeletonGroup>
+        }>
+        {dataUrl => <ReviewImage url={dataUrl} label="Uploaded evidence" />}
+      </QueryContent>
+    </>
+  );
+}

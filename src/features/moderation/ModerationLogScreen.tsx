@@ -1,0 +1,27 @@
+import {useModerationLog} from '../../api/moderation';
+import {EmptyState, PagedList, Screen, StackHeader} from '../../components';
+import {LogRow} from './components/LogRow';
+import {useModeratorSheet} from './useModeratorSheet';
+
+export function ModerationLogScreen() {
+  const log = useModerationLog();
+  const {startAction, sheet} = useModeratorSheet();
+  return (
+    <Screen header={<StackHeader title="Moderation log" />}>
+      <PagedList
+        query={log}
+        items={log.items}
+        keyExtractor={entry => entry.id}
+        renderItem={({item}) => <LogRow entry={item} onAction={startAction} />}
+        empty={
+          <EmptyState
+            icon="history"
+            title="No decisions yet"
+            message="Every decision is listed here, and this is where you undo one."
+          />
+        }
+      />
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {ClaimReview} from '../../../api/generated';
+import {
+  AppText,
+  Avatar,
+  Card,
+  Icon,
+  ListRow,
+  Touchable,
+  useOpenUrl,
+} from '../../../components';
+import {spacing} from '../../../theme';
+import {formatCount} from '../../../utils';
+import {formatUrl} from '../../../utils/urls';
+import {
+  createApproval,
+  createRejection,
+  getAccountName,
+  type StartAction,
+} from '../moderatorActions';
+import {DecisionButtons} from './DecisionButtons';
+import {FactRow} from './FactRow';
+
+type ClaimCardProps = {
+  claim: ClaimReview;
+  onPress: () => void;
+  children?: ReactNode;
+};
+
+export function ClaimCard({claim, onPress, children}: ClaimCardProps) {
+  const {dj, code, evidenceUrl, competingClaimCount} = claim;
+  return (
+    <Card testID={`claim-${dj.id}`} style={styles.card}>
+      <ListRow
+        isFlush
+        title={<AppText variant="heading">{dj.name}</AppText>}
+        subtitle={`Claimed by ${getAccountName(claim.claimant)}`}
+        leading={
+          <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={48} />
+        }
+        onPress={onPress}
+      />
+      {code ? (
+        <FactRow label="Code">
+          <AppText
+            variant="buttonSmall"
+            isTabular
+            selectable
+            style={styles.code}>
+            {code}
+          </AppText>
+        </FactRow>
+      ) : null}
+      {evidenceUrl ? (
+        <FactRow label="Posted on">
+          <ExternalLink url={evidenceUrl} />
+        </FactRow>
+      ) : null}
+      {competingClaimCount > 0 && (
+        <FactRow label="Also waiting">
+          <AppText variant="caption" color="warningText">
+            {formatCount(competingClaimCount, 'other claim')}
+          </AppText>
+        </FactRow>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+function ExternalLink({url}: {url: string}) {
+  const openUrl = useOpenUrl();
+  return (
+    <Touchable
+      role="link"
+      hitSlop={13}
+      onPress={() => openUrl(url)}
+      style={styles.link}>
+      <AppText
+        variant="caption"
+        color="accentText"
+        align="right"
+        style={styles.linkText}>
+        {formatUrl(url)}
+      </AppText>
+      <Icon name="open-in-new" size={14} color="accentText" />
+    </Touchable>
+  );
+}
+
+type ClaimDecisionProps = {
+  claim: ClaimReview;
+  size?: 'medium' | 'large';
+  onAction: StartAction;
+};
+
+export function ClaimDecision({claim, size, onAction}: ClaimDecisionProps) {
+  if (claim.state !== 'pending' || claim.isOwnClaim) {
+    return (
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        style={styles.notice}>
+        {claim.state === 'pending'
+          ? 'Another moderator has to decide your own claim.'
+          : `This claim was ${claim.state}.`}
+      </AppText>
+    );
+  }
+  return (
+    <DecisionButtons
+      size={size}
+      buttons={[
+        {
+          label: 'Reject',
+          icon: 'close',
+          variant: 'danger',
+          onPress: () => onAction(createRejection(claim)),
+        },
+        {
+          label: 'Approve',
+          icon: 'check',
+          onPress: () => onAction(createApproval(claim)),
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingTop: 6, paddingHorizontal: 14},
+  code: {letterSpacing: 1.2},
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+  },
+  linkText: {flexShrink: 1},
+  notice: {paddingVertical: spacing.sm},
+});
