@@ -63,7 +63,7 @@ class Report(Base):
     user_id: Mapped[UUID | None] = define_foreign_key("app_user", "SET NULL")
     target_type: Mapped[ReportTargetType]
     target_id: Mapped[UUID]
-    reason: Mapped[str]
+    reason: Mapped[ReportReason]
     details: Mapped[str] = mapped_column(default="")
     created_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]
