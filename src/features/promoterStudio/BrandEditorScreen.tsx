@@ -1,0 +1,193 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {z} from 'zod';
+
+import {getErrorMessage} from '../../api/apiError';
+import {useBrand, useSaveBrand} from '../../api/brands';
+import {
+  BrandKind,
+  type BrandDetail,
+  type UploadedMedia,
+} from '../../api/generated';
+import {
+  Banner,
+  Button,
+  Field,
+  FormScreen,
+  QueryContent,
+  ScreenTitle,
+  ScrollScreen,
+  SegmentedControl,
+  showToast,
+  StackHeader,
+  StickyFooter,
+  TextButton,
+  TextField,
+} from '../../components';
+import {ImageUploadField} from '../../components/uploads/ImageUploadField';
+import {useFileUpload} from '../../components/uploads/useFileUpload';
+import {usePersistedState} from '../../offline/usePersistedState';
+import {useServices} from '../../services/ServicesProvider';
+import type {RootScreenProps} from '../../utils';
+import {getFieldErrors} from '../../utils/fieldErrors';
+
+const KIND_OPTIONS = [
+  {value: BrandKind.series, label: 'Series'},
+  {value: BrandKind.collective, label: 'Collective'},
+  {value: BrandKind.label, label: 'Label'},
+];
+
+const brandSchema = z.object({
+  id: z.string(),
+  name: z.string().trim().min(1, 'Give the brand a name.'),
+  kind: z.enum(BrandKind),
+  description: z.string().trim(),
+});
+
+type BrandDraft = z.input<typeof brandSchema> & {
+  logo: UploadedMedia | null;
+  /** True once a request to create the brand may have reached the server. */
+  hasBeenSent: boolean;
+};
+
+export function BrandEditorScreen({route}: RootScreenProps<'BrandEditor'>) {
+  const brandId = route.params?.brandId;
+  return brandId ? <SavedBrandForm brandId={brandId} /> : <BrandForm />;
+}
+
+function SavedBrandForm({brandId}: {brandId: string}) {
+  const brandQuery = useBrand(brandId);
+  if (brandQuery.data) {
+    return <BrandForm brand={brandQuery.data} />;
+  }
+  return (
+    <ScrollScreen header={<StackHeader />}>
+      <QueryContent query={brandQuery}>{() => null}</QueryContent>
+    </ScrollScreen>
+  );
+}
+
+/** What is typed stays on the device until it is saved or discarded. */
+function BrandForm({brand}: {brand?: BrandDetail}) {
+  const navigation = useNavigation();
+  const [newBrandId] = useState(useServices().generateId);
+  const draftName = `brandDraft/${brand?.id ?? 'new'}`;
+  const [storedDraft, setStoredDraft, clearStoredDraft] =
+    usePersistedState<BrandDraft | null>(draftName, null);
+  const logoUpload = useFileUpload('logo', draftName);
+  const saving = useSaveBrand();
+  const [showsErrors, setShowsErrors] = useState(false);
+
+  const draft: BrandDraft = storedDraft ?? {
+    id: brand?.id ?? newBrandId,
+    name: brand?.name ?? '',
+    kind: brand?.kind ?? 'series',
+    description: brand?.description ?? '',
+    logo: brand?.logoMediaId
+      ? {id: brand.logoMediaId, url: brand.logoUrl}
+      : null,
+    hasBeenSent: false,
+  };
+  const validation = brandSchema.safeParse(draft);
+  const errors = showsErrors ? getFieldErrors(validation.error) : {};
+  const updateDraft = (changes: Partial<BrandDraft>) =>
+    setStoredDraft(stored => ({...(stored ?? draft), ...changes}));
+
+  function discardAndClose() {
+    clearStoredDraft();
+    logoUpload.discardFile();
+    navigation.goBack();
+  }
+
+  function saveBrand() {
+    setShowsErrors(true);
+    if (!validation.data) {
+      return;
+    }
+    updateDraft({hasBeenSent: true});
+    saving.mutate(
+      {
+        brand: {...validation.data, logoMediaId: draft.logo?.id ?? null},
+        isNew: !brand,
+        isRetry: draft.hasBeenSent,
+      },
+      {
+        onSuccess: ({name}) => {
+          showToast(brand ? 'Saved' : `${name} is live`, {tone: 'success'});
+          discardAndClose();
+        },
+      },
+    );
+  }
+
+  function renderHeaderAction() {
+    if (storedDraft) {
+      return <TextButton label="Discard" onPress={discardAndClose} />;
+    }
+    return (
+      brand && (
+        <Button
+          label="View page"
+          variant="neutral"
+          size="small"
+          onPress={() =>
+            navigation.navigate('BrandProfile', {brandId: brand.id})
+          }
+        />
+      )
+    );
+  }
+
+  return (
+    <FormScreen
+      header={<StackHeader trailing={renderHeaderAction()} />}
+      footer={
+        <StickyFooter>
+          {saving.error && (
+            <Banner tone="danger" title={getErrorMessage(saving.error)} />
+          )}
+          <Button
+            label={brand ? 'Save changes' : 'Create brand'}
+            isDisabled={logoUpload.file !== null}
+            isLoading={saving.isPending}
+            onPress={saveBrand}
+          />
+        </StickyFooter>
+      }>
+      <ScreenTitle
+        title={brand ? 'Edit brand' : 'New brand'}
+        subtitle="Fans who follow it hear about every night you post under it."
+      />
+      <TextField
+        label="Name"
+        value={draft.name}
+        error={errors.name}
+        maxLength={80}
+        autoCapitalize="words"
+        onChangeText={name => updateDraft({name})}
+      />
+      <Field label="Kind">
+        <SegmentedControl
+          options={KIND_OPTIONS}
+          value={draft.kind}
+          onChange={kind => updateDraft({kind})}
+        />
+      </Field>
+      <ImageUploadField
+        label="Logo"
+        kind="logo"
+        name={draftName}
+        value={draft.logo}
+        onChange={logo => updateDraft({logo})}
+      />
+      <TextField
+        label="Description"
+        placeholder="Who you are and what you sound like"
+        value={draft.description}
+        maxLength={1000}
+        multiline
+        onChangeText={description => updateDraft({description})}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+
+import {getErrorMessage} from '../../../api/apiError';
+import type {ManagedEvent, ManagedSlot} from '../../../api/generated';
+import {useConfirmLineupSlot, useRejectLineupSlot} from '../../../api/lineups';
+import {
+  Avatar,
+  Button,
+  ListGroup,
+  ListRow,
+  RoundButton,
+  SectionHeader,
+  showToast,
+} from '../../../components';
+
+/** The DJs' open requests to join `event`. An answer is sent at once. */
+export function LineupRequests({event}: {event: ManagedEvent}) {
+  const requests = event.slots.filter(slot => slot.state === 'requested');
+  if (requests.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={`Asked to join · ${requests.length}`} />
+      <ListGroup dividerInset={66}>
+        {requests.map(slot => (
+          <RequestRow key={slot.id} slot={slot} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+function showError(error: unknown) {
+  showToast(getErrorMessage(error), {tone: 'danger'});
+}
+
+function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
+  const navigation = useNavigation();
+  const confirmation = useConfirmLineupSlot();
+  const rejection = useRejectLineupSlot();
+  return (
+    <ListRow
+      leading={
+        <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={40} />
+      }
+      title={dj.name}
+      subtitle="Requested"
+      subtitleColor="warningText"
+      onPress={() => navigation.navigate('DjProfile', {djId: dj.id})}
+      trailing={
+        <>
+          <RoundButton
+            icon="close"
+            accessibilityLabel={`Reject ${dj.name}`}
+            variant="neutral"
+            size={36}
+            isDisabled={rejection.isPending || confirmation.isPending}
+            onPress={() => rejection.mutate(id, {onError: showError})}
+          />
+          <Button
+            label="Confirm"
+            accessibilityLabel={`Confirm ${dj.name}`}
+            variant="tinted"
+            size="small"
+            isDisabled={rejection.isPending || confirmation.isPending}
+            onPress={() => confirmation.mutate(id, {onError: showError})}
+          />
+        </>
+      }
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {minHeight: 64},
+});

@@ -1,0 +1,154 @@
+import {useRef, useState, type ComponentRef} from 'react';
+import {StyleSheet, View, type TextInput} from 'react-native';
+
+import {useDjMatches} from '../../../api/djStudio';
+import type {DjMatch} from '../../../api/generated';
+import {
+  Avatar,
+  Badge,
+  Icon,
+  IconTile,
+  ListGroup,
+  ListRow,
+  SearchField,
+  SkeletonRows,
+  TextButton,
+} from '../../../components';
+import {describeDjMatch} from '../../../components/djs/djMatchText';
+import {spacing} from '../../../theme';
+import {useDebouncedValue} from '../../../utils';
+import {
+  createUnlistedDj,
+  toDraftDj,
+  type DraftDj,
+  type DraftSlot,
+} from '../draft/draftSlots';
+
+const SEARCH_DEBOUNCE_MS = 250;
+const VISIBLE_MATCH_COUNT = 5;
+
+type DjSearchProps = {
+  slots: DraftSlot[];
+  onAdd: (dj: DraftDj) => void;
+  onPaste: () => void;
+};
+
+/** Offers to add an unlisted DJ only below the DJs with similar names. */
+export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [searchText, setSearchText] = useState('');
+  const [isAddingUnlisted, setIsAddingUnlisted] = useState(false);
+  const name = searchText.trim();
+  const query = useDebouncedValue(name, SEARCH_DEBOUNCE_MS);
+  const matchesQuery = useDjMatches(query);
+  const matches = query ? (matchesQuery.data ?? []) : [];
+  const isSearching = query !== name || matchesQuery.isFetching;
+
+  function addDj(dj: DraftDj) {
+    setSearchText('');
+    setIsAddingUnlisted(false);
+    onAdd(dj);
+  }
+
+  function renderMatch(dj: DjMatch) {
+    const isAdded = slots.some(slot => slot.dj.id === dj.id);
+    return (
+      <ListRow
+        key={dj.id}
+        accessibilityLabel={`Add ${dj.name}, ${describeDjMatch(dj)}`}
+        leading={
+          <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={40} />
+        }
+        title={dj.name}
+        subtitle={describeDjMatch(dj)}
+        accessory={
+          isAdded ? (
+            <Badge label="On the bill" />
+          ) : (
+            <Icon name="plus" color="accentText" />
+          )
+        }
+        onPress={() => addDj(toDraftDj(dj))}
+      />
+    );
+  }
+
+  function renderLastRow() {
+    if (isSearching) {
+      return (
+        <View style={styles.skeleton}>
+          <SkeletonRows count={1} />
+        </View>
+      );
+    }
+    if (matchesQuery.isError) {
+      return (
+        <ListRow
+          leading={<IconTile icon="refresh" tone="warning" size={40} />}
+          title="Couldn’t search. Try again"
+          subtitle="Check your connection."
+          hasChevron={false}
+          onPress={() => matchesQuery.refetch()}
+        />
+      );
+    }
+    return (
+      <ListRow
+        leading={
+          <IconTile icon="account-plus-outline" tone="accent" size={40} />
+        }
+        title={`Add “${name}” as an unlisted DJ`}
+        subtitle="Creates a page that they can claim."
+        hasChevron={false}
+        onPress={() => addDj(createUnlistedDj(name))}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.search}>
+      <SearchField
+        ref={inputRef}
+        placeholder={isAddingUnlisted ? 'Type the DJ’s name' : 'Search DJs'}
+        value={searchText}
+        maxLength={80}
+        autoCapitalize="words"
+        onChangeText={setSearchText}
+      />
+      {name ? (
+        <ListGroup dividerInset={66}>
+          {matches.slice(0, VISIBLE_MATCH_COUNT).map(renderMatch)}
+          {renderLastRow()}
+        </ListGroup>
+      ) : (
+        <View style={styles.actions}>
+          <TextButton
+            label="Paste a lineup"
+            icon="clipboard-text-outline"
+            onPress={() => onPaste()}
+          />
+          <TextButton
+            label="Add unlisted DJ"
+            icon="account-plus-outline"
+            onPress={() => {
+              setIsAddingUnlisted(true);
+              inputRef.current?.focus();
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {gap: spacing.md},
+  skeleton: {paddingHorizontal: 14},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xs,
+  },
+});

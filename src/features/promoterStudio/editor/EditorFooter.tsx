@@ -1,0 +1,67 @@
+import {StyleSheet, View} from 'react-native';
+
+import {AppText, Banner, Button, StickyFooter} from '../../../components';
+import {spacing} from '../../../theme';
+import type {EditorStep} from '../draft/eventDraft';
+
+const NEXT_LABELS = {
+  details: 'Next: venue and time',
+  schedule: 'Next: lineup',
+  lineup: 'Next: review',
+};
+
+type EditorFooterProps = {
+  step: EditorStep;
+  /** The label of the last step's button. */
+  saveLabel: string;
+  hasFieldErrors: boolean;
+  saveError?: string;
+  isSaving: boolean;
+  onBack?: () => void;
+  onSubmit: () => void;
+};
+
+export function EditorFooter({
+  step,
+  saveLabel,
+  hasFieldErrors,
+  saveError,
+  isSaving,
+  onBack,
+  onSubmit,
+}: EditorFooterProps) {
+  const lastLabel = saveError ? 'Retry' : saveLabel;
+  return (
+    <StickyFooter>
+      {saveError && <Banner tone="danger" title={saveError} />}
+      {hasFieldErrors && (
+        <AppText variant="caption" color="dangerText" align="center">
+          Check what’s marked in red above.
+        </AppText>
+      )}
+      <View style={styles.buttons}>
+        {onBack && (
+          <Button
+            label="Back"
+            variant="neutral"
+            isDisabled={isSaving}
+            onPress={() => onBack()}
+            style={styles.backButton}
+          />
+        )}
+        <Button
+          label={step === 'review' ? lastLabel : NEXT_LABELS[step]}
+          isLoading={isSaving}
+          onPress={() => onSubmit()}
+          style={styles.submitButton}
+        />
+      </View>
+    </StickyFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', gap: spacing.buttonGap},
+  backButton: {minWidth: 104},
+  submitButton: {flex: 1},
+});

@@ -1,0 +1,184 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import isEmpty from 'lodash/isEmpty';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+
+import {getErrorMessage} from '../../../api/apiError';
+import type {ManagedEvent} from '../../../api/generated';
+import {
+  ActionSheet,
+  FormScreen,
+  showToast,
+  StackHeader,
+  TextButton,
+} from '../../../components';
+import {useAndroidBack, useNow} from '../../../utils';
+import {validateDraft} from '../draft/draftValidation';
+import {alignSetTimes, EDITOR_STEPS, type EditorStep} from '../draft/eventDraft';
+import {DetailsStep} from './DetailsStep';
+import {EditorFooter} from './EditorFooter';
+import {LineupStep} from './LineupStep';
+import {PasteLineup} from './PasteLineup';
+import {ReviewStep} from './ReviewStep';
+import {ScheduleStep} from './ScheduleStep';
+import {StepHeading} from './StepHeading';
+import {useEventDraft} from './useEventDraft';
+import {useSaveEvent} from './useSaveEvent';
+
+/** Edits `event`, or a new event, in the four `EDITOR_STEPS`. */
+export function EventEditor({event}: {event?: ManagedEvent}) {
+  const navigation = useNavigation();
+  const {draft, draftName, hasChanges, flyerUpload, updateDraft, discardDraft} =
+    useEventDraft(event);
+  const saving = useSaveEvent(draft, updateDraft, event);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isPasting, setIsPasting] = useState(false);
+  const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
+
+  const {errors, firstInvalidStep, body} = validateDraft(draft, useNow(), event);
+  // A restored draft can have become invalid, for example when its date passed.
+  const stepIndex = Math.min(
+    EDITOR_STEPS.indexOf(draft.step),
+    EDITOR_STEPS.indexOf(firstInvalidStep ?? 'review'),
+  );
+  const step = EDITOR_STEPS[stepIndex];
+  const stepErrors = showsErrors || step !== draft.step ? errors[step] : {};
+  const isUnpublished = !event || event.status === 'draft';
+  const stepProps = {
+    draft,
+    errors: stepErrors,
+    onChange: (changes: Partial<typeof draft>) =>
+      updateDraft({step, ...changes}),
+  };
+
+  function openStep(nextStep: EditorStep, withErrors = false) {
+    Keyboard.dismiss();
+    saving.reset();
+    setShowsErrors(withErrors);
+    updateDraft({...alignSetTimes(draft), step: nextStep});
+  }
+
+  const openPreviousStep = () => openStep(EDITOR_STEPS[stepIndex - 1]);
+  useAndroidBack(stepIndex > 0 && !isPasting, openPreviousStep);
+
+  function saveEvent(isPublishing: boolean) {
+    if (!body) {
+      openStep(firstInvalidStep ?? step, true);
+    } else if (flyerUpload.isBusy) {
+      showToast('The flyer is still uploading. Try again in a moment.');
+    } else if (flyerUpload.file) {
+      showToast('Retry or discard the flyer first.', {tone: 'warning'});
+      openStep('details');
+    } else {
+      saving.mutate({body, isPublishing}, {onSuccess: finishEditing});
+    }
+  }
+
+  function finishEditing(savedEvent: ManagedEvent) {
+    const isPublished = isUnpublished && savedEvent.status === 'published';
+    showToast(isPublished ? 'Published' : 'Saved', {tone: 'success'});
+    discardDraft();
+    navigation.dispatch(
+      event
+        ? StackActions.pop()
+        : StackActions.replace('ManagedEvent', {eventId: savedEvent.id}),
+    );
+  }
+
+  function submitStep() {
+    if (step === 'review') {
+      saveEvent(isUnpublished);
+    } else if (isEmpty(errors[step])) {
+      openStep(EDITOR_STEPS[stepIndex + 1]);
+    } else {
+      setShowsErrors(true);
+    }
+  }
+
+  function discardAndClose() {
+    discardDraft();
+    navigation.goBack();
+  }
+
+  if (isPasting) {
+    return (
+      <PasteLineup
+        draft={draft}
+        onChange={updateDraft}
+        onClose={() => setIsPasting(false)}
+      />
+    );
+  }
+
+  return (
+    <FormScreen
+      // Each step starts scrolled to its top.
+      key={step}
+      header={
+        <StackHeader
+          title={event ? 'Edit event' : 'New event'}
+          backIcon="close"
+          onBack={hasChanges ? () => setIsExitSheetOpen(true) : discardAndClose}
+          trailing={
+            <TextButton
+              label={isUnpublished ? 'Save draft' : 'Save'}
+              isDisabled={saving.isPending}
+              onPress={() => saveEvent(false)}
+            />
+          }
+        />
+      }
+      footer={
+        <EditorFooter
+          step={step}
+          saveLabel={isUnpublished ? 'Publish' : 'Save changes'}
+          hasFieldErrors={!isEmpty(stepErrors)}
+          saveError={saving.error ? getErrorMessage(saving.error) : undefined}
+          isSaving={saving.isPending}
+          onBack={stepIndex > 0 ? openPreviousStep : undefined}
+          onSubmit={submitStep}
+        />
+      }>
+      <StepHeading step={step} draft={draft} />
+      {step === 'details' && (
+        <DetailsStep {...stepProps} uploadName={draftName} />
+      )}
+      {step === 'schedule' && <ScheduleStep {...stepProps} />}
+      {step === 'lineup' && (
+        <LineupStep
+          {...stepProps}
+          errors={errors.lineup}
+          event={event}
+          onPaste={() => setIsPasting(true)}
+        />
+      )}
+      {step === 'review' && body && (
+        <ReviewStep
+          {...stepProps}
+          body={body}
+          canRepeat={isUnpublished}
+          onOpenStep={openStep}
+        />
+      )}
+      <ActionSheet
+        isOpen={isExitSheetOpen}
+        onClose={() => setIsExitSheetOpen(false)}
+        title="Leave the editor?"
+        actions={[
+          {
+            label: 'Finish later',
+            description: 'What you’ve entered stays on this phone.',
+            icon: 'clock-outline',
+            onPress: () => navigation.goBack(),
+          },
+          {
+            label: event ? 'Discard changes' : 'Discard event',
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: discardAndClose,
+          },
+        ]}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,114 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {useGenreNames} from '../../../api/genres';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Sheet,
+} from '../../../components';
+import {formatEventHours} from '../../../components/events/eventText';
+import {FeaturedEventCard} from '../../../components/events/FeaturedEventCard';
+import {GenreChips} from '../../../components/genres/GenreChips';
+import {spacing} from '../../../theme';
+import {formatCount, formatNightDate, joinDetails} from '../../../utils';
+import {RepeatStepper} from '../components/RepeatStepper';
+import {buildPreviewCard, type EventBody} from '../draft/draftValidation';
+import type {EditorStep} from '../draft/eventDraft';
+import type {StepProps} from './stepProps';
+
+type ReviewStepProps = StepProps & {
+  body: EventBody;
+  canRepeat: boolean;
+  onOpenStep: (step: EditorStep) => void;
+};
+
+export function ReviewStep({
+  draft,
+  onChange,
+  body,
+  canRepeat,
+  onOpenStep,
+}: ReviewStepProps) {
+  const [isGenreSheetOpen, setIsGenreSheetOpen] = useState(false);
+  const genreNames = useGenreNames(body.genreIds);
+  const card = buildPreviewCard(draft, body);
+  if (!card) {
+    return null;
+  }
+
+  return (
+    <View>
+      <View aria-hidden style={styles.preview}>
+        <FeaturedEventCard event={card} />
+      </View>
+      <ListGroup>
+        <ListRow
+          icon="calendar-blank-outline"
+          title={joinDetails(
+            formatNightDate(draft.schedule.date),
+            formatEventHours(card),
+          )}
+          subtitle={joinDetails(card.venue.name, card.venue.cityName)}
+          onPress={() => onOpenStep('schedule')}
+        />
+        <ListRow
+          icon="account-music-outline"
+          title={
+            card.lineup.length > 0
+              ? formatCount(card.lineup.length, 'DJ')
+              : 'No lineup yet'
+          }
+          subtitle={card.lineup.map(slot => slot.name).join(', ')}
+          onPress={() => onOpenStep('lineup')}
+        />
+        <ListRow
+          icon="music-note-outline"
+          title={genreNames.join(', ') || 'Add genres'}
+          subtitle={
+            draft.genreIds === null &&
+            genreNames.length > 0 &&
+            'Taken from the lineup'
+          }
+          onPress={() => setIsGenreSheetOpen(true)}
+        />
+        <ListRow
+          icon="ticket-outline"
+          title={body.ticketUrl?.split('/')[2] ?? 'Tickets not listed'}
+          subtitle={joinDetails(
+            body.priceText,
+            body.minimumAge !== null && `${body.minimumAge}+`,
+            card.brand && `By ${card.brand.name}`,
+          )}
+          onPress={() => onOpenStep('details')}
+        />
+      </ListGroup>
+      {canRepeat && (
+        <RepeatStepper
+          nightDate={card.nightDate}
+          value={draft.repeatCount}
+          minValue={0}
+          onChange={repeatCount => onChange({repeatCount})}
+          style={styles.repeat}
+        />
+      )}
+      <Sheet
+        title="Genres"
+        message="Fans of these genres see the night in For You."
+        isOpen={isGenreSheetOpen}
+        onClose={() => setIsGenreSheetOpen(false)}>
+        <GenreChips
+          selectedIds={body.genreIds}
+          onChange={genreIds => onChange({genreIds})}
+        />
+        <Button label="Done" onPress={() => setIsGenreSheetOpen(false)} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {pointerEvents: 'none'},
+  repeat: {marginTop: spacing.md},
+});

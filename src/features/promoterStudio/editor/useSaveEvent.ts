@@ -1,0 +1,48 @@
+import {useMutation} from '@tanstack/react-query';
+
+import type {ManagedEvent} from '../../../api/generated';
+import {
+  useCreateEvent,
+  useRepeatEvent,
+  useUpdateEvent,
+} from '../../../api/promoterEvents';
+import type {EventBody} from '../draft/draftValidation';
+import type {DraftUpdater, EventDraft} from '../draft/eventDraft';
+
+interface SaveRequest {
+  body: EventBody;
+  isPublishing: boolean;
+}
+
+/** Saves `draft`, then creates its repeats. Every request is safe to retry. */
+export function useSaveEvent(
+  draft: EventDraft,
+  updateDraft: DraftUpdater,
+  event?: ManagedEvent,
+) {
+  const creation = useCreateEvent();
+  const update = useUpdateEvent(draft.id);
+  const repetition = useRepeatEvent(draft.id);
+
+  function sendEvent({body, isPublishing}: SaveRequest) {
+    const status = isPublishing ? 'published' : undefined;
+    if (event) {
+      return update.mutateAsync({...body, status});
+    }
+    updateDraft({hasBeenSent: true});
+    return creation.mutateAsync({
+      event: {...body, status},
+      isRetry: draft.hasBeenSent,
+    });
+  }
+
+  return useMutation({
+    mutationFn: async (request: SaveRequest) => {
+      const savedEvent = await sendEvent(request);
+      if (savedEvent.status === 'published' && draft.repeatCount > 0) {
+        await repetition.mutateAsync(draft.repeatCount);
+      }
+      return savedEvent;
+    },
+  });
+}
