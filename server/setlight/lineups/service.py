@@ -29,7 +29,7 @@ async def replace_lineup(
     context: Context, user_id: UUID, event: Event, slot_inputs: Sequence[SlotInput]
 ) -> None:
     """Make `slot_inputs` the confirmed slots. Other DJs' requests and refusals are kept."""
-    djs = await resolve_slot_djs(context, user_id, slot_inputs)
+    djs = await resolve_slot_djs(context, user_id, event, slot_inputs)
     unmatched_slots = list(event.slots)
     for index, (slot_input, dj) in enumerate(zip(slot_inputs, djs, strict=True)):
         _validate_set_times(event, slot_input, dj, f"lineup.{index}")

@@ -6,7 +6,7 @@ A page created here has a `draft_owner_id` until one of its events is published.
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import delete, exists, or_, select, update
 
 from setlight.core.context import Context
 from setlight.core.errors import InvalidFieldError
@@ -15,12 +15,12 @@ from setlight.djs.matching import is_dj_selectable
 from setlight.djs.models import Dj, DjRedirect
 from setlight.djs.schemas import DjCreate
 from setlight.djs.service import create_unlisted_dj
-from setlight.events.models import LineupSlot
+from setlight.events.models import Event, LineupSlot
 from setlight.lineups.schemas import SlotInput
 
 
 async def resolve_slot_djs(
-    context: Context, user_id: UUID, slot_inputs: Sequence[SlotInput]
+    context: Context, user_id: UUID, event: Event, slot_inputs: Sequence[SlotInput]
 ) -> list[Dj]:
     """Return the DJ of each item of `slot_inputs`, creating pages for the unlisted ones."""
     listed_djs = await _load_djs(
@@ -29,7 +29,7 @@ async def resolve_slot_djs(
     djs = []
     for index, slot in enumerate(slot_inputs):
         if slot.dj_id is None and slot.name is not None:
-            djs.append(await _find_or_create_draft_dj(context, user_id, slot.name))
+            djs.append(await _find_or_create_unlisted_dj(context, user_id, event, slot.name))
         elif slot.dj_id in listed_djs:
             djs.append(listed_djs[slot.dj_id])
         else:
@@ -69,9 +69,10 @@ async def _load_djs(context: Context, user_id: UUID, dj_ids: set[UUID]) -> dict[
     return {dj.id: dj for dj in djs} | {row.merged_dj_id: row.Dj for row in redirects}
 
 
-async def _find_or_create_draft_dj(context: Context, user_id: UUID, name: str) -> Dj:
-    """A name that recurs in the drafts of `user_id` gets one page."""
+async def _find_or_create_unlisted_dj(context: Context, user_id: UUID, event: Event, name: str) -> Dj:
+    """A name gets one page, also when it recurs in the user's drafts or in a retried request."""
+    is_reusable = or_(Dj.draft_owner_id == user_id, Dj.id.in_([slot.dj_id for slot in event.slots]))
     dj = await context.session.scalar(
-        select(Dj).where(Dj.draft_owner_id == user_id, Dj.search_name == normalize_name(name))
+        select(Dj).where(is_reusable, Dj.search_name == normalize_name(name))
     )
     return dj or await create_unlisted_dj(context, user_id, DjCreate(name=name, is_for_draft=True))

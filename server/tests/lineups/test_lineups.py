@@ -75,6 +75,13 @@ async def test_unlisted_dj_with_two_sets_gets_one_page(client, event):
     assert list_lineup_names(response.json()) == ["Pia Halden", "Pia Halden"]
 
 
+async def test_retried_edit_creates_one_page_for_an_unlisted_dj(client, event):
+    for _ in range(2):
+        await client.patch(f"/events/{event.id}", json={"lineup": [{"name": "Pia Halden"}]})
+
+    assert await search_dj_names(client, "pia") == ["Pia Halden"]
+
+
 async def test_page_created_for_a_draft_is_hidden_until_publication(client, dj_client, factory):
     venue = await factory.create_venue()
     draft = await post_event(client, venue, status="draft", lineup=[{"name": "Pia Halden"}])

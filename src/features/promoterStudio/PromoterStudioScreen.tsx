@@ -22,7 +22,6 @@ import {
 } from '../../components';
 import {usePersistedState} from '../../offline/usePersistedState';
 import {spacing} from '../../theme';
-import {BecomePromoter} from './components/BecomePromoter';
 import {BrandList} from './components/BrandList';
 import {ManagedEventRow} from './components/ManagedEventRow';
 import {getDraftName, type EventDraft} from './draft/eventDraft';
@@ -53,14 +52,6 @@ const EMPTY_STATES: Record<ListManagedEventsGroup, EmptyStateProps> = {
 
 export function PromoterStudioScreen() {
   const {data: me} = useMe();
-  return me && !me.roles.includes('promoter') ? (
-    <BecomePromoter me={me} />
-  ) : (
-    <StudioHome ownerName={me?.displayName} />
-  );
-}
-
-function StudioHome({ownerName}: {ownerName?: string}) {
   const [group, setGroup] = useState<ListManagedEventsGroup>('upcoming');
   const eventsQuery = useManagedEvents(group);
   const brandsQuery = useOwnedBrands();
@@ -87,7 +78,7 @@ function StudioHome({ownerName}: {ownerName?: string}) {
         empty={<EmptyState isCompact {...EMPTY_STATES[group]} />}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ScreenTitle overline={ownerName} title="Promoter Studio" />
+            <ScreenTitle overline={me?.displayName} title="Promoter Studio" />
             <NewEventAction />
             <BrandList />
             <SectionHeader title="Events" variant="title" />

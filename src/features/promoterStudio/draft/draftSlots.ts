@@ -45,8 +45,8 @@ export function createSlot(key: string, dj: DraftDj): DraftSlot {
 }
 
 export function isSameDj(dj: DraftDj, otherDj: DraftDj): boolean {
-  return dj.id === null
-    ? otherDj.id === null && dj.name.toLowerCase() === otherDj.name.toLowerCase()
+  return dj.id === null || otherDj.id === null
+    ? dj.name.toLowerCase() === otherDj.name.toLowerCase()
     : dj.id === otherDj.id;
 }
 

@@ -10,6 +10,7 @@ import type {
 import {getNightDate} from '../../../utils';
 import {resolveSchedule} from '../../../utils/eventSchedule';
 import {getFieldErrors, type FieldErrors} from '../../../utils/fieldErrors';
+import {httpsUrlSchema} from '../../../utils/httpsUrlSchema';
 import {groupSets, suggestGenreIds} from './draftSlots';
 import {
   alignSetTimes,
@@ -19,19 +20,13 @@ import {
 } from './eventDraft';
 import {resolveSet} from './setTimes';
 
-// React Native's `URL` accepts malformed input, so `z.url()` cannot be used.
-const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#.]+(\.[^\s/?#.]+)+([/?#]\S*)?$/i;
-
 const detailsSchema = z.object({
   title: z.string().trim().min(1, 'Give the event a title.'),
   ticketUrl: z
     .string()
     .trim()
-    .refine(
-      url => url === '' || HTTPS_URL_PATTERN.test(url),
-      'Enter a full link that starts with https://',
-    )
-    .transform(url => url || null),
+    .transform(url => url || null)
+    .pipe(httpsUrlSchema.nullable()),
   priceText: z
     .string()
     .trim()

@@ -4,7 +4,6 @@ import {StyleSheet, View, type TextInput} from 'react-native';
 import {useDjMatches} from '../../../api/djStudio';
 import type {DjMatch} from '../../../api/generated';
 import {
-  Avatar,
   Badge,
   Icon,
   IconTile,
@@ -14,7 +13,7 @@ import {
   SkeletonRows,
   TextButton,
 } from '../../../components';
-import {describeDjMatch} from '../../../components/djs/djMatchText';
+import {DJ_MATCH_DIVIDER_INSET, DjMatchRow} from '../../../components/djs/DjMatchRow';
 import {spacing} from '../../../theme';
 import {useDebouncedValue} from '../../../utils';
 import {
@@ -53,14 +52,8 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
   function renderMatch(dj: DjMatch) {
     const isAdded = slots.some(slot => slot.dj.id === dj.id);
     return (
-      <ListRow
-        key={dj.id}
-        accessibilityLabel={`Add ${dj.name}, ${describeDjMatch(dj)}`}
-        leading={
-          <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={40} />
-        }
-        title={dj.name}
-        subtitle={describeDjMatch(dj)}
+      <DjMatchRow
+ key={dj.id} dj={dj}
         accessory={
           isAdded ? (
             <Badge label="On the bill" />
@@ -84,7 +77,7 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
     if (matchesQuery.isError) {
       return (
         <ListRow
-          leading={<IconTile icon="refresh" tone="warning" size={40} />}
+          leading={<IconTile icon="refresh" tone="warning" size={44} />}
           title="Couldn’t search. Try again"
           subtitle="Check your connection."
           hasChevron={false}
@@ -95,7 +88,7 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
     return (
       <ListRow
         leading={
-          <IconTile icon="account-plus-outline" tone="accent" size={40} />
+          <IconTile icon="account-plus-outline" tone="accent" size={44} />
         }
         title={`Add “${name}” as an unlisted DJ`}
         subtitle="Creates a page that they can claim."
@@ -116,7 +109,7 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
         onChangeText={setSearchText}
       />
       {name ? (
-        <ListGroup dividerInset={66}>
+        <ListGroup dividerInset={DJ_MATCH_DIVIDER_INSET}>
           {matches.slice(0, VISIBLE_MATCH_COUNT).map(renderMatch)}
           {renderLastRow()}
         </ListGroup>

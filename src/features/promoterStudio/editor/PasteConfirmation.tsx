@@ -13,7 +13,7 @@ import {
   StackHeader,
   StickyFooter,
 } from '../../../components';
-import {describeDjMatch} from '../../../components/djs/djMatchText';
+import {describeDjMatch} from '../../../components/djs/DjMatchRow';
 import {colors, radii, spacing} from '../../../theme';
 import {formatCount, joinDetails, useAndroidBack} from '../../../utils';
 import type {Schedule} from '../../../utils/eventSchedule';
