@@ -16,7 +16,7 @@ async def recipient(factory):
 
 
 @pytest.fixture
-def list_notification_kinds(recipient, sign_in, run_pending_tasks):
+def list_notification_kinds(recipient, sign_in, run_pending_tasks, mailbox):
     async def list_kinds():
         await run_pending_tasks()
         response = await (await sign_in(recipient)).get("/notifications")

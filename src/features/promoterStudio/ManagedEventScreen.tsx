@@ -113,7 +113,9 @@ function EventOverview({event}: {event: ManagedEvent}) {
         <Button
           label={isDraft ? 'Edit and publish' : 'Edit event'}
           size="medium"
-          onPress={() => navigation.navigate('EventEditor', {eventId: event.id})}
+          onPress={() =>
+            navigation.navigate('EventEditor', {eventId: event.id})
+          }
           style={styles.filler}
         />
         {!isDraft && (

@@ -99,7 +99,10 @@ export function EventActions({event}: {event: ManagedEvent}) {
           icon={icon}
           title={label}
           isDestructive={isDestructive}
-          onPress={() => {setSheetStatus(event.status); setOpenSheet('status');}}
+          onPress={() => {
+            setSheetStatus(event.status);
+            setOpenSheet('status');
+          }}
         />
       </ListGroup>
       <RepeatSheet

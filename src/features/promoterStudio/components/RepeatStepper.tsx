@@ -30,7 +30,9 @@ export function RepeatStepper({
       <ListRow
         icon="repeat"
         title={value > 0 ? formatCount(value, 'more week') : 'Repeat weekly'}
-        subtitle={value > 0 ? `${weekday}s until ${lastDate}` : 'Just this once'}
+        subtitle={
+          value > 0 ? `${weekday}s until ${lastDate}` : 'Just this once'
+        }
         trailing={
           <View style={styles.buttons}>
             <RoundButton

@@ -11,7 +11,12 @@ import {parseTimeInput, toLocalDate} from '../../../utils/wallClock';
 import {mergeSlots, toDraftDj, type DraftSlot} from './draftSlots';
 import {shiftSetTimes} from './setTimes';
 
-export const EDITOR_STEPS = ['details', 'schedule', 'lineup', 'review'] as const;
+export const EDITOR_STEPS = [
+  'details',
+  'schedule',
+  'lineup',
+  'review',
+] as const;
 
 export type EditorStep = (typeof EDITOR_STEPS)[number];
 

@@ -71,11 +71,14 @@ test.each([
   ['03:00', '02:00', 'endTime'],
   ['03:00', '06:30', 'endTime'],
   ['', '02:00', 'endTime'],
-] as const)('a set from "%s" to "%s" has an invalid %s', (start, end, field) => {
-  const slot = buildSlot('A', start, {endTime: end});
+] as const)(
+  'a set from "%s" to "%s" has an invalid %s',
+  (start, end, field) => {
+    const slot = buildSlot('A', start, {endTime: end});
 
-  expect(resolveSet(slot, SCHEDULE, BERLIN).errors[field]).toBeDefined();
-});
+    expect(resolveSet(slot, SCHEDULE, BERLIN).errors[field]).toBeDefined();
+  },
+);
 
 test('equal starts clash in one room, unless they are b2b', () => {
   const slots = [

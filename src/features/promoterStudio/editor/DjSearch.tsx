@@ -13,7 +13,10 @@ import {
   SkeletonRows,
   TextButton,
 } from '../../../components';
-import {DJ_MATCH_DIVIDER_INSET, DjMatchRow} from '../../../components/djs/DjMatchRow';
+import {
+  DJ_MATCH_DIVIDER_INSET,
+  DjMatchRow,
+} from '../../../components/djs/DjMatchRow';
 import {spacing} from '../../../theme';
 import {useDebouncedValue} from '../../../utils';
 import {
@@ -53,7 +56,8 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
     const isAdded = slots.some(slot => slot.dj.id === dj.id);
     return (
       <DjMatchRow
- key={dj.id} dj={dj}
+        key={dj.id}
+        dj={dj}
         accessory={
           isAdded ? (
             <Badge label="On the bill" />

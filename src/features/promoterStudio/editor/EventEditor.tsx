@@ -14,7 +14,11 @@ import {
 } from '../../../components';
 import {useAndroidBack, useNow} from '../../../utils';
 import {validateDraft} from '../draft/draftValidation';
-import {alignSetTimes, EDITOR_STEPS, type EditorStep} from '../draft/eventDraft';
+import {
+  alignSetTimes,
+  EDITOR_STEPS,
+  type EditorStep,
+} from '../draft/eventDraft';
 import {DetailsStep} from './DetailsStep';
 import {EditorFooter} from './EditorFooter';
 import {LineupStep} from './LineupStep';
@@ -35,7 +39,11 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
   const [isPasting, setIsPasting] = useState(false);
   const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
 
-  const {errors, firstInvalidStep, body} = validateDraft(draft, useNow(), event);
+  const {errors, firstInvalidStep, body} = validateDraft(
+    draft,
+    useNow(),
+    event,
+  );
   // A restored draft can have become invalid, for example when its date passed.
   const stepIndex = Math.min(
     EDITOR_STEPS.indexOf(draft.step),

@@ -28,7 +28,8 @@ import {
 import {sortSlots} from '../draft/setTimes';
 import {PasteConfirmation} from './PasteConfirmation';
 
-const EXAMPLE_TEXT = '23:00 First DJ\n01:00 Second DJ b2b Third DJ\n03:00 Fourth DJ (live)';
+const EXAMPLE_TEXT =
+  '23:00 First DJ\n01:00 Second DJ b2b Third DJ\n03:00 Fourth DJ (live)';
 const NO_NAMES_MESSAGE = 'We found no names. Put each DJ on their own line.';
 
 type PasteLineupProps = {

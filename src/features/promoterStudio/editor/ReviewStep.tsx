@@ -2,12 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useGenreNames} from '../../../api/genres';
-import {
-  Button,
-  ListGroup,
-  ListRow,
-  Sheet,
-} from '../../../components';
+import {Button, ListGroup, ListRow, Sheet} from '../../../components';
 import {formatEventHours} from '../../../components/events/eventText';
 import {FeaturedEventCard} from '../../../components/events/FeaturedEventCard';
 import {GenreChips} from '../../../components/genres/GenreChips';

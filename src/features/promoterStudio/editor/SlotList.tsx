@@ -7,13 +7,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import {
-  AppText,
-  Avatar,
-  Icon,
-  ListGroup,
-  ListRow,
-} from '../../../components';
+import {AppText, Avatar, Icon, ListGroup, ListRow} from '../../../components';
 import {colors, radii, spacing, type ColorName} from '../../../theme';
 import {joinDetails} from '../../../utils';
 import type {FieldErrors} from '../../../utils/fieldErrors';

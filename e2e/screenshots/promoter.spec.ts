@@ -1,0 +1,135 @@
+import {expect, getDemoFilePath, test} from '../support/fixtures';
+import {
+  chooseVenueAndDate,
+  clickButton,
+  openPromoterStudio,
+  PASTED_LINEUP,
+  pasteLineup,
+} from '../support/promoterSteps';
+import {captureScreen} from '../support/screenshots';
+
+test('studio and a published event', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('promoter')});
+  await openPromoterStudio(page);
+  await expect(page.getByText('1 request')).toBeVisible();
+  await captureScreen(page, 'promoter/studio');
+
+  await clickButton(page, /1 request/);
+  await expect(page.getByText('Asked to join')).toBeVisible();
+  await captureScreen(page, 'promoter/event');
+
+  await clickButton(page, /Repeat weekly/);
+  await captureScreen(page, 'promoter/event-repeat');
+  await clickButton(page, 'Cancel');
+
+  await clickButton(page, 'Edit event');
+  await clickButton(page, 'Next: venue and time');
+  await clickButton(page, 'Next: lineup');
+  await captureScreen(page, 'promoter/editor-lineup-requests');
+});
+
+test('studio states', async ({page, phone, server}) => {
+  await phone.launch({account: await server.createAccount()});
+  const releaseRequests = await phone.holdRequests('/me/events');
+  await openPromoterStudio(page);
+  await captureScreen(page, 'promoter/studio-loading');
+  await releaseRequests();
+  await expect(page.getByText('Nothing coming up')).toBeVisible();
+  await captureScreen(page, 'promoter/studio-empty');
+
+  await phone.failRequests('/me/events');
+  await page.getByRole('tab', {name: 'Drafts'}).click();
+  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await captureScreen(page, 'promoter/studio-error');
+
+  await phone.setAirplaneMode(true);
+  await page.getByRole('tab', {name: 'Past'}).click();
+  await captureScreen(page, 'promoter/studio-offline');
+});
+
+test('brand editor', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('promoter')});
+  await openPromoterStudio(page);
+  await clickButton(page, /Madhouse Nights.*Party series/);
+  await expect(page.getByText('Edit brand')).toBeVisible();
+  await captureScreen(page, 'promoter/brand');
+});
+
+test('new venue', async ({page, phone, server}) => {
+  await phone.launch({account: await server.createAccount()});
+  await openPromoterStudio(page);
+  await clickButton(page, 'New event');
+  await clickButton(page, 'Next: venue and time');
+  await captureScreen(page, 'promoter/editor-details-error');
+
+  await page.getByLabel('Title').fill('Basement Hours');
+  await clickButton(page, 'Next: venue and time');
+  await captureScreen(page, 'promoter/editor-venue-search');
+
+  await clickButton(page, 'Add a venue');
+  await page.getByLabel('Venue name').fill('Kessel Werk');
+  await page.getByLabel('Address').fill('Mühlenstraße 31');
+  await page.getByLabel('Venue position').click();
+  await captureScreen(page, 'promoter/editor-new-venue');
+
+  await clickButton(page, 'Add venue');
+  await page.getByRole('button', {name: 'No, add mine'}).hover();
+  await captureScreen(page, 'promoter/editor-similar-venues');
+});
+
+test('new event', async ({page, phone, server}) => {
+  test.slow();
+  await phone.launch({account: await server.getDemoAccount('promoter')});
+  await openPromoterStudio(page);
+  await clickButton(page, 'New event');
+  await page.getByLabel('Title').fill('Basement Hours');
+  await phone.pickFile(
+    page.getByRole('button', {name: 'Choose flyer'}),
+    getDemoFilePath('flyers/madhouse-turns-five.jpg'),
+  );
+  await expect(page.getByLabel('Replace flyer')).toBeVisible();
+  await page.getByLabel('Ticket link').fill('https://tickets.example.com/bh');
+  await page.getByLabel('Price').fill('€15');
+  await captureScreen(page, 'promoter/editor-details');
+
+  await clickButton(page, 'Next: venue and time');
+  await chooseVenueAndDate(page);
+  await captureScreen(page, 'promoter/editor-schedule');
+  await clickButton(page, /day \d+ /);
+  await captureScreen(page, 'promoter/editor-calendar');
+  await page.getByRole('dialog').getByRole('radio', {checked: true}).click();
+
+  await clickButton(page, 'Next: lineup');
+  await captureScreen(page, 'promoter/editor-lineup-empty');
+  await page.getByLabel('Search DJs').fill('mad');
+  await expect(page.getByText('as an unlisted DJ')).toBeVisible();
+  await captureScreen(page, 'promoter/editor-dj-search');
+  await clickButton(page, 'Clear search');
+
+  await clickButton(page, 'Paste a lineup');
+  await clickButton(page, 'Read lineup from flyer');
+  await expect(page.getByLabel('Lineup', {exact: true})).toHaveValue(/Madra/);
+  await captureScreen(page, 'promoter/editor-paste');
+  await clickButton(page, 'Back');
+  await pasteLineup(page, `22-23 Kaito Brant\n${PASTED_LINEUP}`);
+  await expect(page.getByText('Check the DJs')).toBeVisible();
+  await captureScreen(page, 'promoter/editor-paste-confirmation');
+
+  await page.getByRole('checkbox', {name: /Kaito Brant/}).click();
+  await clickButton(page, 'Add 8 DJs');
+  await captureScreen(page, 'promoter/editor-lineup');
+  await clickButton(page, /Tamsin Roe/);
+  await captureScreen(page, 'promoter/editor-slot');
+  await clickButton(page, 'Done');
+
+  await clickButton(page, 'Next: review');
+  await clickButton(page, 'One week more');
+  await captureScreen(page, 'promoter/editor-review');
+
+  await phone.setAirplaneMode(true);
+  await clickButton(page, 'Publish');
+  await captureScreen(page, 'promoter/editor-offline');
+  await clickButton(page, 'Close');
+  await clickButton(page, /Finish later/);
+  await captureScreen(page, 'promoter/studio-unfinished');
+});

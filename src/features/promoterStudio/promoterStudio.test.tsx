@@ -1,0 +1,278 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {
+  buildDjSummary,
+  buildEventCard,
+  buildPage,
+  failToConnect,
+  GENRES,
+  renderScreen,
+} from '../../../dev/testing';
+import type {
+  DjMatch,
+  ManagedEvent,
+  ManagedSlot,
+  MatchedSlot,
+} from '../../api/generated';
+import {BrandEditorScreen} from './BrandEditorScreen';
+import {EventEditorScreen} from './EventEditorScreen';
+import {ManagedEventScreen} from './ManagedEventScreen';
+import {PromoterStudioScreen} from './PromoterStudioScreen';
+
+const VENUE = {...buildEventCard().venue, timeZone: 'Europe/Berlin'};
+const EVENT_ID = 'event-1';
+const ROUTES = {
+  'GET /me/brands': buildPage([]),
+  'GET /venues': buildPage([VENUE]),
+};
+
+function buildManagedEvent(
+  overrides: Partial<ManagedEvent> = {},
+): ManagedEvent {
+  return {
+    ...buildEventCard({id: EVENT_ID}),
+    saveCount: 0,
+    ticketClickCount: 0,
+    requestCount: 0,
+    venueId: VENUE.id,
+    brandId: null,
+    seriesId: null,
+    flyerMediaId: null,
+    source: 'promoter',
+    description: '',
+    priceText: null,
+    minimumAge: null,
+    slots: [],
+    ...overrides,
+  };
+}
+
+function buildManagedSlot(state: ManagedSlot['state']): ManagedSlot {
+  return {
+    id: 'slot-1',
+    eventId: EVENT_ID,
+    djId: 'dj-kaito',
+    dj: buildDjSummary({id: 'dj-kaito', name: 'Kaito Brandt'}),
+    state,
+    setStart: null,
+    setEnd: null,
+    room: null,
+    b2bGroup: null,
+    isNewPage: false,
+  };
+}
+
+function buildDjMatch(id: string, genreName: string): DjMatch {
+  const dj = buildDjSummary({id, name: 'Nova'});
+  return {...dj, genreNames: [genreName], lastEvent: null};
+}
+
+function buildMatchedSlot(overrides: Partial<MatchedSlot>): MatchedSlot {
+  return {
+    name: 'Nova',
+    startTime: null,
+    endTime: null,
+    room: null,
+    b2bGroup: null,
+    djId: null,
+    candidates: [],
+    hasExactMatch: false,
+    ...overrides,
+  };
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+async function fillField(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function advanceToLineup() {
+  await fillField('Title', 'Basement Hours');
+  await pressButton('Next: venue and time');
+  await pressButton(/Kesselwerk/);
+  await fireEvent.press(screen.getByRole('radio', {name: 'Fri 22 Jan'}));
+  await pressButton('Next: lineup');
+}
+
+function renderSavedEvent(
+  Screen: Parameters<typeof renderScreen>[0],
+  event: ManagedEvent,
+) {
+  return renderScreen(Screen, {
+    params: {eventId: EVENT_ID},
+    routes: {
+      ...ROUTES,
+      'GET /me/events/:id': event,
+      'PATCH /events/:id': event,
+    },
+  });
+}
+
+describe('event editor', () => {
+  test('a step with errors shows them and does not advance', async () => {
+    await renderScreen(EventEditorScreen, {routes: ROUTES});
+    await fillField('Ticket link', 'http://tickets.example.com');
+
+    await pressButton('Next: venue and time');
+
+    expect(screen.getByText('Give the event a title.')).toBeOnTheScreen();
+    expect(screen.getByText(/starts with https/)).toBeOnTheScreen();
+    expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
+  });
+
+  test('a restart restores the step and what was typed', async () => {
+    const {services} = await renderScreen(EventEditorScreen, {routes: ROUTES});
+    await advanceToLineup();
+    await screen.unmount();
+
+    await renderScreen(EventEditorScreen, {routes: ROUTES, services});
+
+    expect(await screen.findByText('Step 3 of 4')).toBeOnTheScreen();
+    expect(screen.getByText('Basement Hours · Fri 22 Jan')).toBeOnTheScreen();
+  });
+
+  test('a retried submit reuses the event id', async () => {
+    const event = buildManagedEvent();
+    const {api, navigations} = await renderScreen(EventEditorScreen, {
+      routes: {...ROUTES, 'POST /events': failToConnect},
+    });
+    await advanceToLineup();
+    await pressButton('Next: review');
+    await pressButton('Publish');
+    await screen.findByRole('button', {name: 'Retry'});
+    api.setRoutes({'POST /events': event, 'PATCH /events/:id': event});
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(navigations).toHaveLength(1));
+    const [first, second] = api.listRequests('POST /events');
+    expect(first.body).toMatchObject({id: expect.any(String)});
+    expect(second.body).toEqual(first.body);
+  });
+
+  test('a pasted lineup is saved with the DJs that were confirmed', async () => {
+    const namesakes = [
+      buildDjMatch('dj-techno', 'Techno'),
+      buildDjMatch('dj-disco', 'Disco'),
+    ];
+    const slots = [
+      buildMatchedSlot({name: 'Pia Halden', startTime: '01:00'}),
+      buildMatchedSlot({name: 'Free Entry'}),
+      buildMatchedSlot({
+        startTime: '23:00',
+        candidates: namesakes,
+        hasExactMatch: true,
+      }),
+    ];
+    const {api} = await renderScreen(EventEditorScreen, {
+      routes: {
+        ...ROUTES,
+        'POST /lineups/parse': {slots},
+        'POST /events': buildManagedEvent({status: 'draft'}),
+      },
+    });
+    await advanceToLineup();
+    await pressButton('Paste a lineup');
+    await fillField('Lineup', '01:00 Pia Halden, Free Entry, 23:00 Nova');
+    await pressButton('Find these DJs');
+
+    await fireEvent.press(
+      await screen.findByRole('checkbox', {name: /Free Entry/}),
+    );
+    expect(screen.getByRole('button', {name: 'Add 2 DJs'})).toBeDisabled();
+    await fireEvent.press(screen.getByRole('radio', {name: /Disco/}));
+    await pressButton('Add 2 DJs');
+    await pressButton('Save draft');
+
+    await screen.findByText('Saved');
+    expect(api.listRequests('POST /events')[0].body).toMatchObject({
+      genreIds: [GENRES[0].id],
+      lineup: [
+        {djId: 'dj-disco', setStart: '2027-01-22T22:00:00.000Z'},
+        {djId: null, name: 'Pia Halden', setStart: '2027-01-23T00:00:00.000Z'},
+      ],
+    });
+  });
+
+  test('a request confirmed while editing stays on the saved lineup', async () => {
+    const event = buildManagedEvent({slots: [buildManagedSlot('requested')]});
+    const {api} = await renderSavedEvent(EventEditorScreen, event);
+    await pressButton('Next: venue and time');
+    await pressButton('Next: lineup');
+    const slot = buildManagedSlot('confirmed');
+    api.setRoutes({
+      'POST /lineup-slots/:id/confirm': slot,
+      'GET /me/events/:id': {...event, slots: [slot]},
+    });
+
+    await pressButton('Confirm Kaito Brandt');
+    await screen.findByText('On the bill · 1');
+    await pressButton('Save');
+
+    await screen.findByText('Saved');
+    expect(api.listRequests('PATCH /events/:id')[0].body).toMatchObject({
+      lineup: [{djId: 'dj-kaito'}],
+    });
+  });
+
+  test('similar venues are shown before a new one is added', async () => {
+    const {api} = await renderScreen(EventEditorScreen, {
+      routes: {...ROUTES, 'GET /venues/similar': buildPage([VENUE])},
+    });
+    await fillField('Title', 'Basement Hours');
+    await pressButton('Next: venue and time');
+    await pressButton('Add a venue');
+    await fillField('Venue name', 'Kessel Werk');
+    await fillField('Address', 'Mühlenstraße 31');
+    await pressButton('Pin the centre');
+
+    await pressButton('Add venue');
+
+    expect(await screen.findByText('Is it one of these?')).toBeOnTheScreen();
+    expect(api.listRequests('POST /venues')).toEqual([]);
+  });
+});
+
+test('the studio lists each event with its saves and ticket clicks', async () => {
+  const event = buildManagedEvent({saveCount: 12, ticketClickCount: 1});
+
+  await renderScreen(PromoterStudioScreen, {
+    routes: {...ROUTES, 'GET /me/events': buildPage([event])},
+  });
+
+  expect(
+    await screen.findByText('12 saves · 1 ticket click'),
+  ).toBeOnTheScreen();
+});
+
+test('an event is cancelled after a confirmation', async () => {
+  const {api} = await renderSavedEvent(ManagedEventScreen, buildManagedEvent());
+  api.setRoutes({
+    'PATCH /events/:id': buildManagedEvent({status: 'cancelled'}),
+  });
+  await pressButton(/Cancel event/);
+  await screen.findByText('Cancel this event?');
+
+  await fireEvent.press(screen.getByLabelText('Cancel event'));
+
+  expect(await screen.findByText('Reinstate event')).toBeOnTheScreen();
+  expect(api.listRequests('PATCH /events/:id')[0].body).toEqual({
+    status: 'cancelled',
+  });
+});
+
+test('a brand that failed to save is kept across a restart', async () => {
+  const routes = {'POST /brands': failToConnect};
+  const {services} = await renderScreen(BrandEditorScreen, {routes});
+  await fillField('Name', 'Basement Society');
+  await pressButton('Create brand');
+  await screen.findByRole('alert');
+  await screen.unmount();
+
+  await renderScreen(BrandEditorScreen, {routes, services});
+
+  expect(await screen.findByDisplayValue('Basement Society')).toBeOnTheScreen();
+});
