@@ -116,12 +116,40 @@ async def test_declined_slot_is_not_added_again(driver, list_events):
     assert [slot.state for slot in (await list_events())[0].slots] == [SlotState.DECLINED]
 
 
-async def test_entry_deleted_from_a_calendar_takes_the_dj_off(driver, list_events):
+async def test_entry_deleted_from_a_calendar_deletes_its_event(driver, list_events, factory, user):
+    await factory.create_follow(user, driver.dj)
     await driver.sync_content(CALENDAR)
 
     await driver.sync_content(build_calendar())
 
+    assert await list_events() == []
+
+
+async def test_saved_event_outlives_its_entry_without_the_dj(driver, list_events, factory, user):
+    await driver.sync_content(CALENDAR)
+    await factory.create_save(user, (await list_events())[0])
+
+    await driver.sync_content(build_calendar())
+
     assert [event.lineup for event in await list_events()] == [[]]
+
+
+async def test_past_gig_outlives_its_entry(driver, list_events):
+    await driver.sync_content(build_calendar(build_entry(DTSTART="20261205T230000")))
+
+    await driver.sync_content(build_calendar())
+
+    assert [event.lineup for event in await list_events()] == [["Madra Vey"]]
+
+
+async def test_turning_own_schedule_off_withdraws_the_unnamed_events(driver, list_events):
+    calendar = build_calendar(build_entry(SUMMARY="Dentist", DTSTART="20261205T100000"))
+    source = await driver.sync_content(calendar, isOwnSchedule=True)
+
+    await driver.client.patch(f"/linked-sources/{source['id']}", json={"isOwnSchedule": False})
+    await driver.run_pending_tasks()
+
+    assert await list_events() == []
 
 
 async def test_moved_entry_moves_its_event(driver, list_events):

@@ -138,7 +138,7 @@ def _read_end(component: Component, start: date | datetime) -> date | datetime |
         return None
     if "DTEND" in component:
         return _get_date(component, "DTEND")
-    duration = component["DURATION"].dt if "DURATION" in component else None
+    duration = getattr(component.get("DURATION"), "dt", None)
     return start + duration if isinstance(duration, timedelta) else None
 
 
@@ -162,7 +162,7 @@ def _read_external_id(component: Component) -> str | None:
 
 
 def _get_date(component: Component, name: str) -> date | datetime:
-    value = component[name].dt
+    value = getattr(component[name], "dt", None)
     if not isinstance(value, date):
         raise ValueError(f"{name} is {value!r}, not a date")
     return value

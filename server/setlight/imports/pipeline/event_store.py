@@ -15,6 +15,7 @@ from setlight.imports.parsers.types import InvalidItemError
 from setlight.imports.pipeline import event_writer
 from setlight.imports.pipeline.deduplication import find_matching_event, is_concurrent
 from setlight.imports.pipeline.resolved_event import ResolvedEvent
+from setlight.saved_events.models import SavedEvent
 
 
 class Outcome(StrEnum):
@@ -38,7 +39,10 @@ class EventStore:
         record = await self._session.scalar(select(ImportRecord).where(ImportRecord.key == key))
         event = await self._load_event(record.event_id) if record else None
         if record and event and not self._is_still_same_event(record, event, listing):
-            await self._delete_record(record, event)
+            if event.starts_at > self._context.now:
+                await self._withdraw_entry(record, event)
+            else:
+                await self._session.delete(record)
             record = event = None
         event = event or await find_matching_event(self._context, listing, self.event_ids)
         is_new = event is None
@@ -67,21 +71,21 @@ class EventStore:
             return Outcome.CREATED
         return Outcome.UPDATED if has_changed else Outcome.UNCHANGED
 
-    async def withdraw_entries(self, kept_keys: Set[str] | None, refused_keys: Set[str]) -> None:
-        """Take the source's DJs off the upcoming events that it no longer lists for them.
+    async def withdraw_entries(self, listed_keys: Set[str] | None, refused_keys: Set[str]) -> None:
+        """Withdraw the source's entries that are no longer the DJ's.
 
-        Those are the entries in `refused_keys` and, unless it is None, outside `kept_keys`.
+        Those are the ones in `refused_keys`, and the upcoming ones outside `listed_keys`, which is
+        None for a source that may show only some of its entries.
         """
-        records = await self._session.scalars(
-            select(ImportRecord)
+        rows = await self._session.execute(
+            select(ImportRecord, Event.starts_at > self._context.now)
             .join(Event)
-            .where(ImportRecord.source_id == self._source_id, Event.starts_at > self._context.now)
+            .where(ImportRecord.source_id == self._source_id)
         )
-        for record in records.all():
-            if record.key in refused_keys or (
-                kept_keys is not None and record.key not in kept_keys
-            ):
-                await self._delete_record(record, await self._load_event(record.event_id))
+        for record, is_upcoming in rows.all():
+            is_missing = listed_keys is not None and record.key not in listed_keys
+            if record.key in refused_keys or (is_missing and is_upcoming):
+                await self._withdraw_entry(record, await self._load_event(record.event_id))
 
     def _is_still_same_event(
         self, record: ImportRecord, event: Event, listing: ResolvedEvent
@@ -128,12 +132,17 @@ class EventStore:
             event.sequence += 1
         return has_changed
 
-    async def _delete_record(self, record: ImportRecord, event: Event) -> None:
-        if event.starts_at > self._context.now:
-            other_records = await self._list_other_records(event, record.key)
-            _remove_unlisted_djs(event, set(record.dj_ids), other_records)
+    async def _withdraw_entry(self, record: ImportRecord, event: Event) -> None:
+        """Take the entry's DJs off the lineup, and delete the event if nothing else needs it."""
+        other_records = await self._list_other_records(event, record.key)
+        _remove_unlisted_djs(event, set(record.dj_ids), other_records)
         await self._session.delete(record)
         await self._session.flush()
+        is_needed = other_records or event.slots or event.removed_at
+        if event.source == EventSource.IMPORT and not is_needed:
+            saves = select(SavedEvent).where(SavedEvent.event_id == event.id)
+            if not await self._session.scalar(select(saves.exists())):
+                await self._session.delete(event)
 
     async def _load_event(self, event_id: UUID) -> Event:
         statement = select(Event).where(Event.id == event_id).options(joinedload(Event.slots))

@@ -56,7 +56,7 @@ async def import_events(
         linking_dj,
         is_own_schedule=source is not None and source.is_own_schedule,
     )
-    store = EventStore(context, source and source.id, linking_dj)
+    store = EventStore(context, source.id if source else None, linking_dj)
     report = ImportReport(skipped_items=list(parse_result.skipped_items))
     keys = {_build_key(event, source, defaults) for event in parse_result.events}
     refused_keys = set()
