@@ -89,9 +89,9 @@ test('linked sources while syncing, loading and offline', async ({
   await heading.scrollIntoViewIfNeeded();
   await captureScreen(page, 'linked-sources/section-loading');
 
-  const {id: djId} = await account.api.get('/me/dj');
+  const {dj} = await account.api.get('/me/dj');
   const source = await account.api.post('/linked-sources', {
-    djId,
+    djId: dj.id,
     url: 'giglist.example/eli-marsk',
   });
   await releaseSources();

@@ -35,7 +35,7 @@ export function AddLinkedSourceScreen({
     name: ['kind', 'file', 'isOwnSchedule'],
   });
   const {errors} = formState;
-  const serverError = errors[kind] ? undefined : errors.root?.server?.message;
+  const serverError = errors.root?.server?.message;
 
   function showSource({id, djId}: LinkedSource) {
     if (replacedFile) {

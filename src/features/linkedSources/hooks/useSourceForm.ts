@@ -76,6 +76,9 @@ export function useSourceForm(
       await (values.file && files.delete(values.file));
     } catch (error) {
       applyFieldErrors(error, form.setError);
+      if (form.getFieldState(values.kind).invalid) {
+        form.clearErrors('root');
+      }
     }
   });
 
