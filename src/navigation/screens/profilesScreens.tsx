@@ -1,3 +1,6 @@
+import {DjProfileScreen} from '../../features/djs/DjProfileScreen';
+import {RootStack} from '../navigators';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -8,4 +11,8 @@ declare global {
   }
 }
 
-export const profilesScreens = <></>;
+export const profilesScreens = (
+  <>
+    <RootStack.Screen name="DjProfile" component={DjProfileScreen} />
+  </>
+);
