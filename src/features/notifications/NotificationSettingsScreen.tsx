@@ -44,7 +44,7 @@ function SettingsGroups() {
       <ListGroup>
         <NotificationSwitch
           name="newEvents"
-          subtitle="And from brands, in your city"
+          subtitle="In your city, brands too"
         />
         <NotificationSwitch
           name="savedEventChanges"
@@ -53,7 +53,7 @@ function SettingsGroups() {
         <SwitchRow
           icon="alarm"
           title="Reminders"
-          subtitle="Before doors, and before DJs you follow. No signal needed."
+          subtitle="Before doors and your DJs’ sets"
           value={areRemindersOn}
           onValueChange={setRemindersOn}
         />
@@ -61,7 +61,10 @@ function SettingsGroups() {
 
       <SectionHeader title="DJs and promoters" />
       <ListGroup>
-        <NotificationSwitch name="lineupChanges" subtitle="And their answers" />
+        <NotificationSwitch
+          name="lineupChanges"
+          subtitle="Requests and answers"
+        />
         <NotificationSwitch name="claimResults" subtitle="Approved or not" />
         <NotificationSwitch name="clipResults" subtitle="Live or failed" />
       </ListGroup>

@@ -64,7 +64,7 @@ export function NotificationsScreen() {
           <EmptyState
             icon="bell-outline"
             title="Nothing yet"
-            message="When a DJ you follow gets a gig in your city, or a night you saved changes, it lands here."
+            message="New gigs from DJs you follow and changes to your saved nights land here."
             action={{
               label: 'Discover DJs',
               icon: 'compass-outline',

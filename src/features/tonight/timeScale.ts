@@ -13,7 +13,7 @@ const MIN_SET_HEIGHT = 58;
 
 /** Maps instants to vertical offsets in the timetable. */
 export interface TimeScale {
-  /** Each full hour of local time, from before the first set to after the last. */
+  /** Each full hour of local time, from the first start to the last end. */
   hoursMs: number[];
   height: number;
   getOffset(instantMs: number): number;
@@ -36,11 +36,12 @@ export function createTimeScale(
       MAX_HOUR_HEIGHT,
     );
   const localMinute = Number(formatInZone(firstStartMs, timeZone, 'm'));
-  const startMs = firstStartMs - localMinute * MINUTE_MS;
-  const hourCount = Math.ceil((lastEndMs - startMs) / HOUR_MS);
+  const firstHourMs = firstStartMs + ((60 - localMinute) % 60) * MINUTE_MS;
+  const getOffset = (instantMs: number) =>
+    ((instantMs - firstStartMs) / HOUR_MS) * hourHeight;
   return {
-    hoursMs: range(hourCount + 1).map(index => startMs + index * HOUR_MS),
-    height: hourCount * hourHeight,
-    getOffset: instantMs => ((instantMs - startMs) / HOUR_MS) * hourHeight,
+    hoursMs: range(firstHourMs, lastEndMs + 1, HOUR_MS),
+    height: getOffset(lastEndMs),
+    getOffset,
   };
 }

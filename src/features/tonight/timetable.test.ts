@@ -122,7 +122,7 @@ describe('timetable', () => {
   test('the night on which the clocks go back has 02:00 twice', () => {
     const event = buildEventCard({
       endsAt: '2027-10-31T03:00:00+01:00',
-      lineup: [buildCardSlot({setStart: '2027-10-31T01:30:00+02:00'})],
+      lineup: [buildCardSlot({setStart: '2027-10-31T00:30:00+02:00'})],
     });
 
     const {hoursMs} = createTimeScale(buildTimetable(event, []).sets, ZONE, 1);

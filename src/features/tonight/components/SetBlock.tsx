@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import clamp from 'lodash/clamp';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {
@@ -12,8 +13,11 @@ import {colors, radii, spacing, type ColorName} from '../../../theme';
 import {formatTimeRange} from '../../../utils';
 import type {DjSet, SetStatus} from '../timetable';
 
+const BORDER_WIDTH = 1;
 const MIN_HEIGHT_FOR_FOOTER = 92;
-const MIN_HEIGHT_FOR_WRAPPED_NAME = 112;
+const NAME_LINE_HEIGHT = 20;
+const MAX_NAME_LINE_COUNT = 4;
+export const NOW_LINE_HEIGHT = 1.5;
 
 const STATUS_LABELS: Record<SetStatus, string> = {
   ended: 'Ended',
@@ -35,14 +39,22 @@ type SetBlockProps = {
   timeZone: string;
   top: number;
   height: number;
+  /** The offset of the current time, measured like `top`. */
+  nowOffset: number;
 };
 
 export function SetBlock(props: SetBlockProps) {
-  const {set, status, hasClash, timeZone, top, height} = props;
+  const {set, status, hasClash, timeZone, top, height, nowOffset} = props;
   const navigation = useNavigation();
   const unscaledHeight = height / useWindowDimensions().fontScale;
   const hours = formatTimeRange(set.startMs, set.endMs, timeZone);
   const detailColor = DETAIL_COLORS[status];
+  const spareLineCount = Math.floor(
+    (unscaledHeight - MIN_HEIGHT_FOR_FOOTER) / NAME_LINE_HEIGHT,
+  );
+  const isPlaying = status === 'playing';
+  // The text's background hides the line, which would look like a strikethrough.
+  const textLineStyle = [styles.line, isPlaying && styles.mask];
   const isEnded = status === 'ended';
   const description = [
     set.name,
@@ -62,14 +74,22 @@ export function SetBlock(props: SetBlockProps) {
       style={[
         styles.block,
         isEnded && styles.ended,
-        status === 'playing' && styles.playing,
+        isPlaying && styles.playing,
         {top, height},
       ]}>
-      <View style={styles.line}>
+      {isPlaying && (
+        <View
+          style={[
+            styles.nowLine,
+            {top: nowOffset - top - BORDER_WIDTH - NOW_LINE_HEIGHT / 2},
+          ]}
+        />
+      )}
+      <View style={textLineStyle}>
         <AppText
           variant="buttonSmall"
           color={isEnded ? 'textMuted' : 'textPrimary'}
-          numberOfLines={unscaledHeight < MIN_HEIGHT_FOR_WRAPPED_NAME ? 1 : 2}
+          numberOfLines={clamp(1 + spareLineCount, 1, MAX_NAME_LINE_COUNT)}
           style={styles.name}>
           {set.name}
         </AppText>
@@ -81,7 +101,7 @@ export function SetBlock(props: SetBlockProps) {
           />
         )}
       </View>
-      <View style={styles.line}>
+      <View style={textLineStyle}>
         <AppText
           variant="micro"
           color={hasClash ? 'warningText' : detailColor}
@@ -103,10 +123,12 @@ export function SetBlock(props: SetBlockProps) {
               maxCount={2}
             />
           </View>
-          {status === 'playing' && <Equalizer />}
-          <AppText variant="micro" color={detailColor}>
-            {STATUS_LABELS[status]}
-          </AppText>
+          <View style={[styles.line, isPlaying && styles.footerMask]}>
+            {isPlaying && <Equalizer />}
+            <AppText variant="micro" color={detailColor}>
+              {STATUS_LABELS[status]}
+            </AppText>
+          </View>
         </View>
       )}
     </Touchable>
@@ -118,12 +140,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    gap: 1,
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     overflow: 'hidden',
     borderRadius: radii.tile,
-    borderWidth: 1,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
@@ -133,6 +154,19 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   line: {flexDirection: 'row', alignItems: 'center', gap: 5},
+  mask: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    backgroundColor: colors.accentTint,
+  },
+  footerMask: {backgroundColor: colors.accentTint},
+  nowLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: NOW_LINE_HEIGHT,
+    backgroundColor: colors.secondaryAccentText,
+  },
   name: {flexShrink: 1},
   footer: {marginTop: 'auto'},
   avatars: {flex: 1, marginLeft: -2, overflow: 'hidden'},

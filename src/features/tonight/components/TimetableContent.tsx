@@ -59,7 +59,7 @@ export function TimetableContent({event, now}: {event: EventCard; now: Date}) {
           icon="clock-outline"
           tone="tonight"
           title="No set times yet"
-          message="If this night is in Saved, we’ll tell you when they’re up."
+          message="We’ll tell you when they’re up for any night that you’ve saved."
         />
       )}
       {timetable.unscheduledSlots.length > 0 && (

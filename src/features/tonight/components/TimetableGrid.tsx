@@ -5,11 +5,12 @@ import {colors, radii, spacing} from '../../../theme';
 import {formatTime} from '../../../utils';
 import {createTimeScale} from '../timeScale';
 import {getSetStatus, type DjSet, type Timetable} from '../timetable';
-import {SetBlock} from './SetBlock';
+import {NOW_LINE_HEIGHT, SetBlock} from './SetBlock';
 
 const TIME_COLUMN_WIDTH = 48;
 const LABEL_HEIGHT = 20;
 const ROOM_HEADER_HEIGHT = 24;
+const MIN_COLUMN_WIDTH = 112;
 const BLOCK_GAP = 4;
 const MAX_LABEL_FONT_SCALE = 1.1;
 
@@ -55,6 +56,9 @@ export function TimetableGrid(props: TimetableGridProps) {
           </AppText>
         </View>
       ))}
+      {hasNowLine && (
+        <NowLine top={getLabelTop(nowMs)} label={formatTime(nowMs, timeZone)} />
+      )}
       <ScrollView
         horizontal
         scrollEnabled={columns.length > 2}
@@ -85,6 +89,7 @@ export function TimetableGrid(props: TimetableGridProps) {
                     status={getSetStatus(set, column, nowMs)}
                     hasClash={clashingSets.includes(set)}
                     timeZone={timeZone}
+                    nowOffset={nowOffset}
                     top={top + BLOCK_GAP / 2}
                     height={scale.getOffset(set.endMs) - top - BLOCK_GAP}
                   />
@@ -94,9 +99,6 @@ export function TimetableGrid(props: TimetableGridProps) {
           </View>
         ))}
       </ScrollView>
-      {hasNowLine && (
-        <NowLine top={getLabelTop(nowMs)} label={formatTime(nowMs, timeZone)} />
-      )}
     </View>
   );
 }
@@ -105,9 +107,12 @@ export function TimetableGrid(props: TimetableGridProps) {
 function getColumnWidth(screenWidth: number, columnCount: number): number {
   const availableWidth = screenWidth - 2 * spacing.gutter - TIME_COLUMN_WIDTH;
   const visibleCount = Math.min(columnCount, 2.1);
-  return (availableWidth - (visibleCount - 1) * spacing.sm) / visibleCount;
+  const width =
+    (availableWidth - (visibleCount - 1) * spacing.sm) / visibleCount;
+  return Math.max(width, MIN_COLUMN_WIDTH);
 }
 
+/** Drawn behind the columns; each playing block continues it. */
 function NowLine({top, label}: {top: number; label: string}) {
   return (
     <View aria-hidden style={[styles.now, {top}]}>
@@ -145,5 +150,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.secondaryAccentText,
   },
-  nowLine: {flex: 1, height: 1.5, backgroundColor: colors.secondaryAccentText},
+  nowLine: {
+    flex: 1,
+    height: NOW_LINE_HEIGHT,
+    backgroundColor: colors.secondaryAccentText,
+  },
 });
