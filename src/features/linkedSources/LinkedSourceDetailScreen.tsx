@@ -19,6 +19,7 @@ import {
   StackHeader,
 } from '../../components';
 import {SourceListSkeleton} from '../../components/linkedSources/SourceList';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import type {RootScreenProps} from '../../utils';
 import {OwnScheduleSwitch} from './components/OwnScheduleSwitch';
 import {SourceResults} from './components/SourceResults';
@@ -35,7 +36,7 @@ export function LinkedSourceDetailScreen({
   const source = query.data?.find(({id}) => id === sourceId);
 
   if (source) {
-    return <SourceDetail source={source} onRefresh={query.refetch} />;
+    return <SourceDetail source={source} query={query} />;
   }
   return (
     <ScrollScreen header={<StackHeader title={TITLE} />}>
@@ -55,10 +56,10 @@ export function LinkedSourceDetailScreen({
 
 type SourceDetailProps = {
   source: LinkedSource;
-  onRefresh: () => Promise<unknown>;
+  query: ReturnType<typeof useLinkedSources>;
 };
 
-function SourceDetail({source, onRefresh}: SourceDetailProps) {
+function SourceDetail({source, query}: SourceDetailProps) {
   const navigation = useNavigation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const setOwnSchedule = useSetOwnSchedule(source.id);
@@ -89,9 +90,10 @@ function SourceDetail({source, onRefresh}: SourceDetailProps) {
       }>
       <SourceResults
         source={source}
-        onRefresh={onRefresh}
+        onRefresh={query.refetch}
         header={
           <>
+            <OfflineBanner query={query} />
             <SourceStatusCard source={source} />
             {source.url !== null && !source.isUnsupported && (
               <OwnScheduleSwitch

@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+
 import {useLinkedSources} from '../../api/imports';
 import {
   Button,
@@ -12,6 +14,8 @@ import {
   SourceList,
   SourceListSkeleton,
 } from '../../components/linkedSources/SourceList';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
+import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 
 export function LinkedSourcesScreen({
@@ -36,11 +40,13 @@ export function LinkedSourcesScreen({
           </StickyFooter>
         ) : undefined
       }
-      onRefresh={query.refetch}>
+      onRefresh={query.refetch}
+      contentStyle={styles.content}>
       <ScreenTitle
         title="Linked sources"
         subtitle="We check your links every 6 hours and add new gigs to your page."
       />
+      {query.data && <OfflineBanner query={query} />}
       <QueryContent query={query} skeleton={<SourceListSkeleton />}>
         {sources =>
           sources.length > 0 ? (
@@ -58,3 +64,7 @@ export function LinkedSourcesScreen({
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.lg},
+});

@@ -17,7 +17,7 @@ export function OwnScheduleSwitch(props: OwnScheduleSwitchProps) {
         subtitle={
           props.value
             ? 'Events without a lineup go on your public page too.'
-            : 'Only events that name you go on your page.'
+            : 'We add only events that name you.'
         }
       />
     </ListGroup>

@@ -33,6 +33,7 @@ export function SourceResults({source, header, onRefresh}: SourceResultsProps) {
     tab === 'past' ? 'past' : 'upcoming',
   );
   const isSkippedTab = tab === 'skipped';
+  const items = isSkippedTab ? source.skippedItems : events.items;
   const refetch = () => Promise.all([onRefresh(), events.refetch()]);
   const hasResults = source.lastSyncAt !== null;
   const unlistedCount = source.skippedCount - source.skippedItems.length;
@@ -51,7 +52,7 @@ export function SourceResults({source, header, onRefresh}: SourceResultsProps) {
           ? {data: source, error: null, refetch}
           : {...events, refetch}
       }
-      items={isSkippedTab ? source.skippedItems : events.items}
+      items={hasResults ? items : []}
       keyExtractor={(item, index) => ('id' in item ? item.id : `${index}`)}
       getItemType={item => ('id' in item ? 'event' : 'skipped')}
       renderItem={({item}) =>
@@ -115,5 +116,5 @@ const EMPTY_STATES = {
 } as const;
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.sm},
+  header: {gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md},
 });
