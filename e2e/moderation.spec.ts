@@ -1,0 +1,81 @@
+import type {Page} from '@playwright/test';
+
+import {expect, test} from './support/fixtures';
+import {openFromProfile} from './support/navigation';
+
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', {name, exact: true}).filter({visible: true});
+}
+
+test('acceptance check 9: a claim reads pending, and after approval the edit controls appear', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const dj = await account.api.post('/djs', {name: 'Wren Calloway'});
+  const link = `setlight://djs/${dj.id}`;
+  await phone.launch({account, link});
+
+  await getButton(page, 'Claim this page').click();
+  await page.getByRole('button', {name: /^Copy code/}).click();
+  const code = (await phone.getState()).clipboardText;
+  await page.getByLabel(/Link to where you posted it/).fill('social.example.com/wren');
+  await getButton(page, 'Send claim').click();
+  await expect(page.getByText('Pending', {exact: true})).toBeVisible();
+  await getButton(page, 'View DJ page').click();
+  await expect(getButton(page, 'Claim pending')).toBeVisible();
+  await expect(getButton(page, 'Edit page')).toHaveCount(0);
+
+  await phone.launch({account: await server.getDemoAccount('moderator')});
+  await openFromProfile(page, 'Moderator queue');
+  const card = page.getByTestId(`claim-${dj.id}`);
+  await expect(card).toContainText(code);
+  await card.getByRole('button', {name: 'Approve'}).click();
+  await getButton(page, 'Approve claim').click();
+  await expect(page.getByText('Claim approved')).toBeVisible();
+
+  await phone.launch({account, link});
+  await getButton(page, 'Edit page').click();
+  await expect(getButton(page, 'Edit profile')).toBeVisible();
+  await expect(getButton(page, 'Post a clip')).toBeVisible();
+});
+
+test('a reported event is removed by a moderator and restored from the log', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const promoter = await server.createAccount();
+  const event = await promoter.api.post('/events', {
+    title: 'Free Tickets Giveaway',
+    venueId: await server.getDemoId('venues', 'Kesselwerk'),
+    startsAt: '2099-01-02T22:00:00Z',
+    endsAt: '2099-01-03T04:00:00Z',
+    status: 'published',
+  });
+  const fan = await server.createAccount();
+  await phone.launch({account: fan, link: `setlight://events/${event.id}`});
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Report event').click();
+  await page.getByRole('radio', {name: 'Spam or scam'}).click();
+  await getButton(page, 'Send report').click();
+  await expect(page.getByText('A moderator will take a look')).toBeVisible();
+
+  await phone.launch({account: await server.getDemoAccount('moderator')});
+  await openFromProfile(page, 'Moderator queue');
+  await page.getByRole('radio', {name: /^Reports/}).click();
+  const card = page.getByTestId(`content-${event.id}`);
+  await card.getByRole('button', {name: 'Remove', exact: true}).click();
+  await page.getByLabel('Reason').fill('Sells fake tickets.');
+  await getButton(page, 'Remove event').click();
+  await expect(card).toBeHidden();
+  await expect(fan.api.get(`/events/${event.id}`)).rejects.toThrow('404');
+
+  await getButton(page, 'Moderation log').click();
+  await getButton(page, 'Restore').first().click();
+  await page.getByRole('checkbox', {name: 'Mistake'}).click();
+  await getButton(page, 'Restore event').click();
+  await expect(page.getByText('Undone')).toBeVisible();
+  expect(await fan.api.get(`/events/${event.id}`)).toMatchObject({id: event.id});
+});
