@@ -1,11 +1,5 @@
-import type {Page} from '@playwright/test';
-
 import {expect, test} from './support/fixtures';
-import {openFromProfile} from './support/navigation';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).filter({visible: true});
-}
+import {getButton, openFromProfile} from './support/navigation';
 
 test('acceptance check 9: a claim reads pending, and after approval the edit controls appear', async ({
   page,
@@ -20,7 +14,9 @@ test('acceptance check 9: a claim reads pending, and after approval the edit con
   await getButton(page, 'Claim this page').click();
   await page.getByRole('button', {name: /^Copy code/}).click();
   const code = (await phone.getState()).clipboardText;
-  await page.getByLabel(/Link to where you posted it/).fill('social.example.com/wren');
+  await page
+    .getByLabel(/Link to where you posted it/)
+    .fill('social.example.com/wren');
   await getButton(page, 'Send claim').click();
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
   await getButton(page, 'View DJ page').click();
@@ -77,5 +73,7 @@ test('a reported event is removed by a moderator and restored from the log', asy
   await page.getByRole('checkbox', {name: 'Mistake'}).click();
   await getButton(page, 'Restore event').click();
   await expect(page.getByText('Undone')).toBeVisible();
-  expect(await fan.api.get(`/events/${event.id}`)).toMatchObject({id: event.id});
+  expect(await fan.api.get(`/events/${event.id}`)).toMatchObject({
+    id: event.id,
+  });
 });

@@ -1,12 +1,6 @@
-import type {Page} from '@playwright/test';
-
 import {expect, test} from '../support/fixtures';
-import {openFromProfile} from '../support/navigation';
+import {getButton, openFromProfile} from '../support/navigation';
 import {captureScreen} from '../support/screenshots';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).filter({visible: true}).first();
-}
 
 test('review queue', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('moderator')});

@@ -1,0 +1,15 @@
+import type {Page} from '@playwright/test';
+
+/** Ignores the screens that lie under the current one. */
+export function getButton(page: Page, name: string | RegExp) {
+  return page
+    .getByRole('button', {name, exact: true})
+    .filter({visible: true})
+    .first();
+}
+
+/** Opens Profile from a tab, then the row whose name contains `rowName`. */
+export async function openFromProfile(page: Page, rowName: string) {
+  await getButton(page, 'Profile').click();
+  await getButton(page, new RegExp(rowName)).click();
+}
