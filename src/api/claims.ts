@@ -3,7 +3,6 @@ import {useQuery} from '@tanstack/react-query';
 import {
   createClaim,
   getClaim,
-  getDj,
   issueClaimCode,
   listMyClaims,
   withdrawClaim,
@@ -25,13 +24,6 @@ export function useClaim(claimId: string) {
   return useQuery({
     queryKey: queryKeys.claims.detail(claimId),
     queryFn: ({signal}) => getClaim(claimId, {signal}),
-  });
-}
-
-export function useDjToClaim(djId: string) {
-  return useQuery({
-    queryKey: queryKeys.djs.detail(djId),
-    queryFn: ({signal}) => getDj(djId, {signal}),
   });
 }
 

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
-import {useCreateClaim, useDjToClaim} from '../../api/claims';
+import {useCreateClaim} from '../../api/claims';
+import {useDjProfile} from '../../api/djs';
 import type {DjProfile} from '../../api/generated';
 import {useMe} from '../../api/me';
 import {
@@ -15,7 +16,7 @@ import {ClaimSkeleton} from './components/ClaimSkeleton';
 type ClaimDjScreenProps = RootScreenProps<'ClaimDj'>;
 
 export function ClaimDjScreen({route, navigation}: ClaimDjScreenProps) {
-  const djQuery = useDjToClaim(route.params.djId);
+  const djQuery = useDjProfile(route.params.djId);
   const {data: me} = useMe();
   const createClaim = useCreateClaim();
   const createdClaimId = createClaim.data?.id;

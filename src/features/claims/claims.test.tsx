@@ -69,11 +69,13 @@ describe('claim form', () => {
   });
 
   test('a link without a scheme is sent as https and the status opens', async () => {
-    const {api, getCurrentRouteName} = await renderForm();
+    const {api, navigations} = await renderForm();
 
     await submitLink(' giglist.example/selvamarr ');
 
-    await waitFor(() => expect(getCurrentRouteName()).toBe('ClaimStatus'));
+    await waitFor(() =>
+      expect(navigations).toMatchObject([{name: 'ClaimStatus'}]),
+    );
     expect(api.listRequests('POST /claims')[0].body).toMatchObject({
       method: 'code',
       evidenceUrl: 'https://giglist.example/selvamarr',
@@ -114,13 +116,13 @@ describe('claim form', () => {
   });
 
   test('an account that owns a page is sent to DJ Studio', async () => {
-    const {getCurrentRouteName} = await renderForm({
+    const {navigations} = await renderForm({
       user: buildUser({djId: 'dj-own'}),
     });
 
     await pressButton('Open DJ Studio');
 
-    expect(getCurrentRouteName()).toBe('DjStudio');
+    expect(navigations).toMatchObject([{name: 'DjStudio'}]);
   });
 });
 
@@ -133,7 +135,7 @@ describe('claim status', () => {
   });
 
   test('a rejected claim shows the reason and leads to a new claim', async () => {
-    const {getCurrentRouteName} = await renderStatus({
+    const {navigations} = await renderStatus({
       state: 'rejected',
       decidedAt: TEST_TIME,
       decisionReason: 'We couldn’t find the code.',
@@ -144,7 +146,7 @@ describe('claim status', () => {
 
     await pressButton('Send a new claim');
 
-    expect(getCurrentRouteName()).toBe('ClaimDj');
+    expect(navigations).toMatchObject([{name: 'ClaimDj'}]);
   });
 
   test('a claim that lost to another cannot be resubmitted', async () => {
