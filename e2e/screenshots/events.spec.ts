@@ -85,7 +85,7 @@ test('event detail with long names, no artwork and 40 DJs', async ({
   phone,
   server,
 }) => {
-  const account = await server.getDemoAccount('fan');
+  const account = await server.createAccount();
   const eventId = await server.getDemoId('events', 'Hollow Frequencies');
   const event = await account.api.get(`/events/${eventId}`);
   await phone.stubRequests(`/events/${eventId}`, {

@@ -1,10 +1,11 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {Text} from 'react-native';
+import {useState} from 'react';
+import {BackHandler, Platform, Text} from 'react-native';
 
 import {createTestEnvironment, renderScreen} from '../../dev/testing';
 import {TestSafeArea} from '../../dev/testing/TestSafeArea';
 import {AppProviders} from '../AppProviders';
-import {Avatar, FormScreen, showToast, StackHeader} from '.';
+import {Avatar, Button, FormScreen, Sheet, showToast, StackHeader} from '.';
 
 function DirtyForm() {
   return (
@@ -28,6 +29,35 @@ test.each([
     expect(getCurrentRouteName()).toBe(expectedRouteName);
   },
 );
+
+test('Android’s back closes an open sheet', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  function SheetOpener() {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        <Sheet isOpen={isOpen} onClose={onClose}>
+          <Text>Content</Text>
+        </Sheet>
+      </>
+    );
+  }
+  await renderScreen(SheetOpener);
+  await fireEvent.press(screen.getByRole('button', {name: 'Open'}));
+  await screen.findByText('Content');
+  // Android calls the newest listener first, until one handles the event.
+  const listeners = addListener.mock.calls
+    .map(([, listener]) => listener)
+    .reverse();
+
+  await act(() => listeners.some(listener => listener()));
+
+  platform.restore();
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
 
 test('a toast can be shown from outside React', async () => {
   await renderScreen(() => null);

@@ -1,5 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {spacing, type Tone} from '../../theme';
 import {IconArtwork} from '../artwork/IconArtwork';
 import {AppText} from '../basics/AppText';
@@ -30,8 +36,14 @@ export function EmptyState({
   isCompact = false,
   style,
 }: EmptyStateProps) {
+  const isShortScreen = useWindowDimensions().height < 700;
   return (
-    <View style={[isCompact ? styles.compact : styles.full, style]}>
+    <View
+      style={[
+        isCompact ? styles.compact : styles.full,
+        isShortScreen && styles.shortScreen,
+        style,
+      ]}>
       {artwork ??
         (isCompact ? (
           <IconTile icon={icon} tone={tone} size={48} />
@@ -75,6 +87,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingVertical: spacing.xxl,
   },
+  shortScreen: {paddingVertical: spacing.md},
   title: {maxWidth: 320, marginTop: spacing.md},
   message: {maxWidth: 300},
   action: {marginTop: spacing.md},

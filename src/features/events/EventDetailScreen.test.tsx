@@ -1,9 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildCardSlot,
   buildEventCard,
-  neverRespond,
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
@@ -25,7 +24,6 @@ async function renderEvent(overrides: Partial<EventDetail> = {}) {
     params: {eventId: event.id},
     routes: {
       'GET /events/:id': event,
-      'POST /events/:id/ticket-clicks': neverRespond,
     },
   });
   await screen.findByText('Lineup');
@@ -36,6 +34,9 @@ test('Tickets opens the URL without waiting for the click to be recorded', async
   const {api, device} = await renderEvent({
     ticketUrl: 'https://seller.example/1',
   });
+  let respond!: (body: null) => void;
+  const response = new Promise<null>(resolve => (respond = resolve));
+  api.setRoutes({'POST /events/:id/ticket-clicks': () => response});
 
   await fireEvent.press(screen.getByRole('button', {name: 'Tickets'}));
 
@@ -45,6 +46,8 @@ test('Tickets opens the URL without waiting for the click to be recorded', async
       1,
     ),
   );
+  // A pending mutation would keep a timer running after the test.
+  await act(() => respond(null));
 });
 
 test('without a URL the button reads "Tickets not listed"', async () => {

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import type {FeedClip, FeedItem} from '../../../api/generated';
 import {
@@ -32,20 +32,7 @@ type ClipPageProps = {
 /** `poster` has no player; `paused` keeps the player and its position. */
 type PlaybackState = 'poster' | 'playing' | 'paused' | 'failed';
 
-export function ClipPage(props: ClipPageProps) {
-  const {clip, isActive} = props;
-  return (
-    <>
-      <RemoteImage
-        url={clip.posterUrl}
-        fallback={<FallbackGradient id={clip.id} />}
-      />
-      <ClipPlayback key={String(isActive)} {...props} />
-    </>
-  );
-}
-
-function ClipPlayback({
+export function ClipPage({
   item,
   clip,
   isActive,
@@ -63,8 +50,20 @@ function ClipPlayback({
   const startPlayback = () => setChosenState('playing');
   const toggleMuted = () => onMutedChange(!isMuted);
 
+  useEffect(() => {
+    if (!isActive) {
+      setChosenState(undefined);
+      setIsReady(false);
+      setPositionSeconds(0);
+    }
+  }, [isActive]);
+
   return (
     <>
+      <RemoteImage
+        url={clip.posterUrl}
+        fallback={<FallbackGradient id={clip.id} />}
+      />
       {hasPlayer && (
         <FadeIn isVisible={isReady} style={StyleSheet.absoluteFill}>
           <Video
@@ -143,6 +142,7 @@ function ClipPlayback({
 const styles = StyleSheet.create({
   center: {
     flex: 1,
+    zIndex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: 100,
