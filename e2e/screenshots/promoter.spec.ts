@@ -28,6 +28,21 @@ test('studio and a published event', async ({page, phone, server}) => {
   await captureScreen(page, 'promoter/editor-lineup-requests');
 });
 
+test('a duplicated draft', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('promoter')});
+  await openPromoterStudio(page);
+  await clickButton(page, /1 request/);
+  await clickButton(page, /Duplicate/);
+  await expect(page.getByLabel('Edit and publish')).toBeVisible();
+  await captureScreen(page, 'promoter/event-draft');
+
+  await clickButton(page, /Delete draft/);
+  await captureScreen(page, 'promoter/event-delete');
+  await page.getByRole('dialog').getByLabel('Delete draft').click();
+  await page.getByRole('tab', {name: 'Drafts'}).click();
+  await captureScreen(page, 'promoter/studio-drafts');
+});
+
 test('studio states', async ({page, phone, server}) => {
   await phone.launch({account: await server.createAccount()});
   const releaseRequests = await phone.holdRequests('/me/events');

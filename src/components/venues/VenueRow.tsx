@@ -13,11 +13,12 @@ type VenueRowProps = Pick<ListRowProps, 'onPress' | 'trailing'> & {
 };
 
 export function VenueRow({venue, isSelected, ...rowProps}: VenueRowProps) {
+  const {name, address, cityName} = venue;
   return (
     <ListRow
       {...rowProps}
-      title={venue.name}
-      subtitle={joinDetails(venue.address, venue.cityName)}
+      title={name}
+      subtitle={joinDetails(address, !address.includes(cityName) && cityName)}
       leading={
         <IconTile
           icon={isSelected ? 'map-marker' : 'map-marker-outline'}

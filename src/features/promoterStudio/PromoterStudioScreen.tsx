@@ -12,6 +12,7 @@ import {
   EmptyState,
   HeaderBackdrop,
   PagedList,
+  QueryContent,
   Screen,
   ScreenTitle,
   SectionHeader,
@@ -74,8 +75,14 @@ export function PromoterStudioScreen() {
         items={eventsQuery.items}
         keyExtractor={event => event.id}
         renderItem={({item}) => <ManagedEventRow event={item} />}
-        skeleton={<SkeletonRows count={3} artwork="flyer" />}
-        empty={<EmptyState isCompact {...EMPTY_STATES[group]} />}
+        ListEmptyComponent={
+          <QueryContent
+            query={eventsQuery}
+            skeleton={<SkeletonRows count={3} artwork="flyer" />}
+            isCompact>
+            {() => <EmptyState isCompact {...EMPTY_STATES[group]} />}
+          </QueryContent>
+        }
         ListHeaderComponent={
           <View style={styles.header}>
             <ScreenTitle overline={me?.displayName} title="Promoter Studio" />
@@ -102,7 +109,7 @@ function NewEventAction() {
     <Banner
       icon="pencil-outline"
       title={draft.title.trim() || 'Untitled event'}
-      message="Unfinished, kept on this phone"
+      message="Not saved yet"
       action={{label: 'Continue', onPress: openEditor}}
       style={styles.action}
     />

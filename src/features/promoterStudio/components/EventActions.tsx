@@ -91,7 +91,7 @@ export function EventActions({event}: {event: ManagedEvent}) {
           <ListRow
             icon="repeat"
             title="Repeat weekly"
-            subtitle="Same time and lineup, up to 12 more weeks"
+            subtitle="Up to 12 more weeks"
             onPress={() => setOpenSheet('repeat')}
           />
         )}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {getErrorMessage} from '../../../api/apiError';
 import type {ManagedEvent, ManagedSlot} from '../../../api/generated';
@@ -13,6 +13,8 @@ import {
   SectionHeader,
   showToast,
 } from '../../../components';
+
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 /** The DJs' open requests to join `event`. An answer is sent at once. */
 export function LineupRequests({event}: {event: ManagedEvent}) {
@@ -40,10 +42,15 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
   const navigation = useNavigation();
   const confirmation = useConfirmLineupSlot();
   const rejection = useRejectLineupSlot();
+  const isPending = rejection.isPending || confirmation.isPending;
+  const {width, fontScale} = useWindowDimensions();
+  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   return (
     <ListRow
       leading={
-        <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={40} />
+        hasRoomForAvatar && (
+          <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={40} />
+        )
       }
       title={dj.name}
       subtitle="Requested"
@@ -56,7 +63,7 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
             accessibilityLabel={`Reject ${dj.name}`}
             variant="neutral"
             size={36}
-            isDisabled={rejection.isPending || confirmation.isPending}
+            isDisabled={isPending}
             onPress={() => rejection.mutate(id, {onError: showError})}
           />
           <Button
@@ -64,7 +71,7 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
             accessibilityLabel={`Confirm ${dj.name}`}
             variant="tinted"
             size="small"
-            isDisabled={rejection.isPending || confirmation.isPending}
+            isDisabled={isPending}
             onPress={() => confirmation.mutate(id, {onError: showError})}
           />
         </>

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -12,6 +13,8 @@ import {RepeatStepper} from '../components/RepeatStepper';
 import {buildPreviewCard, type EventBody} from '../draft/draftValidation';
 import type {EditorStep} from '../draft/eventDraft';
 import type {StepProps} from './stepProps';
+
+const LINEUP_SUMMARY_LENGTH = 40;
 
 type ReviewStepProps = StepProps & {
   body: EventBody;
@@ -55,7 +58,11 @@ export function ReviewStep({
               ? formatCount(card.lineup.length, 'DJ')
               : 'No lineup yet'
           }
-          subtitle={card.lineup.map(slot => slot.name).join(', ')}
+          subtitle={truncate(card.lineup.map(slot => slot.name).join(', '), {
+            length: LINEUP_SUMMARY_LENGTH,
+            separator: ', ',
+            omission: '…',
+          })}
           onPress={() => onOpenStep('lineup')}
         />
         <ListRow

@@ -1,3 +1,4 @@
+import {Banner} from '../../../components';
 import {ScheduleFields} from '../../../components/schedule/ScheduleFields';
 import {VenuePicker} from '../../../components/venues/VenuePicker';
 import {useSelectedCity} from '../../../offline/preferences';
@@ -5,6 +6,9 @@ import type {StepProps} from './stepProps';
 
 export function ScheduleStep({draft, errors, onChange}: StepProps) {
   const {city} = useSelectedCity();
+  const movesSets =
+    draft.schedule.startTime !== draft.lineupStartTime &&
+    draft.slots.some(slot => slot.startTime !== '');
   return (
     <>
       <VenuePicker
@@ -19,6 +23,12 @@ export function ScheduleStep({draft, errors, onChange}: StepProps) {
         errors={errors}
         onChange={schedule => onChange({schedule})}
       />
+      {movesSets && (
+        <Banner
+          title="Set times move with the start"
+          message="Check them in the next step."
+        />
+      )}
     </>
   );
 }
