@@ -17,6 +17,7 @@ from setlight.clips.router import router as clips_router
 from setlight.core.body_limit import BodyLimitMiddleware
 from setlight.core.error_handlers import register_error_handlers
 from setlight.core.health import router as health_router
+from setlight.core.logs import RequestLogMiddleware
 from setlight.core.resources import open_resources
 from setlight.core.schemas import ErrorResponse, convert_to_camel_case
 from setlight.core.settings import Settings
@@ -94,6 +95,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
         docs=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for router in _ROUTERS:
         app.include_router(router)

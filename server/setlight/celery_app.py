@@ -50,6 +50,7 @@ def create_celery_app(settings: Settings, dependencies: Dependencies) -> Celery:
     celery = create_celery_client(settings)
     celery.conf.update(
         worker_prefetch_multiplier=1,
+        worker_hijack_root_logger=False,
         beat_schedule={
             task.name: {"task": _RUN_PERIODIC_TASK, "args": [task.name], "schedule": task.interval}
             for task in PERIODIC_TASKS.values()

@@ -1,8 +1,10 @@
 """Production entry point of the worker and of beat: `celery --app setlight.worker worker`."""
 
 from setlight.celery_app import create_celery_app
-from setlight.core.settings import Settings
+from setlight.core.logs import configure_logging
+from setlight.core.settings import ProductionSettings
 from setlight.dependencies import create_production_dependencies
 
-settings = Settings()
+configure_logging()
+settings = ProductionSettings()
 app = create_celery_app(settings, create_production_dependencies(settings))

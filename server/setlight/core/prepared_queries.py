@@ -5,11 +5,11 @@ from typing import Any
 
 import asyncpg
 from sqlalchemy import Select, make_url
-from sqlalchemy.dialects.postgresql import asyncpg as asyncpg_dialect
 from sqlalchemy.sql.compiler import SQLCompiler
 
 from setlight.core.database import SERVER_SETTINGS
 
+_DIALECT = make_url("postgresql+asyncpg://").get_dialect()()
 _MAX_CONNECTION_COUNT = 8
 
 
@@ -25,7 +25,7 @@ class PreparedQuery:
 
     @cached_property
     def _compiled(self) -> SQLCompiler:
-        return self._statement.compile(dialect=asyncpg_dialect.dialect())
+        return self._statement.compile(dialect=_DIALECT)
 
     async def fetch_rows(
         self, pool: "asyncpg.Pool[asyncpg.Record]", parameters: dict[str, object]

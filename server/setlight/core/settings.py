@@ -1,13 +1,28 @@
 """Settings, read from environment variables of the same name in uppercase."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
+from urllib.parse import urlsplit
 
-from pydantic import SecretStr, field_validator
-from pydantic_settings import BaseSettings, NoDecode
+from pydantic import SecretStr, field_validator, model_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+_LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
+_REQUIRED_NAMES = [
+    "database_url",
+    "redis_url",
+    "public_base_url",
+    "media_directory",
+    "support_email",
+    "smtp_host",
+    "smtp_sender",
+]
+_APPLE_KEY_NAMES = ["apple_team_id", "apple_key_id", "apple_private_key"]
 
 
 class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
     database_url: str = "postgresql://localhost/setlight"
     redis_url: str = "redis://localhost:6379/0"
     redis_prefix: str = "setlight:"
@@ -42,3 +57,29 @@ class Settings(BaseSettings):
     @classmethod
     def resolve_path(cls, value: Path) -> Path:
         return value.resolve()
+
+
+class ProductionSettings(Settings):
+    """The settings of the API and the worker, which refuse to start when these are unsafe."""
+
+    @model_validator(mode="after")
+    def validate_for_production(self) -> Self:
+        problems = [f"{name.upper()} is required" for name in self._list_missing_names()]
+        if self.smtp_security == "none" and self.smtp_host not in _LOOPBACK_HOSTS:
+            problems.append(f"SMTP_SECURITY=none is not allowed for SMTP_HOST={self.smtp_host}")
+        base_url = urlsplit(self.public_base_url)
+        if base_url.scheme != "https" and base_url.hostname not in _LOOPBACK_HOSTS:
+            problems.append(f"PUBLIC_BASE_URL must use https, got {self.public_base_url}")
+        if problems:
+            raise ValueError("; ".join(problems))
+        return self
+
+    def _list_missing_names(self) -> list[str]:
+        names = [
+            *_REQUIRED_NAMES,
+            *(["smtp_password"] if self.smtp_username else []),
+            *(_APPLE_KEY_NAMES if self.apple_client_ids else []),
+        ]
+        return [
+            name for name in names if name not in self.model_fields_set or not getattr(self, name)
+        ]

@@ -22,7 +22,13 @@ class Dj(NamedModel, Base):
             "ix_dj_rank",
             text("follower_count DESC"),
             "id",
-            postgresql_include=["search_text", "claimed_by", "draft_owner_id", "removed_at"],
+            postgresql_include=[
+                "search_text",
+                "genre_ids",
+                "claimed_by",
+                "draft_owner_id",
+                "removed_at",
+            ],
         ),
     )
 

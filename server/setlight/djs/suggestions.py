@@ -24,7 +24,7 @@ from sqlalchemy import (
     true,
     union,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from setlight.accounts.models import User
@@ -86,7 +86,8 @@ def _select_popular_ids(genre_ids: ColumnElement[Any]) -> CompoundSelect[UUID]:
         select(dj.id).order_by(dj.follower_count.desc(), dj.id).limit(_POPULAR_CANDIDATE_COUNT)
     )
     genres = func.unnest(genre_ids).table_valued("id").render_derived()
-    in_genre = popular.where(dj.genre_ids.contains(array([genres.c.id]))).lateral()
+    # ANY walks the rank index and stops at the limit, where @> would sort the whole genre.
+    in_genre = popular.where(any_(dj.genre_ids) == genres.c.id).lateral()
     return union(popular, select(in_genre).select_from(genres.join(in_genre, true())))
 
 
@@ -101,7 +102,8 @@ def _build_ranking(
     shared_genre_count = select(func.count()).where(genre_id == any_(genre_ids)).correlate(Dj)
     summaries = (
         select(build_dj_summary())
-        .where(Dj.id.in_(candidate_ids), is_dj_public(), is_not_blocked(Dj.claimed_by), condition)
+        .where(Dj.id == any_(func.array(candidate_ids.scalar_subquery())))
+        .where(is_dj_public(), is_not_blocked(Dj.claimed_by), condition)
         .order_by(
             shared_genre_count.scalar_subquery().desc(),
             Dj.id.in_(select(related)).desc(),
