@@ -537,7 +537,13 @@ def upgrade() -> None:
         "dj",
         [sa.literal_column("follower_count DESC"), "id"],
         unique=False,
-        postgresql_include=["search_text", "claimed_by", "draft_owner_id", "removed_at"],
+        postgresql_include=[
+            "search_text",
+            "genre_ids",
+            "claimed_by",
+            "draft_owner_id",
+            "removed_at",
+        ],
     )
     op.create_index(
         "ix_dj_removed",
@@ -1160,7 +1166,13 @@ def downgrade() -> None:
     op.drop_index(
         "ix_dj_rank",
         table_name="dj",
-        postgresql_include=["search_text", "claimed_by", "draft_owner_id", "removed_at"],
+        postgresql_include=[
+            "search_text",
+            "genre_ids",
+            "claimed_by",
+            "draft_owner_id",
+            "removed_at",
+        ],
     )
     op.drop_index(op.f("ix_dj_photo_media_id"), table_name="dj")
     op.drop_index("ix_dj_genre_ids", table_name="dj", postgresql_using="gin")
