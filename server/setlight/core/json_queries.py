@@ -68,7 +68,7 @@ async def execute_query(
     return await connection.execute(statement, _get_shared_parameters(context) | parameters)
 
 
-async def fetch_rows(context: Context, query: ReadQuery, **parameters: object) -> Sequence[Any]:
+async def fetch_rows(context: Context, query: ReadQuery, /, **parameters: object) -> Sequence[Any]:
     if isinstance(query, PreparedQuery):
         pool = context.resources.read_pool
         return await query.fetch_rows(pool, _get_shared_parameters(context) | parameters)
@@ -76,7 +76,7 @@ async def fetch_rows(context: Context, query: ReadQuery, **parameters: object) -
 
 
 async def fetch_json_object(
-    context: Context, query: ReadQuery, resource_name: str, **parameters: object
+    context: Context, query: ReadQuery, resource_name: str, /, **parameters: object
 ) -> RawJsonResponse:
     """Respond with the single value of `query`, or raise 404 for `resource_name`."""
     rows = await fetch_rows(context, query, **parameters)

@@ -83,7 +83,7 @@ def paginate_by_time(
 
 
 async def fetch_json_page(
-    context: Context, query: ReadQuery, limit: int, **parameters: object
+    context: Context, query: ReadQuery, limit: int, /, **parameters: object
 ) -> RawJsonResponse:
     """Respond with a `Page`.
 
