@@ -10,7 +10,8 @@ from pydantic import BaseModel
 
 PROBE_TIMEOUT_SECONDS = 15
 
-Options = Mapping[str, str | float]
+# A value of None is a flag without an argument.
+Options = Mapping[str, str | float | None]
 
 
 class FfmpegError(Exception):

@@ -1,5 +1,6 @@
 """Validation of an uploaded clip and its conversion to upright 720p H.264/AAC."""
 
+import os
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -29,7 +30,7 @@ MAX_REMUX_BIT_RATE = 4_000_000
 REMUX_PROFILES = ("Constrained Baseline", "Baseline", "Main", "High")
 HDR_TRANSFERS = ("arib-std-b67", "smpte2084")
 TRANSCODE_TIMEOUT_SECONDS = 480
-POSTER_TIMEOUT_SECONDS = 30
+INSPECTION_TIMEOUT_SECONDS = 30
 
 DAMAGED_VIDEO_MESSAGE = "This video is damaged or incomplete. Export it again or choose another."
 
@@ -121,21 +122,18 @@ def write_clip_variants(source_path: Path, output_directory: Path) -> None:
     video_path = output_directory / MediaVariant.VIDEO
     try:
         _write_video(source_path, source_info, video_path)
-        written_seconds = _get_picture_duration(inspect_video(video_path))
+        output_info = inspect_video(video_path)
         # ffmpeg exits with status 0 on a truncated file, after writing the part that exists.
-        if written_seconds < _get_picture_duration(source_info) - MAX_MISSING_SECONDS:
+        if output_info.duration_seconds < source_info.duration_seconds - MAX_MISSING_SECONDS:
             raise InvalidMediaError(DAMAGED_VIDEO_MESSAGE)
-        _write_posters(video_path, written_seconds)
+        _verify_samples(video_path)
+        _write_posters(video_path, output_info.video.duration or 0)
     except FfmpegTimeoutError as error:
         raise InvalidMediaError(
             "Processing took too long. Try again or post it in 1080p."
         ) from error
     except (FfmpegError, InvalidMediaError) as error:
         raise InvalidMediaError(DAMAGED_VIDEO_MESSAGE) from error
-
-
-def _get_picture_duration(info: VideoInfo) -> float:
-    return min(info.video.duration or info.duration_seconds, info.duration_seconds)
 
 
 def _write_video(source_path: Path, info: VideoInfo, output_path: Path) -> None:
@@ -156,6 +154,19 @@ def _build_encoder_options(video: Stream) -> Options:
     return {"vf": ",".join([SCALE_FILTER, *tone_mapping, "format=yuv420p"]), **ENCODER_OPTIONS}
 
 
+def _verify_samples(video_path: Path) -> None:
+    """Parse the NAL units without decoding them, since a remux copies corrupt samples unread."""
+    convert_file(
+        video_path,
+        Path(os.devnull),
+        formats=VIDEO_FORMATS,
+        stream_selectors=["V:0"],
+        input_options={},
+        output_options={"c": "copy", "bsf:v": "h264_mp4toannexb", "xerror": None, "f": "null"},
+        timeout_seconds=INSPECTION_TIMEOUT_SECONDS,
+    )
+
+
 def _write_posters(video_path: Path, duration_seconds: float) -> None:
     """Write both image sizes of the frame at 1 s, since many clips fade in from black."""
     frame_path = video_path.with_name("frame.png")
@@ -166,7 +177,7 @@ def _write_posters(video_path: Path, duration_seconds: float) -> None:
         stream_selectors=["V:0"],
         input_options={"ss": 1 if duration_seconds >= 2 else 0},
         output_options={"frames:v": 1, "compression_level": 0},
-        timeout_seconds=POSTER_TIMEOUT_SECONDS,
+        timeout_seconds=INSPECTION_TIMEOUT_SECONDS,
     )
     if not frame_path.exists():
         raise InvalidMediaError(DAMAGED_VIDEO_MESSAGE)

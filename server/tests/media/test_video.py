@@ -81,6 +81,15 @@ def test_webm_becomes_h264_with_aac(tmp_path):
     assert [stream["codec_name"] for stream in streams] == ["h264", "aac"]
 
 
+def test_video_whose_sound_outlasts_its_picture_is_accepted(tmp_path):
+    options = "-vf trim=duration=1 -c:v libvpx -c:a libopus"
+    source_path = write_video(tmp_path / "source.webm", seconds=4, options=options)
+
+    duration = read_probe(convert_video(source_path))["format"]["duration"]
+
+    assert float(duration) == pytest.approx(4, abs=0.2)
+
+
 def test_silent_60_fps_video_becomes_30_fps(source_path):
     write_video(source_path, rate=60, has_audio=False)
 
@@ -123,6 +132,16 @@ def test_video_within_the_tolerance_is_trimmed_to_60_seconds(source_path):
 @pytest.mark.parametrize("rate", [5, 60], ids=["remux", "transcode"])
 def test_video_with_corrupt_samples_is_refused(source_path, rate):
     erase_video_payload(write_video(source_path, rate=rate))
+
+    with pytest.raises(InvalidMediaError, match="damaged"):
+        convert_video(source_path)
+
+
+def test_compliant_video_with_a_corrupt_section_is_refused(source_path):
+    content = bytearray(write_video(source_path, seconds=10).read_bytes())
+    start, end = len(content) // 2, len(content) * 3 // 4
+    content[start:end] = b"\xff" * (end - start)
+    source_path.write_bytes(content)
 
     with pytest.raises(InvalidMediaError, match="damaged"):
         convert_video(source_path)

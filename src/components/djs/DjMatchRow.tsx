@@ -1,5 +1,8 @@
+import {StyleSheet} from 'react-native';
+
 import type {DjMatch} from '../../api/generated';
-import {formatNightDate, joinDetails} from '../../utils';
+import {spacing} from '../../theme';
+import {formatNightDate} from '../../utils';
 import {Avatar} from '../artwork/Avatar';
 import {ListRow, type ListRowProps} from '../lists/ListRow';
 
@@ -9,7 +12,7 @@ const SHOWN_GENRE_COUNT = 2;
 
 /** The genres and the last event, which tell two DJs with one name apart. */
 export function describeDjMatch({genreNames, lastEvent}: DjMatch): string {
-  return joinDetails(
+  const lines = [
     genreNames.slice(0, SHOWN_GENRE_COUNT).join(', '),
     lastEvent
       ? `Last at ${lastEvent.venueName}, ${formatNightDate(
@@ -17,7 +20,8 @@ export function describeDjMatch({genreNames, lastEvent}: DjMatch): string {
           'MMM yyyy',
         )}`
       : 'No past gigs',
-  );
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 type DjMatchRowProps = Partial<ListRowProps> & {dj: DjMatch};
@@ -28,7 +32,12 @@ export function DjMatchRow({dj, ...rowProps}: DjMatchRowProps) {
       leading={<Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} />}
       title={dj.name}
       subtitle={describeDjMatch(dj)}
+      style={styles.row}
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.xs},
+});

@@ -9,6 +9,7 @@ import {AppText} from '../basics/AppText';
 import {Card} from '../basics/Card';
 import {Icon} from '../basics/Icon';
 import {Button} from '../controls/Button';
+import {RoundButton} from '../controls/RoundButton';
 import {Field} from '../forms/Field';
 import {UploadProgress} from './UploadProgress';
 import {useFileUpload} from './useFileUpload';
@@ -94,9 +95,7 @@ export function ImageUploadField({
     return (
       <>
         <AppText variant="caption" color="textSecondary">
-          {value && !value.url
-            ? 'Image attached'
-            : 'JPEG, PNG, WebP or HEIC, up to 10 MB'}
+          {value && !value.url ? 'Image attached' : 'An image of up to 10 MB'}
         </AppText>
         <View style={styles.buttons}>
           <Button
@@ -107,11 +106,12 @@ export function ImageUploadField({
             onPress={chooseImage}
           />
           {value && (
-            <Button
-              label="Remove"
+            <RoundButton
+              icon="trash-can-outline"
               accessibilityLabel={`Remove ${noun}`}
               variant="danger"
-              size="small"
+              size={36}
+              iconSize={19}
               onPress={() => onChange(null)}
             />
           )}

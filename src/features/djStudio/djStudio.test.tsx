@@ -1,4 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {
   BERLIN,
@@ -39,7 +44,7 @@ function buildMatch(overrides) {
 }
 
 async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
+  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function typeText(label, text) {

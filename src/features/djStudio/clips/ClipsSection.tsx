@@ -42,7 +42,7 @@ export function ClipsSection({djId}: {djId: string}) {
               <ListRow
                 leading={<IconTile icon="movie-open-outline" tone="accent" />}
                 title="Post your first clip"
-                subtitle="Followers see it with your next gig underneath."
+                subtitle="It plays above your next gig."
                 onPress={() => navigation.navigate('PostClip', {djId})}
               />
             </ListGroup>

@@ -168,7 +168,7 @@ function ChosenVideo({
           )}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          Where it was filmed is removed before it goes live.
+          Location data is removed.
         </AppText>
         <Button
           label="Replace"

@@ -1,4 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {
   buildEventCard,
@@ -31,7 +36,7 @@ const CLIP = {
 };
 
 async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
+  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 function createCompressor(sizeBytes = 12 * MEGABYTE) {

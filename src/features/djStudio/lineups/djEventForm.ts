@@ -6,7 +6,7 @@ import {
   resolveSchedule,
   type Schedule,
 } from '../../../utils/eventSchedule';
-import {httpsUrlSchema} from '../httpsUrlSchema';
+import {httpsUrlSchema} from '../../../utils/httpsUrlSchema';
 
 export const djEventSchema = z
   .object({

@@ -4,7 +4,7 @@ import {useAddMix, useUpdateMix} from '../../../api/djStudio';
 import {FormScreen, FormTextField, StackHeader} from '../../../components';
 import {useServices} from '../../../services/ServicesProvider';
 import type {RootScreenProps} from '../../../utils';
-import {httpsUrlSchema} from '../httpsUrlSchema';
+import {httpsUrlSchema} from '../../../utils/httpsUrlSchema';
 import {SubmitFooter} from '../SubmitFooter';
 import {useDraftForm} from '../useDraftForm';
 

@@ -73,7 +73,7 @@ export function EditDjProfileScreen({route}: RootScreenProps<'EditDjProfile'>) {
         control={control}
         name="aliases"
         label="Other names"
-        hint="One per line. Search and lineups find you under these too."
+        hint="One per line. Fans find you under these too."
         multiline
         autoCapitalize="words"
         autoCorrect={false}

@@ -35,7 +35,7 @@ export function DjSetup() {
   const {text, setText, name, matchesQuery, isCurrent} = useDjNameSearch('');
   return (
     <ScrollScreen
-      backdrop={<HeaderBackdrop id="dj-studio" />}
+      backdrop={<HeaderBackdrop id="studio" />}
       header={<StackHeader isOverArtwork />}>
       <ScreenTitle overline="DJ Studio" title="Find your page" />
       <AppText style={styles.introduction}>

@@ -4,17 +4,17 @@ const BENEFITS = [
   {
     icon: 'movie-open-outline',
     title: 'Post highlights',
-    subtitle: 'Followers see your next gig under every clip.',
+    subtitle: 'Your next gig shows under every clip.',
   },
   {
     icon: 'calendar-star',
     title: 'Keep your gigs current',
-    subtitle: 'Join lineups, or import them from your listings.',
+    subtitle: 'Join lineups or import your dates.',
   },
   {
     icon: 'music-note',
     title: 'Let fans hear you',
-    subtitle: 'Your tracks play on every event you’re on.',
+    subtitle: 'Your tracks play on your events.',
   },
 ] as const;
 
