@@ -76,7 +76,7 @@ _OWN_DJ = select(
 ).where(Dj.claimed_by == USER_ID)
 _DJ_STUDIO = select(serialize_json(build_json_object(dj=_OWN_DJ.scalar_subquery())))
 
-_SEARCH_NAME = bindparam("query", type_=Text)
+_SEARCH_NAME = bindparam("search_name", type_=Text)
 _JOINABLE_EVENTS = EventTimeline(
     select(Event)
     .join(Venue, Venue.id == Event.venue_id)
@@ -104,5 +104,5 @@ async def fetch_joinable_events(
     context: Context, dj: Dj, city_id: UUID, query: str, cursor: str | None, limit: int
 ) -> RawJsonResponse:
     """Respond with the city's upcoming events whose title or venue contains `query`."""
-    parameters = {"dj_id": dj.id, "city_id": city_id, "query": normalize_name(query)}
+    parameters = {"dj_id": dj.id, "city_id": city_id, "search_name": normalize_name(query)}
     return await _JOINABLE_EVENTS.fetch_page(context, Period.UPCOMING, cursor, limit, **parameters)
