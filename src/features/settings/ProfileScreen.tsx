@@ -11,6 +11,7 @@ import {
   SectionHeader,
   StackHeader,
 } from '../../components';
+import {NotificationSwitches} from '../../components/notifications/NotificationSwitches';
 import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {AccountSection} from './components/AccountSection';
@@ -53,6 +54,8 @@ export function ProfileScreen({navigation}: RootScreenProps<'Profile'>) {
               </ListGroup>
             )}
             <TasteSection me={me} />
+            <SectionHeader title="Notifications" />
+            <NotificationSwitches />
             <AppSection />
             <AccountSection me={me} />
           </>

@@ -24,10 +24,7 @@ export function LegalNotice() {
 
 function LegalLink({label, onPress}: {label: string; onPress: () => void}) {
   return (
-    <Touchable
-      role="link"
-      hitSlop={getHitSlop(LINK_HEIGHT)}
-      onPress={onPress}>
+    <Touchable role="link" hitSlop={getHitSlop(LINK_HEIGHT)} onPress={onPress}>
       <AppText variant="micro" color="textSecondary" style={styles.link}>
         {label}
       </AppText>

@@ -1,0 +1,140 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import times from 'lodash/times';
+
+import {
+  BERLIN,
+  buildDjSummary,
+  buildPage,
+  buildUser,
+  failToConnect,
+  GENRES,
+  renderScreen,
+} from '../../../dev/testing';
+import {OnboardingScreen} from './OnboardingScreen';
+
+const NEW_USER = buildUser({
+  genreIds: [],
+  homeCityId: null,
+  homeCity: null,
+  isOnboarded: false,
+});
+
+type Options = NonNullable<Parameters<typeof renderScreen>[1]>;
+
+function renderOnboarding({routes, ...options}: Options = {}) {
+  return renderScreen(OnboardingScreen, {
+    user: NEW_USER,
+    routes: {
+      'PATCH /me': {...NEW_USER, genreIds: [GENRES[0].id]},
+      'GET /djs/suggestions': buildPage([buildDjSummary()]),
+      'GET /follows/djs': buildPage([]),
+      'GET /cities/nearest': BERLIN,
+      'POST /follows': null,
+      ...routes,
+    },
+    ...options,
+  });
+}
+
+async function press(role: 'button' | 'checkbox', name: string) {
+  await fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
+}
+
+async function completeGenreStep() {
+  await press('checkbox', 'Techno');
+  await press('button', 'Continue');
+}
+
+async function reachCityStep() {
+  await completeGenreStep();
+  await press('checkbox', 'Follow Madra Vey');
+  await press('button', 'Continue with 1');
+}
+
+test('at least one genre is required', async () => {
+  await renderOnboarding();
+
+  await screen.findByRole('checkbox', {name: 'Techno'});
+
+  expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+});
+
+test('an eleventh genre cannot be selected', async () => {
+  const genres = times(11, index => ({id: `${index}`, name: `Genre ${index}`}));
+  await renderOnboarding({routes: {'GET /genres': buildPage(genres)}});
+
+  for (const {name} of genres.slice(0, 10)) {
+    await press('checkbox', name);
+  }
+
+  expect(screen.getByRole('checkbox', {name: 'Genre 10'})).toBeDisabled();
+});
+
+test('a failed save keeps the genres and shows the error', async () => {
+  await renderOnboarding({routes: {'PATCH /me': failToConnect}});
+
+  await completeGenreStep();
+
+  expect(await screen.findByText(/Can’t reach Setlight/)).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', {name: 'Techno'})).toBeChecked();
+});
+
+test('the follow step cannot be skipped before the first follow', async () => {
+  await renderOnboarding();
+
+  await completeGenreStep();
+
+  await screen.findByRole('checkbox', {name: 'Follow Madra Vey'});
+  expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+});
+
+test.each([
+  ['is empty', buildPage([]), 'No DJs to suggest yet'],
+  ['fails to load', failToConnect, 'You’re offline'],
+])(
+  'the follow step can be skipped when the list %s',
+  async (_, response, message) => {
+    await renderOnboarding({routes: {'GET /djs/suggestions': response}});
+
+    await completeGenreStep();
+
+    await screen.findByText(message);
+    expect(screen.getByRole('button', {name: 'Continue'})).toBeEnabled();
+  },
+);
+
+test('the device position is sent rounded to two decimals', async () => {
+  const {api} = await renderOnboarding({
+    device: {position: {latitude: 52.50149, longitude: 13.41921}},
+  });
+  await reachCityStep();
+
+  await press('button', 'Use my location');
+  await press('button', 'Show me Berlin');
+
+  await waitFor(() =>
+    expect(api.listRequests('PATCH /me').at(-1)?.body).toEqual({
+      homeCityId: BERLIN.id,
+      position: {lat: 52.5, lng: 13.42},
+    }),
+  );
+});
+
+test('after a denied permission the city is chosen by name', async () => {
+  const {api} = await renderOnboarding({
+    device: {locationPermission: 'denied'},
+  });
+  await reachCityStep();
+
+  await press('button', 'Use my location');
+  await screen.findByText('Location is off');
+  await fireEvent.press(await screen.findByRole('radio', {name: /Berlin/}));
+  await press('button', 'Show me Berlin');
+
+  await waitFor(() =>
+    expect(api.listRequests('PATCH /me').at(-1)?.body).toEqual({
+      homeCityId: BERLIN.id,
+      position: null,
+    }),
+  );
+});
