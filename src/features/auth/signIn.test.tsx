@@ -3,7 +3,6 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   buildUser,
   failToConnect,
-  neverRespond,
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
@@ -65,12 +64,18 @@ describe('Welcome', () => {
     expect(api.listRequests('POST /auth/email')).toEqual([]);
   });
 
-  test('the button is busy while the server has not answered', async () => {
-    await renderWelcome({routes: {'POST /auth/email': neverRespond}});
+  test('the button is busy until the server answers', async () => {
+    let answer = (_: null) => {};
+    const response = new Promise(resolve => (answer = resolve));
+    await renderWelcome({routes: {'POST /auth/email': () => response}});
 
     await requestEmail(EMAIL);
+    await screen.findByRole('button', {busy: true});
+    answer(null);
 
-    expect(await screen.findByRole('button', {busy: true})).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', {busy: true})).toBeNull(),
+    );
   });
 
   test('Retry repeats a link sign-in that got no answer', async () => {

@@ -22,6 +22,7 @@ const NEW_USER = buildUser({
 type Options = NonNullable<Parameters<typeof renderScreen>[1]>;
 
 function renderOnboarding({routes, ...options}: Options = {}) {
+  const followedDjIds: string[] = [];
   return renderScreen(OnboardingScreen, {
     user: NEW_USER,
     routes: {
@@ -29,7 +30,15 @@ function renderOnboarding({routes, ...options}: Options = {}) {
       'GET /djs/suggestions': buildPage([buildDjSummary()]),
       'GET /follows/djs': buildPage([]),
       'GET /cities/nearest': BERLIN,
-      'POST /follows': null,
+      'POST /follows': ({body}: {body: any}) => {
+        followedDjIds.push(body.targetId);
+        return null;
+      },
+      'GET /me/library': () => ({
+        followedDjIds,
+        followedBrandIds: [],
+        savedEventIds: [],
+      }),
       ...routes,
     },
     ...options,

@@ -1,0 +1,133 @@
+import type {Page} from '@playwright/test';
+
+import {expect, generateEmail, test} from '../support/fixtures';
+import {captureScreen} from '../support/screenshots';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name}).last().click();
+}
+
+async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, `accounts/${name}`);
+}
+
+test('sign-in', async ({page, phone}) => {
+  await phone.launch();
+  await captureWithText(page, 'Follow the DJs.', 'welcome');
+
+  await phone.openDeepLink('setlight://sign-in?token=used');
+  await captureWithText(page, 'Link expired', 'welcome-link-expired');
+
+  await page.getByLabel('Email address').fill(generateEmail());
+  await phone.setAirplaneMode(true);
+  await pressButton(page, 'Email me a sign-in link');
+  await captureWithText(page, 'Check your connection', 'welcome-offline');
+
+  await phone.setAirplaneMode(false);
+  await pressButton(page, 'Retry');
+  await page.getByLabel('Six-digit code').fill('481');
+  await captureWithText(page, 'Check your email', 'code');
+
+  await page.getByLabel('Six-digit code').fill('000000');
+  await captureWithText(page, 'That code isn’t right', 'code-wrong');
+});
+
+test('onboarding', async ({page, phone, server}) => {
+  await phone.launch({
+    account: await server.createAccount({isOnboarded: false}),
+  });
+  for (const name of ['Techno', 'Dub techno', 'Acid', 'Breaks']) {
+    await page.getByRole('checkbox', {name, exact: true}).click();
+  }
+  await captureWithText(page, 'play these sounds', 'onboarding-genres');
+
+  const releaseSuggestions = await phone.holdRequests('/djs/suggestions');
+  await pressButton(page, 'Continue');
+  await captureWithText(page, '0/5', 'onboarding-djs-loading');
+  await releaseSuggestions();
+  for (const index of [0, 1, 3]) {
+    await page.getByRole('checkbox').nth(index).click();
+  }
+  await captureWithText(page, '3/5', 'onboarding-djs');
+
+  await pressButton(page, 'Continue with 3');
+  await page.getByRole('radio', {name: /Berlin/}).click();
+  await captureWithText(page, 'Show me Berlin', 'onboarding-city');
+
+  await phone.update({locationPermission: 'blocked'});
+  await pressButton(page, 'Use my location');
+  await captureWithText(page, 'Location is off', 'onboarding-city-denied');
+});
+
+test('onboarding without suggestions', async ({page, phone, server}) => {
+  await phone.stubRequests('/djs/suggestions', {items: [], totalCount: 0});
+  await phone.launch({
+    account: await server.createAccount({isOnboarded: false}),
+  });
+  await page.getByRole('checkbox', {name: 'Disco'}).click();
+  await pressButton(page, 'Continue');
+  await captureWithText(page, 'No DJs to suggest', 'onboarding-djs-empty');
+});
+
+test('profile', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('dj')});
+  await pressButton(page, 'Profile');
+  await captureWithText(page, 'Switch role', 'profile');
+
+  await page.getByText('Delete account').scrollIntoViewIfNeeded();
+  await captureWithText(page, 'Delete account', 'profile-end');
+  await pressButton(page, 'Delete account');
+  await captureWithText(page, 'This can’t be undone', 'delete-account');
+});
+
+test('settings', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('fan')});
+  await pressButton(page, 'Profile');
+
+  await pressButton(page, 'Edit');
+  await captureWithText(page, 'Edit profile', 'edit-name');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Genres/);
+  await captureWithText(page, 'Pick at least one', 'edit-genres');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Home city/);
+  await captureWithText(page, 'United Kingdom', 'city-picker');
+  await page.getByLabel('Search cities').fill('zzqq');
+  await captureWithText(page, 'No city called', 'city-picker-empty');
+  await pressButton(page, 'Close');
+
+  await page.getByText('Following', {exact: true}).last().click();
+  await captureWithText(page, /followers/, 'following');
+  await pressButton(page, 'Discover DJs');
+  await captureWithText(page, 'Picked from your sounds', 'discover');
+});
+
+test('calendar subscription', async ({page, phone, server}) => {
+  await phone.launch({account: await server.createAccount()});
+  await pressButton(page, 'Profile');
+  await pressButton(page, /Calendar subscription/);
+  await page.getByRole('switch', {name: 'Private calendar link'}).click();
+  await captureWithText(page, 'Copy link', 'calendar');
+});
+
+test('public pages', async ({page, server}) => {
+  const paths = {
+    event: `/e/${await server.getDemoId('events', 'Hollow Frequencies')}`,
+    dj: `/d/${await server.getDemoId('djs', 'Madra Vey')}`,
+    brand: `/b/${await server.getDemoId('brands', 'Madhouse Nights')}`,
+    privacy: '/privacy',
+    'delete-account': '/delete-account',
+    'link-expired': '/sign-in?token=used',
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    await page.goto(process.env.E2E_API_URL + path);
+    await captureScreen(page, `public-pages/${name}`);
+  }
+});
