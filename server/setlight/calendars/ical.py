@@ -9,6 +9,7 @@ import icalendar
 from setlight.calendars.schemas import CalendarEvent
 from setlight.events.card import CardSlot
 from setlight.events.models import EventStatus
+from setlight.venues.address import format_full_address
 
 REFRESH_INTERVAL = "PT1H"
 
@@ -48,7 +49,9 @@ def _build_component(event: CalendarEvent, base_url: str, now: datetime) -> ical
     else:
         component.add("dtstart", event.night_date)
         component.add("dtend", event.night_date + timedelta(days=1))
-    component.add("location", ", ".join(filter(None, [venue.name, venue.address, venue.city_name])))
+    component.add(
+        "location", f"{venue.name}, {format_full_address(venue.address, venue.city_name)}"
+    )
     if venue.lat is not None:
         component.add("geo", (venue.lat, venue.lng))
     component.add("description", "\n".join([*lineup_lines, page_url]))

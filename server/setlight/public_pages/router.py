@@ -13,6 +13,7 @@ from setlight.djs.lookup import get_public_dj
 from setlight.media.urls import MediaVariant, get_media_url
 from setlight.public_pages import app_links, service
 from setlight.public_pages.structured_data import describe_event, describe_profile
+from setlight.venues.address import format_full_address
 
 # Link preview crawlers send HEAD first.
 PAGE_METHODS = ["GET", "HEAD"]
@@ -30,6 +31,7 @@ async def show_event_page(context: RequestContext, event_id: UUID) -> Response:
         context.settings,
         "public_pages/event.html",
         event=event,
+        address=format_full_address(event.venue.address, event.venue.city_name),
         has_ended=event.ends_at <= context.now,
         genre_names=await service.list_genre_names(context, event.genre_ids),
         app_url=f"setlight://events/{event.id}",

@@ -242,6 +242,14 @@ input {
   aspect-ratio: 4 / 5;
 }
 
+@media (max-width: 719px) {
+  .artwork.logo {
+    width: 112px;
+    border-radius: 28%;
+    font-size: 44px;
+  }
+}
+
 .badges {
   display: flex;
   flex-wrap: wrap;

@@ -19,6 +19,8 @@ ANONYMIZED_COLUMNS = {
     "dj.claimed_by",
     "event.created_by",
     "media.owner_id",
+    "moderation_action.account_id",
+    "moderation_action.moderator_id",
     "report.user_id",
     "venue.created_by",
 }

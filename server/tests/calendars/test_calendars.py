@@ -32,6 +32,14 @@ async def test_event_file_holds_the_times_venue_and_lineup(fetch_entries, factor
     assert entry["description"].startswith("23:00 Madra Vey\n")
 
 
+async def test_location_names_the_city_once(fetch_entries, factory):
+    event = await factory.create_event(venue=await factory.create_venue(address="Ufer 4, Berlin"))
+
+    [entry] = await fetch_entries(f"/calendar/events/{event.id}.ics")
+
+    assert entry["location"] == "Kesselwerk, Ufer 4, Berlin"
+
+
 async def test_event_without_a_start_time_is_an_all_day_entry(fetch_entries, factory):
     event = await factory.create_event(is_start_time_known=False)
 

@@ -82,7 +82,7 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
       )}
       <View style={styles.help}>
         <AppText variant="caption" color="textSecondary">
-          Both work for 15 minutes. Nothing there? Look in your spam.
+          It works for 15 minutes. Nothing there? Check spam.
         </AppText>
         <TextButton
           label={emailRequest.isPending ? 'Sending…' : 'Send a new email'}

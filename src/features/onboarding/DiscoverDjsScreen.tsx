@@ -28,7 +28,7 @@ export function DiscoverDjsScreen({
       }>
       <SuggestedDjGrid
         title="Discover DJs"
-        subtitle="Picked from your sounds, follows and saved nights."
+        subtitle="Picked from your sounds, follows and saves."
         query={suggestionsQuery}
       />
     </Screen>

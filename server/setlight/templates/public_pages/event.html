@@ -15,7 +15,7 @@
     <h1>{{ event.title }}</h1>
     {{ badge_list(genre_names) }}
     <p><strong>{{ night(event) }}</strong><br>{{ [hours(event), event.price_text, event.minimum_age and event.minimum_age ~ "+", has_ended and "Ended"] | select | join(" · ") }}</p>
-    <p><strong>{{ event.venue.name }}</strong><br>{{ [event.venue.address, event.venue.city_name] | select | join(", ") }}</p>
+    <p><strong>{{ event.venue.name }}</strong><br>{{ address }}</p>
     <a class="button" href="{{ app_url }}">Open in Setlight</a>
     {% if not is_cancelled and not has_ended %}
     <div class="actions">

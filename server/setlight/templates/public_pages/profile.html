@@ -4,7 +4,7 @@
 {% block summary %}{{ json_ld.description | default("Upcoming events of " ~ json_ld.name ~ " on Setlight.") | truncate(200) }}{% endblock %}
 {% block content %}
 <article class="profile">
-  {{ artwork(json_ld.get("image"), json_ld.name[:1]) }}
+  {{ artwork(json_ld.get("image"), json_ld.name[:1], "logo" if json_ld["@type"] == "Organization" else "") }}
   <div class="stack">
     <h1>{{ json_ld.name }}</h1>
     {{ badge_list(badges) }}

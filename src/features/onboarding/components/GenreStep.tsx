@@ -8,7 +8,7 @@ import {
   AvatarStack,
   Banner,
   Button,
-  FormScreen,
+  ScrollScreen,
   ScreenTitle,
   StickyFooter,
 } from '../../../components';
@@ -32,7 +32,7 @@ export function GenreStep({onBack, onNext}: StepProps) {
   );
 
   return (
-    <FormScreen
+    <ScrollScreen
       header={<StepHeader step={1} onBack={onBack} />}
       footer={
         <StickyFooter>
@@ -62,9 +62,10 @@ export function GenreStep({onBack, onNext}: StepProps) {
       <ScreenTitle
         title={'What do you\ndance to?'}
         subtitle={`Pick up to ${MAX_GENRE_COUNT} sounds. You can change them later.`}
+        style={styles.title}
       />
       <GenreChips size="large" selectedIds={genreIds} onChange={setGenreIds} />
-    </FormScreen>
+    </ScrollScreen>
   );
 }
 
@@ -92,6 +93,7 @@ function MatchingDjs({genreIds}: {genreIds: string[]}) {
 }
 
 const styles = StyleSheet.create({
+  title: {marginBottom: spacing.lg},
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,8 +11,13 @@ const MAX_DISPLAY_TITLE_LENGTH = 14;
 
 export function ProfileSummary({me}: {me: Me}) {
   const {followedDjIds, followedBrandIds, isLoaded} = useLibrary();
-  const djCount = formatCount(followedDjIds.length, 'DJ');
-  const brandCount = formatCount(followedBrandIds.length, 'brand');
+  const followedCounts = [
+    followedDjIds.length > 0 && formatCount(followedDjIds.length, 'DJ'),
+    followedBrandIds.length > 0 &&
+      formatCount(followedBrandIds.length, 'brand'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
   const isNameLong = me.displayName.length > MAX_DISPLAY_TITLE_LENGTH;
 
   return (
@@ -24,7 +29,9 @@ export function ProfileSummary({me}: {me: Me}) {
         </AppText>
         {isLoaded && (
           <AppText variant="caption" color="textSecondary">
-            {`Following ${djCount} and ${brandCount}`}
+            {followedCounts
+              ? `Following ${followedCounts}`
+              : 'Not following anyone yet'}
           </AppText>
         )}
       </View>
