@@ -16,7 +16,7 @@ from setlight.clips.models import Clip
 from setlight.djs.models import DjRedirect
 from setlight.events.models import LineupSlot, SlotState
 from setlight.follows.models import DjFollow
-from setlight.imports.models import LinkedSource
+from setlight.imports.models import ImportRecord, LinkedSource
 from setlight.mixes.models import Mix
 from setlight.moderation.duplicates import build_pair_insert
 from setlight.moderation.models import DuplicateCheck, DuplicatePair, Report
@@ -119,12 +119,25 @@ async def _move_dismissed_pairs(merge: Merge) -> None:
             )
 
 
+async def _rewrite_import_records(merge: Merge) -> None:
+    """A later sync removes the slots of the DJs in `dj_ids` that the entry no longer lists."""
+    event_ids = select(LineupSlot.event_id).where(
+        LineupSlot.dj_id.in_([merge.kept_id, merge.merged_id])
+    )
+    await merge.session.execute(
+        update(ImportRecord)
+        .where(ImportRecord.event_id.in_(event_ids))
+        .values(dj_ids=func.array_replace(ImportRecord.dj_ids, merge.merged_id, merge.kept_id))
+    )
+
+
 async def _reset_duplicate_check(merge: Merge) -> None:
     """The kept page has new aliases, so it is compared again."""
     await merge.session.execute(delete(DuplicateCheck).filter_by(dj_id=merge.kept_id))
 
 
 # Every table with a foreign key to `dj` needs an entry, or its rows are lost to the cascade.
+# `import_record` and `report` hold DJ ids without a foreign key.
 REFERENCE_HANDLERS: dict[str, Callable[[Merge], Awaitable[None]]] = {
     "claim": lambda merge: _move_rows(
         merge, Claim.dj_id, Claim.user_id, Claim.state == ClaimState.PENDING
@@ -135,6 +148,7 @@ REFERENCE_HANDLERS: dict[str, Callable[[Merge], Awaitable[None]]] = {
     "dj_redirect": lambda merge: _move_rows(merge, DjRedirect.dj_id),
     "duplicate_check": _reset_duplicate_check,
     "duplicate_pair": _move_dismissed_pairs,
+    "import_record": _rewrite_import_records,
     "lineup_slot": _move_slots,
     "linked_source": lambda merge: _move_rows(merge, LinkedSource.dj_id, LinkedSource.url),
     "mix": lambda merge: _move_rows(merge, Mix.dj_id, Mix.url),

@@ -7,7 +7,7 @@ from setlight.claims.models import ClaimState
 from setlight.dj_merge.references import REFERENCE_HANDLERS
 from setlight.djs.read_schemas import DjProfile
 from setlight.events.models import LineupSlot, SlotState
-from setlight.imports.models import LinkedSource
+from setlight.imports.models import ImportRecord, LinkedSource
 from setlight.media.models import MediaKind
 from setlight.mixes.models import Mix
 from setlight.models import register_models
@@ -174,3 +174,14 @@ async def test_redirect_follows_a_second_merge(
     await post_merge(moderator_client, dj, kept_dj)
 
     assert (await fetch_model(client, f"/djs/{merged_dj.id}", DjProfile)).id == dj.id
+
+
+async def test_import_record_lists_the_kept_page(factory, kept_dj, merged_dj, merge_pages):
+    event = await factory.create_event(djs=[merged_dj])
+    record = await factory.insert_row(
+        ImportRecord(key="a1", event_id=event.id, is_primary=True, dj_ids=[merged_dj.id])
+    )
+
+    await merge_pages()
+
+    assert (await factory.reload_row(record)).dj_ids == [kept_dj.id]

@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import {radii} from '../../theme';
 import {
-  formatCount,
+  formatCompactNumber,
   formatRelativeTime,
   useNow,
   type RootScreenProps,
@@ -58,11 +58,11 @@ export function ClaimReviewScreen({
               onPress={() =>
                 navigation.navigate('DjProfile', {djId: claim.dj.id})
               }>
-              <FactRow label="Page has">
-                {formatCount(claim.dj.followerCount, 'follower')}
+              <FactRow label="Followers">
+                {formatCompactNumber(claim.dj.followerCount)}
               </FactRow>
-              <FactRow label="Account has">
-                {formatCount(claim.rejectedClaimCount, 'other failed claim')}
+              <FactRow label="Claimant’s other rejections">
+                {String(claim.rejectedClaimCount)}
               </FactRow>
               {claim.note ? <FactRow label="Note">{claim.note}</FactRow> : null}
             </ClaimCard>
