@@ -1,4 +1,6 @@
+import {BrandProfileScreen} from '../../features/brands/BrandProfileScreen';
 import {DjProfileScreen} from '../../features/djs/DjProfileScreen';
+import {VenueProfileScreen} from '../../features/venues/VenueProfileScreen';
 import {RootStack} from '../navigators';
 
 declare global {
@@ -14,5 +16,7 @@ declare global {
 export const profilesScreens = (
   <>
     <RootStack.Screen name="DjProfile" component={DjProfileScreen} />
+    <RootStack.Screen name="BrandProfile" component={BrandProfileScreen} />
+    <RootStack.Screen name="VenueProfile" component={VenueProfileScreen} />
   </>
 );

@@ -1,7 +1,10 @@
+import keyBy from 'lodash/keyBy';
+import uniqBy from 'lodash/uniqBy';
 import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
 import type {EventCard, LineupDj} from '../../../api/generated';
 import {AppText, Divider, SectionHeader} from '../../../components';
+import {playQueue, type QueueEntry} from '../../../components/player/playback';
 import {LineupRow, TIME_COLUMN_WIDTH} from './LineupRow';
 
 type LineupProps = {
@@ -12,9 +15,30 @@ type LineupProps = {
 
 export function Lineup({event, lineupDjs}: LineupProps) {
   const hasSetTimes = event.lineup.some(slot => slot.setStart);
+  const djsById = keyBy(lineupDjs, dj => dj.id);
+  const canPlay = lineupDjs?.some(dj => dj.hasTrackPreviews);
+
+  /** One entry per DJ with track previews, from `startIndex` of the lineup. */
+  function createQueue(startIndex: number): QueueEntry[] {
+    return uniqBy(event.lineup.slice(startIndex), slot => slot.djId)
+      .filter(slot => djsById[slot.djId]?.hasTrackPreviews)
+      .map(({djId, name, photoThumbUrl}) => ({
+        dj: {id: djId, name, photoThumbUrl},
+      }));
+  }
+
   return (
     <>
-      <SectionHeader variant="title" title="Lineup" style={styles.header} />
+      <SectionHeader
+        variant="title"
+        title="Lineup"
+        action={
+          canPlay
+            ? {label: 'Play all', onPress: () => playQueue(createQueue(0))}
+            : undefined
+        }
+        style={styles.header}
+      />
       {event.lineup.length === 0 && (
         <AppText color="textSecondary">Lineup to be announced.</AppText>
       )}
@@ -24,7 +48,8 @@ export function Lineup({event, lineupDjs}: LineupProps) {
           <LineupRow
             event={event}
             slot={slot}
-            dj={lineupDjs?.find(dj => dj.id === slot.djId)}
+            dj={djsById[slot.djId]}
+            getQueue={() => createQueue(index)}
             hasTimeColumn={hasSetTimes}
           />
         </Fragment>

@@ -3,7 +3,12 @@ import {StyleSheet} from 'react-native';
 import type {CardSlot, EventCard, LineupDj} from '../../../api/generated';
 import {useGenreNames} from '../../../api/genres';
 import {useFollowState} from '../../../api/library';
-import {AppText, Avatar, ListRow} from '../../../components';
+import {AppText, Avatar, Equalizer, ListRow} from '../../../components';
+import {
+  usePlaybackControl,
+  type QueueEntry,
+} from '../../../components/player/playback';
+import {PlayButton} from '../../../components/player/PlayButton';
 import {formatTime, joinDetails} from '../../../utils';
 
 export const TIME_COLUMN_WIDTH = 44;
@@ -13,13 +18,25 @@ type LineupRowProps = {
   slot: CardSlot;
   dj: LineupDj | undefined;
   hasTimeColumn: boolean;
+  getQueue: () => QueueEntry[];
 };
 
-export function LineupRow({event, slot, dj, hasTimeColumn}: LineupRowProps) {
+export function LineupRow({
+  event,
+  slot,
+  dj,
+  hasTimeColumn,
+  getQueue,
+}: LineupRowProps) {
   const navigation = useNavigation();
   const {isActive: isFollowed} = useFollowState('dj', slot.djId);
   const [genreName] = useGenreNames(dj?.genreIds ?? []);
   const partnerNames = getB2bPartnerNames(event.lineup, slot);
+  const lacksTrackPreviews = dj?.hasTrackPreviews === false;
+  const control = usePlaybackControl(
+    entry => entry.dj.id === slot.djId && entry.audio?.kind !== 'mix',
+    getQueue,
+  );
 
   return (
     <ListRow
@@ -29,7 +46,7 @@ export function LineupRow({event, slot, dj, hasTimeColumn}: LineupRowProps) {
           {hasTimeColumn && (
             <AppText
               variant="label"
-              color="textSecondary"
+              color={control.isCurrent ? 'accentText' : 'textSecondary'}
               isTabular
               style={styles.time}>
               {slot.setStart
@@ -44,8 +61,16 @@ export function LineupRow({event, slot, dj, hasTimeColumn}: LineupRowProps) {
       subtitle={joinDetails(
         slot.room,
         partnerNames.length > 0 && `b2b ${partnerNames.join(', ')}`,
-        isFollowed ? 'Following' : genreName,
+        isFollowed ? 'Following' : !lacksTrackPreviews && genreName,
+        lacksTrackPreviews && 'No previews available',
       )}
+      accessory={control.isPlaying && <Equalizer />}
+      hasChevron={false}
+      trailing={
+        dj?.hasTrackPreviews && (
+          <PlayButton control={control} name={slot.name} />
+        )
+      }
       onPress={() => navigation.navigate('DjProfile', {djId: slot.djId})}
     />
   );

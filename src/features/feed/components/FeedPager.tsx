@@ -1,12 +1,13 @@
 import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import clamp from 'lodash/clamp';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {FeedItem} from '../../../api/generated';
 import {PullToRefresh, type PagedQueryState} from '../../../components';
+import {useClipMute} from '../../../components/player/useClipMute';
 import {useIsInForeground} from '../../../offline/connectivity';
 import {useDataSaver} from '../../../offline/preferences';
 import {sizes} from '../../../theme';
@@ -31,7 +32,7 @@ export function FeedPager({
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const [pageHeight, setPageHeight] = useState(0);
   const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
-  const [isMuted, setIsMuted] = useState(true);
+  const [isMuted, setIsMuted] = useClipMute();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isInForeground = useIsInForeground();
@@ -41,6 +42,15 @@ export function FeedPager({
 
   const activeIndex = clamp(scrolledIndex, 0, items.length - 1);
   const nextPosterUrl = getPosterUrl(items[activeIndex + 1]);
+
+  // The mini-player changes `pageHeight` when it opens and when it closes.
+  const alignActivePage = useEffectEvent((height: number) =>
+    listRef.current?.scrollToOffset({
+      offset: activeIndex * height,
+      animated: false,
+    }),
+  );
+  useEffect(() => alignActivePage(pageHeight), [pageHeight]);
 
   useEffect(() => {
     if (nextPosterUrl) {

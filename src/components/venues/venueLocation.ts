@@ -1,0 +1,23 @@
+import type {CardVenue} from '../../api/generated';
+import type {Coordinates} from '../../services/geolocation';
+import {useServices} from '../../services/ServicesProvider';
+import {showToast} from '../feedback/toast';
+
+/** Returns null for an imported venue that has no coordinates. */
+export function getVenueCoordinates({lat, lng}: CardVenue): Coordinates | null {
+  return lat === null || lng === null ? null : {latitude: lat, longitude: lng};
+}
+
+/** Opens the route to a venue in the phone's maps app. */
+export function useOpenDirections(): (venue: CardVenue) => void {
+  const {links} = useServices();
+  return venue => {
+    links
+      .openDirections({
+        name: venue.name,
+        address: venue.address || venue.cityName,
+        coordinates: getVenueCoordinates(venue),
+      })
+      .catch(() => showToast('No maps app could be opened.', {tone: 'danger'}));
+  };
+}
