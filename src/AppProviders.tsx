@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary, ToastHost} from './components';
+import {AudioOutput} from './features/player/AudioOutput';
 import {DeepLinkProvider} from './navigation/DeepLinkProvider';
 import {ServicesProvider} from './services/ServicesProvider';
 import type {Services} from './services/types';
@@ -23,6 +24,7 @@ export function AppProviders({services, children}: AppProvidersProps) {
             <DeepLinkProvider>
               <SessionProvider>
                 <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <AudioOutput />
               </SessionProvider>
             </DeepLinkProvider>
           </ErrorBoundary>

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../theme';
+import {MiniPlayer} from '../player/MiniPlayer';
 
 export type ScreenProps = {
   header?: ReactNode;
@@ -40,6 +41,7 @@ export function Screen({
         {header}
       </View>
       <View style={styles.content}>{children}</View>
+      <MiniPlayer isAboveFooter={Boolean(footer)} />
       {footer}
     </KeyboardAvoidingView>
   );

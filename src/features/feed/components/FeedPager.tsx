@@ -50,7 +50,9 @@ export function FeedPager({
       animated: false,
     }),
   );
-  useEffect(() => alignActivePage(pageHeight), [pageHeight]);
+  useEffect(() => {
+    alignActivePage(pageHeight);
+  }, [pageHeight]);
 
   useEffect(() => {
     if (nextPosterUrl) {
