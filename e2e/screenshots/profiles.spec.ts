@@ -21,7 +21,7 @@ test('DJ profile', async ({page, phone, server}) => {
 
   await scrollDown(page, 600);
   await getButton(page, /^Play /).click();
-  await expect(page.getByTestId('mini-player')).toContainText('0:01');
+  await expect(page.getByTestId('mini-player').last()).toContainText('0:01');
   await getButton(page, /^Pause$/).click();
   await captureScreen(page, 'dj/previews');
 

@@ -7,6 +7,7 @@ import {
   hasEventEnded,
 } from '../../../components/events/eventText';
 import {useDevicePosition} from '../../../components/location/useDevicePosition';
+import {getVenueCoordinates} from '../../../components/venues/venueLocation';
 import {
   formatDistance,
   formatInZone,
@@ -14,7 +15,6 @@ import {
   joinDetails,
   useNow,
 } from '../../../utils';
-import {getVenueCoordinates} from '../venueCoordinates';
 
 type EventFactsProps = {event: EventCard; detail: EventDetail | undefined};
 
