@@ -73,7 +73,7 @@ function VenueProfileContent({venue}: {venue: VenueDetail}) {
       }
       coverHeight={coordinates ? MAP_HEIGHT : GRADIENT_HEIGHT}
       coverOverlap={COVER_OVERLAP}
-      resources={['venues', 'events']}
+      resources={['venues']}
       query={eventsQuery}
       items={eventsQuery.items}
       keyExtractor={event => event.id}
