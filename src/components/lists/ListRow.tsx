@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     minHeight: 50,
     paddingVertical: spacing.sm,
   },
-  text: {flex: 1},
-  value: {maxWidth: '55%'},
+  text: {flex: 1, minWidth: 72},
+  value: {flexShrink: 1, maxWidth: '55%'},
   chevron: {marginLeft: -spacing.sm, marginRight: -spacing.xs},
 });
