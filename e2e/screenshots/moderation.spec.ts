@@ -1,4 +1,4 @@
-import {expect, test} from '../support/fixtures';
+import {expect, getDemoFilePath, test} from '../support/fixtures';
 import {getButton, openFromProfile} from '../support/navigation';
 import {captureScreen} from '../support/screenshots';
 
@@ -77,7 +77,13 @@ test('claim flow and log', async ({page, phone, server}) => {
   await captureScreen(page, 'claims/rejected');
 
   await getButton(page, 'Send a new claim').click();
-  await page.getByLabel(/Link to where/).fill('social.example/otisvarrow');
+  await page.getByRole('radio', {name: 'Send evidence'}).click();
+  await phone.pickFile(
+    getButton(page, 'Choose image'),
+    getDemoFilePath('flyers/low-tide.jpg'),
+  );
+  await expect(getButton(page, 'Replace image')).toBeVisible();
+  await captureScreen(page, 'claims/evidence-attached');
   await getButton(page, 'Send claim').click();
   await expect(page.getByText('With a moderator')).toBeVisible();
   const [newClaim] = (await account.api.get('/claims')).items;

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useController, useForm, type FieldErrors} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {applyFieldErrors} from '../../../api/apiError';
 import type {useCreateClaim} from '../../../api/claims';
@@ -14,6 +14,7 @@ import {
   FormTextField,
   HeaderBackdrop,
   ScreenTitle,
+  showToast,
   StackHeader,
   StickyFooter,
 } from '../../../components';
@@ -26,6 +27,7 @@ import {
   claimFormSchema,
   EMPTY_CLAIM_FORM,
   MAX_NOTE_LENGTH,
+  type ClaimFormValues,
 } from '../claimForm';
 import {CodeFields} from './CodeFields';
 import {MethodCards} from './MethodCards';
@@ -66,7 +68,7 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
     setDraft(values => ({...values, evidence: media}));
   }
 
-  const sendClaim = handleSubmit(async values => {
+  async function sendClaim(values: ClaimFormValues) {
     try {
       await createClaim.mutateAsync(buildClaimRequest(dj.id, values));
       clearDraft();
@@ -74,7 +76,14 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
     } catch (error) {
       applyFieldErrors(error, setError);
     }
-  });
+  }
+
+  // The image field takes no focus, so its error can lie outside the viewport.
+  function announceMissingImage(errors: FieldErrors<ClaimFormValues>) {
+    if (errors.evidence) {
+      showToast('Your claim needs an image.', {tone: 'danger'});
+    }
+  }
 
   return (
     <FormScreen
@@ -89,7 +98,7 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
             label="Send claim"
             isDisabled={method.value === 'evidence' && upload.file !== null}
             isLoading={createClaim.isPending}
-            onPress={() => sendClaim()}
+            onPress={() => handleSubmit(sendClaim, announceMissingImage)()}
           />
         </StickyFooter>
       }>

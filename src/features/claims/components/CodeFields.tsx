@@ -19,7 +19,7 @@ export function CodeFields({djId, control}: CodeFieldsProps) {
     <>
       <Field
         label="1. Add this code to your bio or a post"
-        hint="Use a page that is clearly yours and that anyone can open.">
+        hint="Use a public page that is clearly yours.">
         <QueryContent
           query={codeQuery}
           isCompact

@@ -36,10 +36,10 @@ export function LogRow({entry, onAction}: LogRowProps) {
   const {kind, targetType, targetName, account, reason} = entry;
   const age = formatRelativeTime(entry.createdAt, useNow());
   const reversal = findReversal(entry);
-  const subject = joinDetails(
-    targetType && `${CONTENT_TYPES[targetType].label}: ${targetName}`,
-    account && getAccountName(account),
-  );
+  const accountName = account && getAccountName(account);
+  const subject = targetType
+    ? `${CONTENT_TYPES[targetType].label}: ${targetName}`
+    : (accountName ?? 'Deleted account');
 
   return (
     <View style={styles.row}>
@@ -60,7 +60,12 @@ export function LogRow({entry, onAction}: LogRowProps) {
             />
           )}
         </View>
-        <AppText variant="caption">{subject || 'Deleted account'}</AppText>
+        <AppText variant="caption">{subject}</AppText>
+        {targetType && accountName ? (
+          <AppText variant="caption" color="textSecondary">
+            {accountName}
+          </AppText>
+        ) : null}
         {reason ? (
           <AppText variant="caption" color="textSecondary">
             “{reason}”
