@@ -1,6 +1,6 @@
+import truncate from 'lodash/truncate';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import truncate from 'lodash/truncate';
 import {spacing} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {TextButton} from '../controls/TextButton';

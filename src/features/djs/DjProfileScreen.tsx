@@ -1,7 +1,7 @@
 import {useDjProfile} from '../../api/djs';
+import {BlockedProfile} from '../../components/profiles/BlockedProfile';
 import {ProfileLoader} from '../../components/profiles/ProfileLoader';
 import type {RootScreenProps} from '../../utils';
-import {BlockedDj} from './components/BlockedDj';
 import {DjProfileContent} from './components/DjProfileContent';
 
 export function DjProfileScreen({route}: RootScreenProps<'DjProfile'>) {
@@ -12,7 +12,7 @@ export function DjProfileScreen({route}: RootScreenProps<'DjProfile'>) {
       notFound={{icon: 'account-off-outline', title: 'This DJ isn’t listed'}}>
       {dj =>
         dj.isBlocked ? (
-          <BlockedDj dj={dj} />
+          <BlockedProfile targetType="dj" profile={dj} />
         ) : (
           <DjProfileContent key={dj.id} dj={dj} profileQuery={query} />
         )
