@@ -11,18 +11,18 @@ test('a follow on a profile shows in the lineup, For You and the suggestions', a
   const title = 'Cellar Rehearsal';
   const {eventId} = await publishEvent(server, {
     title,
-    sets: [{name: 'Madra Vey'}],
+    sets: [{name: 'Imani Strake'}],
   });
   const account = await server.createAccount({genreNames: ['Techno']});
   const listSuggestedNames = async () =>
     map((await account.api.get('/djs/suggestions')).items, 'name');
-  expect(await listSuggestedNames()).toContain('Madra Vey');
+  expect(await listSuggestedNames()).toContain('Imani Strake');
   await phone.launch({account, link: `setlight://events/${eventId}`});
-  const lineupRow = page.getByRole('button', {name: /^Madra Vey/});
+  const lineupRow = page.getByRole('button', {name: /^Imani Strake/});
   const backButton = page.getByRole('button', {name: 'Back'});
 
   await lineupRow.click();
-  await page.getByRole('button', {name: 'Follow Madra Vey'}).click();
+  await page.getByRole('button', {name: 'Follow Imani Strake'}).click();
   await backButton.click();
   await expect(lineupRow).toContainText('Following');
 
@@ -30,7 +30,7 @@ test('a follow on a profile shows in the lineup, For You and the suggestions', a
   await page.getByRole('tab', {name: 'Events'}).click();
   await expect(page.getByRole('button', {name: title}).first()).toBeVisible();
 
-  expect(await listSuggestedNames()).not.toContain('Madra Vey');
+  expect(await listSuggestedNames()).not.toContain('Imani Strake');
 });
 
 test('a preview plays on above the tab bar until a clip is unmuted', async ({

@@ -1,6 +1,6 @@
 import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme';
 import {formatPlaybackTime, useStore} from '../../utils';
 import {Avatar} from '../artwork/Avatar';
@@ -8,6 +8,9 @@ import {AppText} from '../basics/AppText';
 import {Touchable} from '../basics/Touchable';
 import {ProgressBar} from '../feedback/ProgressBar';
 import {progressStore, type PlaybackStatus, type QueueEntry} from './playback';
+
+/** On a narrower screen, the position would leave no room for the DJ's name. */
+const MIN_WIDTH_FOR_POSITION = 360;
 
 type NowPlayingProps = {entry: QueueEntry; status: PlaybackStatus};
 
@@ -18,6 +21,7 @@ export function NowPlaying({entry: {dj, audio}, status}: NowPlayingProps) {
     name: 'DjProfile',
     params: {djId: dj.id},
   });
+  const hasPosition = useWindowDimensions().width >= MIN_WIDTH_FOR_POSITION;
   const title = audio?.title ?? 'Previews';
 
   return (
@@ -52,7 +56,9 @@ export function NowPlaying({entry: {dj, audio}, status}: NowPlayingProps) {
               style={styles.name}>
               {dj.name}
             </AppText>
-            <PlaybackPosition isPlaying={status === 'playing'} />
+            {hasPosition && (
+              <PlaybackPosition isPlaying={status === 'playing'} />
+            )}
           </View>
         )}
       </View>
