@@ -1,0 +1,199 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {range, sumBy} from 'lodash';
+
+import {
+  BERLIN,
+  buildEventCard,
+  buildPage,
+  renderScreen,
+  respondWithError,
+} from '../../../dev/testing';
+import type {VenuePin} from '../../api/generated';
+import {createPinIndex, listVisibleItems} from './clustering';
+import {formatNightRange, getTimeRange} from './dateFilter';
+import {MapScreen} from './MapScreen';
+
+const EVENT = buildEventCard();
+
+function buildPin(overrides: Partial<VenuePin> = {}): VenuePin {
+  return {
+    venueId: EVENT.venue.id,
+    venueName: EVENT.venue.name,
+    lat: BERLIN.lat,
+    lng: BERLIN.lng,
+    eventCount: 1,
+    eventId: EVENT.id,
+    title: EVENT.title,
+    nightDate: EVENT.nightDate,
+    flyerThumbUrl: null,
+    ...overrides,
+  };
+}
+
+function renderMap(pins: VenuePin[], routes = {}, device = {}) {
+  return renderScreen(MapScreen, {
+    device,
+    routes: {
+      'GET /events/pins': buildPage(pins),
+      [`GET /events/${EVENT.id}`]: EVENT,
+      ...routes,
+    },
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', {name}));
+}
+
+describe('getTimeRange', () => {
+  test.each([
+    ['Friday 20:00', '2027-01-15T19:00:00Z'],
+    ['Saturday 02:00', '2027-01-16T01:00:00Z'],
+  ])('on %s, Today is Friday 06:00 to Saturday 06:00', (_, now) => {
+    expect(getTimeRange('today', new Date(now), BERLIN.tz)).toEqual({
+      from: '2027-01-15T05:00:00.000Z',
+      to: '2027-01-16T05:00:00.000Z',
+    });
+  });
+
+  test('This week ends on Sunday at 23:59 in the city', () => {
+    const now = new Date('2027-01-18T03:00:00Z');
+
+    expect(getTimeRange('thisWeek', now, 'America/New_York').to).toBe(
+      '2027-01-18T04:59:59.999Z',
+    );
+  });
+
+  test('a range includes its last night across a change of offset', () => {
+    const nights = {firstNight: '2027-10-30', lastNight: '2027-10-30'};
+
+    expect(getTimeRange(nights, new Date(0), BERLIN.tz)).toEqual({
+      from: '2027-10-30T04:00:00.000Z',
+      to: '2027-10-31T05:00:00.000Z',
+    });
+  });
+});
+
+test.each([
+  ['2027-05-14', '14 May'],
+  ['2027-05-20', '14–20 May'],
+  ['2027-06-03', '14 May – 3 Jun'],
+])('the range from 14 May to %s reads "%s"', (lastNight, expectedText) => {
+  expect(formatNightRange({firstNight: '2027-05-14', lastNight})).toBe(
+    expectedText,
+  );
+});
+
+test('5,000 events become few markers that count all of them', () => {
+  const pins = range(2500).map(index =>
+    buildPin({
+      lat: BERLIN.lat + (index % 50) / 500,
+      lng: BERLIN.lng + Math.floor(index / 50) / 500,
+      eventCount: 2,
+    }),
+  );
+  const region = {
+    latitude: BERLIN.lat,
+    longitude: BERLIN.lng,
+    latitudeDelta: 0.2,
+    longitudeDelta: 0.14,
+  };
+
+  const items = listVisibleItems(createPinIndex(pins), region, 390);
+
+  const markers = [...items.pins, ...items.clusters];
+  expect(markers.length).toBeLessThan(100);
+  expect(sumBy(markers, 'eventCount')).toBe(5000);
+});
+
+test('a pin opens the sheet, which leads to the event', async () => {
+  const {getCurrentRouteName} = await renderMap([buildPin()]);
+
+  await pressButton('Hollow Frequencies at Kesselwerk');
+  await pressButton('View event');
+
+  expect(getCurrentRouteName()).toBe('EventDetail');
+});
+
+test('the pin of a venue with three events lists all three', async () => {
+  const events = range(3).map(() => buildEventCard());
+  await renderMap([buildPin({eventCount: 3})], {
+    'GET /events': buildPage(events),
+  });
+
+  await pressButton('3 events at Kesselwerk');
+
+  expect(await screen.findAllByTestId('event-row')).toHaveLength(3);
+});
+
+test('a cluster zooms in until its pins separate', async () => {
+  const neighbour = {
+    venueId: 'b',
+    venueName: 'Glashof',
+    lng: BERLIN.lng + 0.002,
+  };
+  await renderMap([buildPin(), buildPin(neighbour)]);
+
+  await pressButton('2 events, zoom in');
+
+  expect(screen.getByRole('button', {name: /at Glashof/})).toBeOnTheScreen();
+});
+
+test('venues at one position open together', async () => {
+  const pins = [buildPin(), buildPin({venueId: 'b', venueName: 'Glashof'})];
+  await renderMap(pins, {'GET /events': buildPage([EVENT])});
+
+  await pressButton('2 events, zoom in');
+
+  expect(await screen.findAllByTestId('event-row')).toHaveLength(2);
+});
+
+test('a picked range is requested in the city’s time zone', async () => {
+  const {api} = await renderMap([]);
+  await fireEvent.press(await screen.findByLabelText('Pick dates'));
+
+  await pressButton('20');
+  await pressButton('22');
+  await pressButton('Show 20–22 Jan');
+
+  await screen.findByText('Nothing on these nights');
+  expect(api.listRequests('GET /events/pins').at(-1)?.query).toMatchObject({
+    from: '2027-01-20T05:00:00.000Z',
+    to: '2027-01-23T05:00:00.000Z',
+  });
+});
+
+test('a last night past 90 nights starts a new range', async () => {
+  await renderMap([]);
+  await fireEvent.press(await screen.findByLabelText('Pick dates'));
+  await pressButton('20');
+  for (const _ of range(3)) {
+    await pressButton('Next');
+  }
+
+  await pressButton('20');
+
+  expect(screen.getByRole('button', {name: 'Show 20 Apr'})).toBeOnTheScreen();
+});
+
+test('the recentre button moves the map to the device', async () => {
+  const position = {latitude: 52.48, longitude: 13.44};
+  await renderMap([], {}, {position});
+
+  await pressButton('Centre on my location');
+
+  expect(screen.getByTestId('map').props.region).toMatchObject(position);
+});
+
+test('the map says when it is offline', async () => {
+  await renderMap([], {}, {isAirplaneMode: true});
+
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('a refused request shows the server’s message', async () => {
+  const error = {code: 'invalid_input', message: 'Choose another range.'};
+  await renderMap([], {'GET /events/pins': respondWithError(422, error)});
+
+  expect(await screen.findByText(error.message)).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {Chip, Sheet} from '../../../components';
+import {spacing} from '../../../theme';
+import {formatNightRange, type DateFilter} from '../dateFilter';
+import {NightRangePicker} from './NightRangePicker';
+
+type DateChipsProps = {
+  filter: DateFilter;
+  /** The current night in the selected city. */
+  tonight: string;
+  onChange: (filter: DateFilter) => void;
+};
+
+export function DateChips({filter, tonight, onChange}: DateChipsProps) {
+  const [isPickerOpen, setPickerOpen] = useState(false);
+  const range = typeof filter === 'string' ? undefined : filter;
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}>
+        <Chip
+          label="Today"
+          isSelected={filter === 'today'}
+          onPress={() => onChange('today')}
+        />
+        <Chip
+          label="This week"
+          isSelected={filter === 'thisWeek'}
+          onPress={() => onChange('thisWeek')}
+        />
+        <Chip
+          label={range ? formatNightRange(range) : 'Pick dates'}
+          icon="calendar-range"
+          isSelected={range !== undefined}
+          onPress={() => setPickerOpen(true)}
+        />
+      </ScrollView>
+      <Sheet
+        title="Pick your nights"
+        isOpen={isPickerOpen}
+        onClose={() => setPickerOpen(false)}>
+        <NightRangePicker
+          tonight={tonight}
+          initialRange={range}
+          onConfirm={nextRange => {
+            setPickerOpen(false);
+            onChange(nextRange);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {flexGrow: 0},
+  chips: {
+    gap: spacing.sm,
+    paddingTop: spacing.flyerGap,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+});

@@ -1,0 +1,70 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {getErrorMessage} from '../../../api/apiError';
+import type {VenuePin} from '../../../api/generated';
+import {AppText, Banner} from '../../../components';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
+import {useIsOnline} from '../../../offline/connectivity';
+import {colors, radii, spacing} from '../../../theme';
+import type {DateFilter} from '../dateFilter';
+
+type MapStatusProps = {
+  query: UseQueryResult<VenuePin[]>;
+  filter: DateFilter;
+  onShowWeek: () => void;
+};
+
+/** Says why the map shows no pins, or old ones. */
+export function MapStatus({query, filter, onShowWeek}: MapStatusProps) {
+  if (!useIsOnline()) {
+    return <OfflineBanner query={query} />;
+  }
+  if (query.isPending) {
+    return (
+      <View style={styles.loading}>
+        <ActivityIndicator color={colors.textSecondary} />
+        <AppText variant="caption" color="textSecondary">
+          Finding nights
+        </AppText>
+      </View>
+    );
+  }
+  if (query.data === undefined) {
+    return (
+      <Banner
+        tone="danger"
+        icon="alert-circle-outline"
+        title="We couldn’t load the events"
+        message={getErrorMessage(query.error)}
+        action={{label: 'Retry', onPress: () => query.refetch()}}
+      />
+    );
+  }
+  if (query.data.length > 0) {
+    return null;
+  }
+  const isToday = filter === 'today';
+  return (
+    <Banner
+      tone="accent"
+      icon="weather-night"
+      title={isToday ? 'Nothing on today' : 'Nothing on these nights'}
+      message="Try other dates or another city."
+      action={isToday ? {label: 'This week', onPress: onShowWeek} : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
+});

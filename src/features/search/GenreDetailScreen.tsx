@@ -1,0 +1,94 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {CitySummary} from '../../api/generated';
+import {useGenreNames} from '../../api/genres';
+import {useGenreDjs, useGenreEvents} from '../../api/search';
+import {
+  EmptyState,
+  HeaderBackdrop,
+  PagedList,
+  Screen,
+  ScreenTitle,
+  StackHeader,
+  UnderlineTabs,
+} from '../../components';
+import {EventList} from '../../components/events/EventList';
+import {DjRow} from '../../components/follows/DjRow';
+import {useSelectedCity} from '../../offline/preferences';
+import {spacing} from '../../theme';
+import type {RootScreenProps} from '../../utils';
+
+export function GenreDetailScreen({route}: RootScreenProps<'GenreDetail'>) {
+  const {genreId} = route.params;
+  const [name = ''] = useGenreNames([genreId]);
+  const {city} = useSelectedCity();
+  const [tab, setTab] = useState<'djs' | 'events'>('djs');
+
+  return (
+    <Screen
+      header={<StackHeader />}
+      backdrop={<HeaderBackdrop id={genreId} url={null} height={230} />}>
+      <View style={styles.intro}>
+        <ScreenTitle title={name} />
+        <UnderlineTabs
+          options={[
+            {value: 'djs', label: 'DJs'},
+            {value: 'events', label: `Events in ${city?.name}`},
+          ]}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'events' && city ? (
+        <GenreEvents genreId={genreId} name={name} city={city} />
+      ) : (
+        <GenreDjs genreId={genreId} name={name} />
+      )}
+    </Screen>
+  );
+}
+
+type GenreProps = {genreId: string; name: string};
+
+function GenreDjs({genreId, name}: GenreProps) {
+  const query = useGenreDjs(genreId);
+  return (
+    <PagedList
+      query={query}
+      items={query.data}
+      keyExtractor={dj => dj.id}
+      renderItem={({item: dj}) => <DjRow dj={dj} />}
+      contentContainerStyle={styles.djs}
+      empty={
+        <EmptyState
+          icon="account-music-outline"
+          title="No DJs yet"
+          message={`Nobody lists ${name} on their page so far. Try a neighbouring sound.`}
+        />
+      }
+    />
+  );
+}
+
+function GenreEvents({genreId, name, city}: GenreProps & {city: CitySummary}) {
+  const query = useGenreEvents(genreId, city.id);
+  return (
+    <EventList
+      query={query}
+      events={query.items}
+      empty={
+        <EmptyState
+          icon="calendar-blank-outline"
+          title="No events yet"
+          message={`There’s no ${name} coming up in ${city.name}. Follow its DJs to hear about the next night.`}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
+  djs: {paddingTop: spacing.md},
+});

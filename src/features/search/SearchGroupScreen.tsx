@@ -1,0 +1,23 @@
+import {useSearchResults} from '../../api/search';
+import {PagedList, Screen, StackHeader} from '../../components';
+import type {RootScreenProps} from '../../utils';
+import {createResultRows, GROUP_TITLES} from './components/resultRows';
+
+const RESULT_LIMIT = 100;
+
+/** The results of one group, behind its "See all". */
+export function SearchGroupScreen({route}: RootScreenProps<'SearchGroup'>) {
+  const {group, text} = route.params;
+  const query = useSearchResults(text, RESULT_LIMIT);
+  return (
+    <Screen
+      header={<StackHeader title={`${GROUP_TITLES[group]}: “${text}”`} />}>
+      <PagedList
+        query={query}
+        items={query.data && createResultRows(query.data, group)}
+        keyExtractor={row => String(row.key)}
+        renderItem={({item: row}) => row}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import {StyleSheet, View} from 'react-native';
+
+import {useGenres} from '../../../api/genres';
+import {useSuggestedDjs} from '../../../api/suggestions';
+import {Chip, QueryContent, SectionHeader} from '../../../components';
+import {DjRow} from '../../../components/follows/DjRow';
+import {spacing} from '../../../theme';
+import {useRecentSearches} from '../useRecentSearches';
+import {GenreLinks} from './GenreLinks';
+
+const SUGGESTED_DJ_COUNT = 5;
+
+/** What Search shows before anything is typed. */
+export function SearchSuggestions({
+  onSearch,
+}: {
+  onSearch: (text: string) => void;
+}) {
+  const {recentSearches, clearRecentSearches} = useRecentSearches();
+  const suggestionsQuery = useSuggestedDjs({limit: SUGGESTED_DJ_COUNT});
+  const {data: genres} = useGenres();
+
+  return (
+    <>
+      {recentSearches.length > 0 && (
+        <>
+          <SectionHeader
+            title="Recent"
+            action={{label: 'Clear', onPress: clearRecentSearches}}
+          />
+          <View style={styles.recentSearches}>
+            {recentSearches.map(text => (
+              <Chip
+                key={text}
+                label={text}
+                icon="history"
+                onPress={() => onSearch(text)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      {suggestionsQuery.data?.items.length !== 0 && (
+        <SectionHeader title="DJs you might like" />
+      )}
+      <QueryContent query={suggestionsQuery} isCompact>
+        {({items}) => items.map(dj => <DjRow key={dj.id} dj={dj} />)}
+      </QueryContent>
+      {genres && (
+        <>
+          <SectionHeader title="Browse by sound" />
+          <GenreLinks genres={genres} />
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  recentSearches: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+});
