@@ -1,12 +1,12 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
-import {publishEvent} from './support/publishEvent';
+import {createSavedEvent} from './support/createSavedEvent';
 import type {Account} from './support/TestServer';
 
 const SETS = [
-  {name: 'Madra Vey', room: 'Main Hall', startHour: 1},
-  {name: 'Dov Ferrant', room: 'Cellar', startHour: 2},
+  {name: 'Ilka Brandt', isFollowed: true, room: 'Main Hall', startHour: 1},
+  {name: 'Teo Quill', isFollowed: true, room: 'Cellar', startHour: 2},
 ];
 
 async function listSavedTitles(account: Account): Promise<string[]> {
@@ -84,16 +84,14 @@ test('Tonight shows now, next and clashes offline, opened from a reminder', asyn
   phone,
   server,
 }) => {
-  const account = await server.createAccount();
-  const {eventId, getInstant} = await publishEvent(server, {
+  const {
+    eventId,
+    fan: account,
+    getInstant,
+  } = await createSavedEvent(server, {
     title: 'Basement Hours',
     sets: SETS,
   });
-  await account.api.post('/saved', {eventId});
-  for (const {name} of SETS) {
-    const targetId = await server.getDemoId('djs', name);
-    await account.api.post('/follows', {targetType: 'dj', targetId});
-  }
   await phone.launch({account, device: {notificationPermission: 'granted'}});
   await expect
     .poll(async () => (await phone.getState()).notifications.length)
@@ -109,7 +107,7 @@ test('Tonight shows now, next and clashes offline, opened from a reminder', asyn
 
   await expect(page.getByText('On now · Main Hall')).toBeVisible();
   await expect(page.getByText('Cellar · in 30 min')).toBeVisible();
-  await expect(page.getByText(/^Madra Vey and Dov Ferrant/)).toBeVisible();
+  await expect(page.getByText(/^Ilka Brandt and Teo Quill/)).toBeVisible();
 });
 
 test('a cancellation reaches a saver through the socket, the inbox and email', async ({
@@ -117,12 +115,14 @@ test('a cancellation reaches a saver through the socket, the inbox and email', a
   phone,
   server,
 }) => {
-  const account = await server.createAccount();
-  const {eventId, promoter} = await publishEvent(server, {
+  const {
+    eventId,
+    fan: account,
+    promoter,
+  } = await createSavedEvent(server, {
     title: 'Short Notice',
     sets: [],
   });
-  await account.api.post('/saved', {eventId});
   const socketReady = page
     .waitForEvent('websocket')
     .then(socket => socket.waitForEvent('framereceived'));

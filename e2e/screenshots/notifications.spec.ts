@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {publishEvent} from '../support/publishEvent';
+import {createSavedEvent} from '../support/createSavedEvent';
 import {captureScreen} from '../support/screenshots';
 
 const BELL = {name: /^Notifications/};
@@ -67,27 +67,34 @@ test('Tonight with many rooms, and without set times', async ({
 }) => {
   const lineups = {
     'many-rooms': [
-      {name: 'Madra Vey', room: 'Main Hall', startHour: 0},
-      {name: 'Oku Lindqvist', room: 'Main Hall', startHour: 0.75},
-      {name: 'Tamsin Roe', room: 'Cellar', startHour: 0, b2bGroup: 0},
-      {name: 'Dov Ferrant', room: 'Cellar', startHour: 0, b2bGroup: 0},
-      {name: 'Nomad Ilse', room: 'The Garden Behind The Bar', startHour: 1},
-      {name: 'Selva Marr'},
+      {name: 'Ilka Brandt', isFollowed: true, room: 'Main Hall', startHour: 0},
+      {name: 'Wren Okafor', room: 'Main Hall', startHour: 0.75},
+      {
+        name: 'Yara Stroud',
+        isFollowed: true,
+        room: 'Cellar',
+        startHour: 0,
+        b2bGroup: 0,
+      },
+      {name: 'Teo Quill', room: 'Cellar', startHour: 0, b2bGroup: 0},
+      {name: 'Kit Ansel', room: 'The Garden Behind The Bar', startHour: 1},
+      {name: 'Runa Eck'},
     ],
-    'no-set-times': [{name: 'Madra Vey'}, {name: 'Selva Marr'}],
+    'no-set-times': [
+      {name: 'Bo Lindgren', isFollowed: true},
+      {name: 'Isa Torv'},
+    ],
   };
 
   for (const [name, sets] of Object.entries(lineups)) {
-    const account = await server.createAccount();
-    const {eventId, getInstant} = await publishEvent(server, {
+    const {
+      eventId,
+      fan: account,
+      getInstant,
+    } = await createSavedEvent(server, {
       title: 'Basement Hours: The All Night Anniversary',
       sets,
     });
-    await account.api.post('/saved', {eventId});
-    for (const djName of ['Madra Vey', 'Tamsin Roe']) {
-      const targetId = await server.getDemoId('djs', djName);
-      await account.api.post('/follows', {targetType: 'dj', targetId});
-    }
     const frozenTime = getInstant(0.5).toISOString();
     await phone.launch({account, device: {frozenTime}});
     await page.getByRole('tab', {name: 'Saved'}).click();

@@ -5,6 +5,8 @@ const MINUTE_MS = 60_000;
 
 export interface SetOptions {
   name: string;
+  /** By default, the demo DJ called `name`. */
+  djId?: string;
   room?: string;
   /** Hours after the event's start. */
   startHour?: number;
@@ -17,7 +19,7 @@ interface EventOptions {
   startsAt?: Date;
 }
 
-/** Publishes a 7-hour event at Kesselwerk with demo DJs, by default in two hours. */
+/** Publishes a 7-hour event at Kesselwerk, by default in two hours. */
 export async function publishEvent(
   server: TestServer,
   {title, sets, startsAt}: EventOptions,
@@ -28,9 +30,9 @@ export async function publishEvent(
   const getInstant = (hour: number) => new Date(startMs + hour * HOUR_MS);
   const promoter = await server.createAccount({roles: ['promoter']});
   const lineup = await Promise.all(
-    sets.map(async ({name, startHour, ...slot}) => ({
+    sets.map(async ({name, djId, startHour, ...slot}) => ({
       ...slot,
-      djId: await server.getDemoId('djs', name),
+      djId: djId ?? (await server.getDemoId('djs', name)),
       setStart: startHour === undefined ? null : getInstant(startHour),
     })),
   );

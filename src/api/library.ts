@@ -8,7 +8,7 @@ import {
   type QueuedWrite,
 } from '../offline/writeQueue';
 import type {EventCard, FollowTargetType, Library} from './generated';
-import {libraryQuery} from './libraryQueries';
+import {userLibraryQuery} from './libraryQueries';
 import {LibraryQueueContext} from './libraryQueue';
 import {
   applyWriteToLibrary,
@@ -47,7 +47,7 @@ export function useSaveState(event: EventCard): ToggleState {
 
 /** The ids of the user's follows and saves, including queued changes. */
 export function useLibrary(): Library & {isLoaded: boolean} {
-  const {data} = useQuery(libraryQuery);
+  const {data} = useQuery(userLibraryQuery);
   const writes = useQueuedWrites();
   return useMemo(
     () => ({
@@ -70,7 +70,7 @@ function useToggleState(write: LibraryWrite): ToggleState {
   const queue = useContext(LibraryQueueContext);
   const queuedState = useQueuedState(write);
   const {data: storedState = false} = useQuery({
-    ...libraryQuery,
+    ...userLibraryQuery,
     select: library =>
       library[LIBRARY_FIELDS[write.targetType]].includes(write.targetId),
   });

@@ -10,8 +10,8 @@ import {queryKeys} from './queryKeys';
 
 const MAX_PAGE_SIZE = 100;
 
-export const libraryQuery = queryOptions({
-  queryKey: queryKeys.library.all,
+export const userLibraryQuery = queryOptions({
+  queryKey: queryKeys.userLibrary.all,
   queryFn: ({signal}) => getLibrary({signal}),
 });
 

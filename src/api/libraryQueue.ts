@@ -13,7 +13,7 @@ import {
   unsaveEvent,
 } from './generated';
 import {READ_TIMEOUT_MS} from './httpClient';
-import {libraryQuery, upcomingSavedEventsQuery} from './libraryQueries';
+import {userLibraryQuery, upcomingSavedEventsQuery} from './libraryQueries';
 import {
   applyWriteToEvents,
   applyWriteToLibrary,
@@ -72,9 +72,9 @@ async function applyWriteToCache(
   write: LibraryWrite,
 ): Promise<void> {
   // A read that started before the write would restore the old state.
-  await queryClient.cancelQueries({queryKey: libraryQuery.queryKey});
+  await queryClient.cancelQueries({queryKey: userLibraryQuery.queryKey});
   queryClient.setQueryData(
-    libraryQuery.queryKey,
+    userLibraryQuery.queryKey,
     library => library && applyWriteToLibrary(library, write),
   );
   if (write.targetType === 'event') {
@@ -94,7 +94,7 @@ function invalidateAffectedQueries(
   const eventWrites = writes.filter(write => write.targetType === 'event');
   const hasFollowWrite = eventWrites.length < writes.length;
 
-  invalidateResources(queryClient, ['library']);
+  invalidateResources(queryClient, ['userLibrary']);
   queryClient.invalidateQueries({queryKey: queryKeys.events.lists});
   // Not refetched while mounted: the DJ that was just followed would vanish.
   for (const {all} of [queryKeys.suggestions, queryKeys.follows]) {

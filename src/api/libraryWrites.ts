@@ -18,12 +18,12 @@ export const LIBRARY_FIELDS = {
 } as const satisfies Record<LibraryTargetType, keyof Library>;
 
 export function applyWriteToLibrary(
-  library: Library,
+  ids: Library,
   {targetType, targetId, isActive}: LibraryWrite,
 ): Library {
   const field = LIBRARY_FIELDS[targetType];
-  const otherIds = library[field].filter(id => id !== targetId);
-  return {...library, [field]: isActive ? [...otherIds, targetId] : otherIds};
+  const otherIds = ids[field].filter(id => id !== targetId);
+  return {...ids, [field]: isActive ? [...otherIds, targetId] : otherIds};
 }
 
 /** Returns `events` with the write's event added or removed, soonest first. */

@@ -29,8 +29,6 @@ export const queryKeys = {
   feed: createResourceKeys('feed'),
   follows: createResourceKeys('follows'),
   genres: createResourceKeys('genres'),
-  imports: createResourceKeys('imports'),
-  library: createResourceKeys('library'),
   lineupRequests: createResourceKeys('lineupRequests'),
   linkedSources: createResourceKeys('linkedSources'),
   me: createResourceKeys('me'),
@@ -44,6 +42,7 @@ export const queryKeys = {
   search: createResourceKeys('search'),
   suggestions: createResourceKeys('suggestions'),
   tracks: createResourceKeys('tracks'),
+  userLibrary: createResourceKeys('userLibrary'),
   venues: createResourceKeys('venues'),
 };
 

@@ -23,7 +23,7 @@ export const CONTENT_RESOURCES: ResourceName[] = [
   'feed',
   'follows',
   'genres',
-  'library',
+  'userLibrary',
   'saved',
   'search',
   'suggestions',

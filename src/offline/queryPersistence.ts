@@ -27,11 +27,11 @@ const PERSISTED_RESOURCES: ResourceName[] = [
   'events',
   'feed',
   'genres',
-  'library',
   'me',
   'notifications',
   'notificationSettings',
   'saved',
+  'userLibrary',
   'venues',
 ];
 

@@ -52,7 +52,7 @@ export function SessionProvider({fallback, children}: SessionProviderProps) {
       <QueryClientProvider
         client={account?.queryClient ?? signedOutQueryClient}>
         <AccountStoreContext value={account?.store ?? null}>
-          <LibraryQueueContext value={account?.libraryQueue ?? null}>
+          <LibraryQueueContext value={account?.writeQueue ?? null}>
             {children}
           </LibraryQueueContext>
         </AccountStoreContext>

@@ -12,7 +12,7 @@ import type {StoredSession} from './storedSession';
 export interface Account extends StoredSession {
   store: AccountStore;
   queryClient: QueryClient;
-  libraryQueue: LibraryQueue;
+  writeQueue: LibraryQueue;
   /** Stores the cache and stops the background work. */
   close(): void;
 }
@@ -24,7 +24,7 @@ export async function openAccount(
   const store = await loadAccountStore(session.userId, storage, crashReporter);
   const queryClient = createQueryClient();
   const persistence = startQueryPersistence(queryClient, store);
-  const libraryQueue = createLibraryQueue({
+  const writeQueue = createLibraryQueue({
     store,
     queryClient,
     persistence,
@@ -32,7 +32,7 @@ export async function openAccount(
   });
   const unsubscribe = onlineManager.subscribe(isOnline => {
     if (isOnline) {
-      libraryQueue.flush();
+      writeQueue.flush();
     }
   });
 
@@ -40,10 +40,10 @@ export async function openAccount(
     ...session,
     store,
     queryClient,
-    libraryQueue,
+    writeQueue,
     close: () => {
       unsubscribe();
-      libraryQueue.stop();
+      writeQueue.stop();
       persistence.save();
       persistence.stop();
     },

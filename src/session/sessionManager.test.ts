@@ -70,10 +70,10 @@ async function startApp() {
     getAccount,
     getManager: () => manager,
     signIn: (user = buildUser()) => manager.signIn({token: 'new-token', user}),
-    flush: () => getAccount().libraryQueue.flush(),
+    flush: () => getAccount().writeQueue.flush(),
     getQueueLength: () => getQueuedWrites(getAccount().store).length,
     setSaved: (event: EventCard, isActive = true) =>
-      getAccount().libraryQueue.enqueue({
+      getAccount().writeQueue.enqueue({
         targetType: 'event',
         targetId: event.id,
         event,

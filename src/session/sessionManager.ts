@@ -58,7 +58,7 @@ export function createSessionManager(services: Services): SessionManager {
       baseUrl: apiBaseUrl,
       token: getAccount()?.token ?? null,
     });
-    getAccount()?.libraryQueue.flush();
+    getAccount()?.writeQueue.flush();
     changes.emit();
   }
 

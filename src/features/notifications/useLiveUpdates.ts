@@ -18,7 +18,7 @@ const TOPIC_RESOURCES: Record<LiveUpdate['topic'], ResourceName[]> = {
   events: ['events', 'eventPins', 'saved', 'feed'],
   inbox: [],
   lineups: ['lineupRequests', 'promoterEvents', 'djStudio', 'djs', 'events'],
-  sources: ['linkedSources', 'imports', 'djs', 'djStudio', 'events'],
+  sources: ['linkedSources', 'lineupRequests', 'djs', 'djStudio', 'events'],
 };
 const LIVE_RESOURCES = uniq(Object.values(TOPIC_RESOURCES).flat());
 
