@@ -43,10 +43,10 @@ test('acceptance check 7: a promoter’s event reaches the DJ’s profile and a 
 
   await phone.launch({account: follower, link: `setlight://djs/${dj.id}`});
   await expect(
-    page.getByRole('button', {name: /Cellar Door/}).first(),
+    page.getByRole('button', {name: 'Claim this page'}),
   ).toBeVisible();
   await expect(
-    page.getByRole('heading', {name: 'Wren Castellan'}),
+    page.getByRole('button', {name: /Cellar Door/}).first(),
   ).toBeVisible();
 });
 

@@ -11,8 +11,8 @@ import {
   SectionHeader,
   SkeletonRows,
 } from '../../../components';
+import {BRAND_KIND_LABELS} from '../../../components/brands/brandKinds';
 import {formatCount, joinDetails} from '../../../utils';
-import {BRAND_KIND_LABELS} from './brandKinds';
 
 export function BrandList() {
   const navigation = useNavigation();
