@@ -23,7 +23,7 @@ async def get_owned_brand(context: Context, user_id: UUID, brand_id: UUID) -> Br
 
 
 async def create_brand(context: Context, user_id: UUID, body: BrandCreate) -> Brand:
-    if body.id is not None and await context.session.get(Brand, body.id):
+    if body.id and await context.session.get(Brand, body.id) is not None:
         return await get_owned_brand(context, user_id, body.id)
     await _validate_logo(context, user_id, body.logo_media_id)
     brand = Brand(**body.model_dump(by_alias=False), owner_id=user_id, created_at=context.now)

@@ -30,7 +30,7 @@ async def duplicate_event(
 ) -> Event:
     """Create a draft on the event's weekday, in the next week that is in the future."""
     event = await lock_owned_event(context, user_id, event_id)
-    if duplicate_id is not None and await context.session.get(Event, duplicate_id):
+    if duplicate_id and await context.session.get(Event, duplicate_id) is not None:
         return await lock_owned_event(context, user_id, duplicate_id)
     duplicate = _copy_event(context, event, _get_first_future_week(context, event))
     duplicate.status = EventStatus.DRAFT

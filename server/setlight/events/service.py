@@ -32,7 +32,7 @@ _NEXT_STATUS = {
 
 async def create_event(context: Context, user_id: UUID, body: EventCreate) -> Event:
     """Create the event, or return it unchanged if `body.id` was created by an earlier attempt."""
-    if body.id is not None and await context.session.get(Event, body.id):
+    if body.id and await context.session.get(Event, body.id) is not None:
         return await lock_owned_event(context, user_id, body.id)
     event = Event(
         id=body.id,

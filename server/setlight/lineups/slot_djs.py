@@ -69,7 +69,9 @@ async def _load_djs(context: Context, user_id: UUID, dj_ids: set[UUID]) -> dict[
     return {dj.id: dj for dj in djs} | {row.merged_dj_id: row.Dj for row in redirects}
 
 
-async def _find_or_create_unlisted_dj(context: Context, user_id: UUID, event: Event, name: str) -> Dj:
+async def _find_or_create_unlisted_dj(
+    context: Context, user_id: UUID, event: Event, name: str
+) -> Dj:
     """A name gets one page, also when it recurs in the user's drafts or in a retried request."""
     is_reusable = or_(Dj.draft_owner_id == user_id, Dj.id.in_([slot.dj_id for slot in event.slots]))
     dj = await context.session.scalar(
