@@ -21,7 +21,9 @@ test('acceptance check 1: a new account finishes onboarding with 1 genre and 5 f
   await page.getByRole('button', {name: 'Continue'}).click();
   const followedNames: string[] = [];
   for (let count = 1; count <= 5; count++) {
-    const tile = page.getByRole('checkbox', {checked: false}).first();
+    const tile = page
+      .getByRole('checkbox', {name: /^Follow /, checked: false})
+      .first();
     const label = await tile.getAttribute('aria-label');
     followedNames.push(label!.replace('Follow ', ''));
     await tile.click();
@@ -103,7 +105,8 @@ test('acceptance check 12: deleting an account reverts its claimed page to uncla
     await server.createAccount({roles: ['dj']}),
     await server.createAccount(),
   ];
-  const dj = await owner.api.post('/me/dj', {name: `Vera ${owner.userId}`});
+  await owner.api.post('/me/dj', {name: `Vera ${owner.userId}`});
+  const {djId} = await owner.api.get('/me');
   const startsAt = new Date(Date.now() + 60 * 24 * 3_600_000);
   await owner.api.post('/events', {
     title: 'Last Light',
@@ -111,7 +114,7 @@ test('acceptance check 12: deleting an account reverts its claimed page to uncla
     startsAt,
     endsAt: new Date(startsAt.getTime() + 6 * 3_600_000),
     status: 'published',
-    lineup: [{djId: dj.id}],
+    lineup: [{djId}],
   });
   await phone.launch({account: owner});
 
@@ -120,7 +123,7 @@ test('acceptance check 12: deleting an account reverts its claimed page to uncla
   await page.getByRole('button', {name: 'Delete my account'}).click();
   await expect(page.getByLabel('Email address')).toBeVisible();
 
-  await phone.launch({account: fan, link: `setlight://djs/${dj.id}`});
+  await phone.launch({account: fan, link: `setlight://djs/${djId}`});
   await expect(
     page.getByRole('button', {name: 'Claim this page'}),
   ).toBeVisible();

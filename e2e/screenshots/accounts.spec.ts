@@ -24,11 +24,12 @@ test('sign-in', async ({page, phone}) => {
   await captureWithText(page, 'Link expired', 'welcome-link-expired');
 
   await page.getByLabel('Email address').fill(generateEmail());
-  await phone.setAirplaneMode(true);
+  const releaseEmailRequest = await phone.holdRequests('/auth/email');
   await pressButton(page, 'Email me a sign-in link');
-  await captureWithText(page, 'Check your connection', 'welcome-offline');
+  await captureWithText(page, 'Email me a sign-in link', 'welcome-loading');
+  await captureWithText(page, 'Check your connection', 'welcome-timeout');
 
-  await phone.setAirplaneMode(false);
+  await releaseEmailRequest();
   await pressButton(page, 'Retry');
   await page.getByLabel('Six-digit code').fill('481');
   await captureWithText(page, 'Check your email', 'code');

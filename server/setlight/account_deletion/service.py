@@ -30,7 +30,8 @@ logger = structlog.get_logger()
 async def delete_account(context: Context, user: User) -> None:
     session = context.session
     # The lock blocks concurrent inserts that reference the user, which would escape deletion.
-    await session.refresh(user, with_for_update=True)
+    if await session.get(User, user.id, with_for_update=True) is None:
+        return  # A concurrent request has deleted the account.
     uploaded_media_ids = list(
         await session.scalars(select(Media.id).where(Media.owner_id == user.id))
     )

@@ -26,7 +26,7 @@ def build_calendar(
         calendar.add("x-published-ttl", REFRESH_INTERVAL)
     for event in events:
         calendar.add_component(_build_component(event, base_url, now))
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
 
 
 def _build_component(event: CalendarEvent, base_url: str, now: datetime) -> icalendar.Event:

@@ -1,3 +1,4 @@
+import asyncio
 import re
 from io import BytesIO
 
@@ -76,6 +77,12 @@ async def test_session_ends(client):
     await client.delete("/me")
 
     assert (await client.get("/me")).status_code == 401
+
+
+async def test_concurrent_deletions_cause_no_server_error(client):
+    responses = await asyncio.gather(*(client.delete("/me") for _ in range(4)))
+
+    assert {response.status_code for response in responses} in ({200}, {200, 401})
 
 
 async def test_claimed_page_reverts_to_unclaimed_with_its_events(

@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 import {StyleSheet, View} from 'react-native';
 
+import type {DjSummary} from '../../../api/generated';
 import type {useSuggestedDjs} from '../../../api/suggestions';
 import {
   EmptyState,
@@ -20,6 +21,14 @@ type SuggestedDjGridProps = {
   query: ReturnType<typeof useSuggestedDjs>;
 };
 
+function renderCell({item: dj}: {item: DjSummary}) {
+  return (
+    <View style={styles.cell}>
+      <DjTile dj={dj} />
+    </View>
+  );
+}
+
 export function SuggestedDjGrid({
   title,
   subtitle,
@@ -31,11 +40,7 @@ export function SuggestedDjGrid({
       items={query.data?.items}
       numColumns={2}
       keyExtractor={dj => dj.id}
-      renderItem={({item: dj}) => (
-        <View style={styles.cell}>
-          <DjTile dj={dj} />
-        </View>
-      )}
+      renderItem={renderCell}
       ListHeaderComponent={
         <ScreenTitle title={title} subtitle={subtitle} style={styles.title} />
       }
