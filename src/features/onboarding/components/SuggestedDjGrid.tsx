@@ -44,17 +44,7 @@ export function SuggestedDjGrid({
       ListHeaderComponent={
         <ScreenTitle title={title} subtitle={subtitle} style={styles.title} />
       }
-      skeleton={
-        <SkeletonGroup style={styles.skeleton}>
-          {times(6, index => (
-            <View key={index} style={[styles.cell, styles.skeletonCell]}>
-              <View style={styles.skeletonTile}>
-                <Skeleton height="100%" radius={radii.card} />
-              </View>
-            </View>
-          ))}
-        </SkeletonGroup>
-      }
+      skeleton={<GridSkeleton />}
       empty={
         <EmptyState
           isCompact
@@ -65,6 +55,20 @@ export function SuggestedDjGrid({
       }
       contentContainerStyle={styles.content}
     />
+  );
+}
+
+function GridSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {times(6, index => (
+        <View key={index} style={[styles.cell, styles.skeletonCell]}>
+          <View style={styles.skeletonTile}>
+            <Skeleton height="100%" radius={radii.card} />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
   );
 }
 
