@@ -10,7 +10,7 @@ from setlight.core.pagination import paginate_by_time
 from setlight.events.models import Event
 from setlight.events.timeline import EventTimeline
 from setlight.media.urls import MediaVariant, build_media_url
-from setlight.moderation.visibility import is_event_public
+from setlight.moderation.visibility import is_event_public, is_not_blocked
 
 _BRAND_ID = bindparam("brand_id", type_=Uuid)
 # Bounds the search for a cover, so that it does not slow as the brand's history grows.
@@ -38,6 +38,7 @@ _BRAND_DETAIL_JSON = build_brand_summary(
     description=Brand.description,
     logoMediaId=Brand.logo_media_id,
     isOwner=Brand.owner_id == USER_ID,
+    isBlocked=~is_not_blocked(Brand.owner_id),
     coverUrl=_build_cover_url(),
 )
 

@@ -32,5 +32,6 @@ class BrandDetail(BrandSummary):
     description: str
     logo_media_id: UUID | None
     is_owner: bool
+    is_blocked: bool
     # The still of the newest clip from the brand's latest events.
     cover_url: str | None

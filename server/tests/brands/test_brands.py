@@ -88,3 +88,11 @@ async def test_cover_is_the_newest_live_clip_of_the_brands_events(client, factor
     response = await client.get(f"/brands/{brand.id}")
 
     assert response.json()["coverUrl"].endswith(f"{clip.media_id}/thumb.jpg")
+
+
+async def test_brand_of_a_blocked_account_is_marked(client, user, factory):
+    owner = await factory.create_user()
+    brand = await factory.create_brand(owner=owner)
+    await factory.create_block(user, owner)
+
+    assert (await client.get(f"/brands/{brand.id}")).json()["isBlocked"] is True

@@ -13,6 +13,7 @@ const BRAND: BrandDetail = {
   followerCount: 12,
   description: 'Long sets, dark rooms.',
   isOwner: false,
+  isBlocked: false,
 };
 
 function renderBrand(overrides: Partial<BrandDetail> = {}) {
@@ -46,4 +47,12 @@ test('the owner can open the brand editor', async () => {
   expect(navigations).toMatchObject([
     {name: 'BrandEditor', params: {brandId: BRAND.id}},
   ]);
+});
+
+test('a blocked brand offers Unblock', async () => {
+  await renderBrand({isBlocked: true});
+
+  expect(
+    await screen.findByRole('button', {name: 'Unblock'}),
+  ).toBeOnTheScreen();
 });

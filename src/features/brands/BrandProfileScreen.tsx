@@ -1,4 +1,5 @@
 import {useBrand} from '../../api/brands';
+import {BlockedProfile} from '../../components/profiles/BlockedProfile';
 import {ProfileLoader} from '../../components/profiles/ProfileLoader';
 import type {RootScreenProps} from '../../utils';
 import {BrandProfileContent} from './components/BrandProfileContent';
@@ -9,7 +10,13 @@ export function BrandProfileScreen({route}: RootScreenProps<'BrandProfile'>) {
     <ProfileLoader
       query={query}
       notFound={{icon: 'tag-off-outline', title: 'This brand isn’t listed'}}>
-      {brand => <BrandProfileContent key={brand.id} brand={brand} />}
+      {brand =>
+        brand.isBlocked ? (
+          <BlockedProfile targetType="brand" profile={brand} />
+        ) : (
+          <BrandProfileContent key={brand.id} brand={brand} />
+        )
+      }
     </ProfileLoader>
   );
 }
