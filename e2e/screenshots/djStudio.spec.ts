@@ -90,6 +90,7 @@ test('profile, tracks and mixes', async ({page, phone, server}) => {
   await capture(page, 'edit-profile', 'Techno');
   await getButton(page, 'Close').click();
   await getButton(page, /Track previews/).click();
+  await getButton(page, /^Play /).click();
   await capture(page, 'tracks', /0:\d\d preview/);
   await getButton(page, 'Add a track').click();
   await phone.pickFile(

@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   BERLIN,
@@ -14,6 +9,7 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import {DjStudioScreen} from './DjStudioScreen';
 import {AddDjEventScreen} from './lineups/AddDjEventScreen';
 import {StudioLineupsScreen} from './lineups/StudioLineupsScreen';
@@ -41,10 +37,6 @@ function buildFile(name, sizeBytes = 1000) {
 function buildMatch(overrides) {
   const match = {genreNames: ['Techno'], lastEvent: null, isExactMatch: false};
   return {...buildDjSummary({isClaimed: false}), ...match, ...overrides};
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function typeText(label, text) {

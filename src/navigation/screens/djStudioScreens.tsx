@@ -20,7 +20,7 @@ declare global {
       StudioClips: {djId: string};
       StudioLineups: {djId: string};
       StudioMixes: {djId: string};
-      StudioTracks: {djId: string};
+      StudioTracks: {dj: OwnDj};
       JoinLineup: {djId: string};
       FlagDuplicateDj: {djId: string; name: string};
       AddDjEvent: undefined;

@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildEventCard,
@@ -14,6 +9,7 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../../dev/testing';
+import {pressButton} from '../../../../dev/testing/interactions';
 import {PostClipScreen} from './PostClipScreen';
 import {StudioClipsScreen} from './StudioClipsScreen';
 
@@ -34,10 +30,6 @@ const CLIP = {
   caption: '',
   status: 'live',
 };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 function createCompressor(sizeBytes = 12 * MEGABYTE) {
   const result = {...VIDEO, uri: 'file:///tmp/small.mp4', name: 'small.mp4'};

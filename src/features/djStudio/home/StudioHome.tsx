@@ -73,7 +73,7 @@ export function StudioHome({dj, studioQuery}: StudioHomeProps) {
           icon="music-note-outline"
           title="Track previews"
           value={dj.trackCount > 0 ? String(dj.trackCount) : 'Add'}
-          onPress={() => navigation.navigate('StudioTracks', params)}
+          onPress={() => navigation.navigate('StudioTracks', {dj})}
         />
         <ListRow
           icon="headphones"

@@ -1,17 +1,19 @@
 import {useState} from 'react';
 
 import {useDeleteTrack, useTrackPreviews} from '../../../api/djStudio';
-import {Banner, IconTile, ListRow, RoundButton} from '../../../components';
+import {Banner} from '../../../components';
 import {useFileUpload} from '../../../components/uploads/useFileUpload';
-import {formatPlaybackTime, type RootScreenProps} from '../../../utils';
+import type {RootScreenProps} from '../../../utils';
 import {DeletionSheet} from '../DeletionSheet';
 import {MusicList} from './MusicList';
+import {TrackRow} from './TrackRow';
 
 export function StudioTracksScreen({
   route,
   navigation,
 }: RootScreenProps<'StudioTracks'>) {
-  const {djId} = route.params;
+  const {dj} = route.params;
+  const djId = dj.id;
   const tracksQuery = useTrackPreviews(djId);
   const deleteTrack = useDeleteTrack();
   const upload = useFileUpload('track', djId);
@@ -28,19 +30,11 @@ export function StudioTracksScreen({
         addLabel="Add a track"
         onAdd={openEditor}
         renderRow={track => (
-          <ListRow
+          <TrackRow
             key={track.id}
-            leading={<IconTile icon="music-note" tone="accent" />}
-            title={track.title}
-            subtitle={`${formatPlaybackTime(track.durationSec)} preview`}
-            trailing={
-              <RoundButton
-                icon="trash-can-outline"
-                variant="plain"
-                accessibilityLabel={`Delete ${track.title}`}
-                onPress={() => setDeletingId(track.id)}
-              />
-            }
+            dj={dj}
+            track={track}
+            onDelete={() => setDeletingId(track.id)}
           />
         )}>
         {upload.file && (
