@@ -2,12 +2,7 @@ import {useController} from 'react-hook-form';
 
 import {useDjStudio} from '../../../api/djStudio';
 import {useCreateEvent} from '../../../api/promoterEvents';
-import {
-  AppText,
-  FormScreen,
-  FormTextField,
-  StackHeader,
-} from '../../../components';
+import {AppText, FormTextField} from '../../../components';
 import {ScheduleFields} from '../../../components/schedule/ScheduleFields';
 import {ImageUploadField} from '../../../components/uploads/ImageUploadField';
 import {useFileUpload} from '../../../components/uploads/useFileUpload';
@@ -15,7 +10,7 @@ import {VenuePicker} from '../../../components/venues/VenuePicker';
 import {useSelectedCity} from '../../../offline/preferences';
 import {useServices} from '../../../services/ServicesProvider';
 import {resolveSchedule} from '../../../utils/eventSchedule';
-import {SubmitFooter} from '../SubmitFooter';
+import {DraftFormScreen} from '../DraftFormScreen';
 import {useDraftForm} from '../useDraftForm';
 import {createDjEventValues, djEventSchema} from './djEventForm';
 
@@ -42,27 +37,13 @@ export function AddDjEventScreen() {
   const schedule = useController({control, name: 'schedule'});
   const {field: flyer} = useController({control, name: 'flyer'});
   const timeZone = venue.field.value?.timeZone ?? city?.tz ?? 'UTC';
-  const hasUnsentFlyer = flyerUpload.file !== null;
-
-  function discardChanges() {
-    editor.discardDraft();
-    flyerUpload.discardFile();
-  }
 
   return (
-    <FormScreen
-      header={<StackHeader title="Add a gig" backIcon="close" />}
-      hasUnsavedChanges={editor.hasUnsavedChanges || hasUnsentFlyer}
-      onDiscard={discardChanges}
-      footer={
-        <SubmitFooter
-          label={hasUnsentFlyer ? 'Waiting for your flyer' : 'Publish gig'}
-          isDisabled={hasUnsentFlyer}
-          isLoading={editor.isSubmitting}
-          errorMessage={editor.errorMessage}
-          onPress={editor.submit}
-        />
-      }>
+    <DraftFormScreen
+      title="Add a gig"
+      submitLabel="Publish gig"
+      editor={editor}
+      imageUpload={flyerUpload}>
       <FormTextField
         control={control}
         name="title"
@@ -106,6 +87,6 @@ export function AddDjEventScreen() {
         It goes on your page straight away, with you on the lineup. You can
         change or cancel it in Promoter Studio.
       </AppText>
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -1,11 +1,11 @@
 import {z} from 'zod';
 
 import {useAddMix, useUpdateMix} from '../../../api/djStudio';
-import {FormScreen, FormTextField, StackHeader} from '../../../components';
+import {FormTextField} from '../../../components';
 import {useServices} from '../../../services/ServicesProvider';
 import type {RootScreenProps} from '../../../utils';
 import {httpsUrlSchema} from '../../../utils/httpsUrlSchema';
-import {SubmitFooter} from '../SubmitFooter';
+import {DraftFormScreen} from '../DraftFormScreen';
 import {useDraftForm} from '../useDraftForm';
 
 const mixSchema = z.object({
@@ -33,20 +33,10 @@ export function MixEditorScreen({route}: RootScreenProps<'MixEditor'>) {
   const {control, setFocus} = editor.form;
 
   return (
-    <FormScreen
-      header={
-        <StackHeader title={mix ? 'Edit mix' : 'New mix'} backIcon="close" />
-      }
-      hasUnsavedChanges={editor.hasUnsavedChanges}
-      onDiscard={editor.discardDraft}
-      footer={
-        <SubmitFooter
-          label="Save mix"
-          isLoading={editor.isSubmitting}
-          errorMessage={editor.errorMessage}
-          onPress={editor.submit}
-        />
-      }>
+    <DraftFormScreen
+      title={mix ? 'Edit mix' : 'New mix'}
+      submitLabel="Save mix"
+      editor={editor}>
       <FormTextField
         control={control}
         name="title"
@@ -68,6 +58,6 @@ export function MixEditorScreen({route}: RootScreenProps<'MixEditor'>) {
         enterKeyHint="done"
         onSubmitEditing={editor.submit}
       />
-    </FormScreen>
+    </DraftFormScreen>
   );
 }

@@ -1,12 +1,7 @@
 import {useController} from 'react-hook-form';
 
 import {useUpdateDj} from '../../../api/djStudio';
-import {
-  Field,
-  FormScreen,
-  FormTextField,
-  StackHeader,
-} from '../../../components';
+import {Field, FormTextField} from '../../../components';
 import {
   GenreChips,
   MAX_GENRE_COUNT,
@@ -14,7 +9,7 @@ import {
 import {ImageUploadField} from '../../../components/uploads/ImageUploadField';
 import {useFileUpload} from '../../../components/uploads/useFileUpload';
 import type {RootScreenProps} from '../../../utils';
-import {SubmitFooter} from '../SubmitFooter';
+import {DraftFormScreen} from '../DraftFormScreen';
 import {useDraftForm} from '../useDraftForm';
 import {getProfileValues, MAX_BIO_LENGTH, profileSchema} from './profileForm';
 
@@ -33,27 +28,13 @@ export function EditDjProfileScreen({route}: RootScreenProps<'EditDjProfile'>) {
   const {control} = editor.form;
   const {field: photo} = useController({control, name: 'photo'});
   const {field: genreIds} = useController({control, name: 'genreIds'});
-  const hasUnsentPhoto = photoUpload.file !== null;
-
-  function discardChanges() {
-    editor.discardDraft();
-    photoUpload.discardFile();
-  }
 
   return (
-    <FormScreen
-      header={<StackHeader title="Edit profile" backIcon="close" />}
-      hasUnsavedChanges={editor.hasUnsavedChanges || hasUnsentPhoto}
-      onDiscard={discardChanges}
-      footer={
-        <SubmitFooter
-          label={hasUnsentPhoto ? 'Waiting for your photo' : 'Save'}
-          isDisabled={hasUnsentPhoto}
-          isLoading={editor.isSubmitting}
-          errorMessage={editor.errorMessage}
-          onPress={editor.submit}
-        />
-      }>
+    <DraftFormScreen
+      title="Edit profile"
+      submitLabel="Save"
+      editor={editor}
+      imageUpload={photoUpload}>
       <ImageUploadField
         label="Photo"
         kind="photo"
@@ -81,6 +62,6 @@ export function EditDjProfileScreen({route}: RootScreenProps<'EditDjProfile'>) {
       <Field label={`Genres · ${genreIds.value.length} of ${MAX_GENRE_COUNT}`}>
         <GenreChips selectedIds={genreIds.value} onChange={genreIds.onChange} />
       </Field>
-    </FormScreen>
+    </DraftFormScreen>
   );
 }
