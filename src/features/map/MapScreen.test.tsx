@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {range, sumBy} from 'lodash';
 
 import {
@@ -107,12 +107,14 @@ test('5,000 events become few markers that count all of them', () => {
 });
 
 test('a pin opens the sheet, which leads to the event', async () => {
-  const {getCurrentRouteName} = await renderMap([buildPin()]);
+  const {navigations} = await renderMap([buildPin()]);
 
   await pressButton('Hollow Frequencies at Kesselwerk');
   await pressButton('View event');
 
-  expect(getCurrentRouteName()).toBe('EventDetail');
+  expect(navigations).toMatchObject([
+    {name: 'EventDetail', params: {eventId: EVENT.id}},
+  ]);
 });
 
 test('the pin of a venue with three events lists all three', async () => {
@@ -167,7 +169,7 @@ test('a last night past 90 nights starts a new range', async () => {
   await renderMap([]);
   await fireEvent.press(await screen.findByLabelText('Pick dates'));
   await pressButton('20');
-  for (const _ of range(3)) {
+  for (let month = 1; month <= 3; month++) {
     await pressButton('Next');
   }
 
@@ -186,7 +188,10 @@ test('the recentre button moves the map to the device', async () => {
 });
 
 test('the map says when it is offline', async () => {
-  await renderMap([], {}, {isAirplaneMode: true});
+  const {device} = await renderMap([]);
+  await screen.findByText('Nothing on today');
+
+  await act(() => device.update({isAirplaneMode: true}));
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import type {Coordinates} from '../../services/geolocation';
 import type {MapRegion} from '../../services/map';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 46;
+const CLUSTER_RADIUS = 54;
 /** Venues that still overlap at this zoom open together in the sheet. */
 const MAX_ZOOM = 18;
 

@@ -10,7 +10,7 @@ import type {MapHandle, MapRegion} from '../../services/map';
 import {getDistanceKm} from '../../utils';
 
 const CITY_RADIUS_KM = 40;
-const CITY_SPAN = {latitudeDelta: 0.14, longitudeDelta: 0.14};
+const CITY_SPAN = {latitudeDelta: 0.1, longitudeDelta: 0.1};
 
 function getCityCentre({lat, lng}: CitySummary): Coordinates {
   return {latitude: lat, longitude: lng};

@@ -5,7 +5,8 @@ import {EmptyState, QueryContent, SectionHeader} from '../../../components';
 import {GenreLinks} from './GenreLinks';
 import {createResultRows, GROUP_TITLES, type RowGroup} from './resultRows';
 
-const VISIBLE_ROW_COUNT = 3;
+/** All four groups fit on one screen. */
+const VISIBLE_ROW_COUNTS = {djs: 3, events: 2, brands: 3};
 /** More than the visible rows, which tells whether "See all" has any to show. */
 const RESULT_LIMIT = 6;
 
@@ -18,6 +19,7 @@ export function GroupedResults({text}: {text: string}) {
       {results => {
         function renderGroup(group: RowGroup) {
           const rows = createResultRows(results, group);
+          const visibleRows = rows.slice(0, VISIBLE_ROW_COUNTS[group]);
           const seeAll = {
             label: 'See all',
             onPress: () =>
@@ -28,9 +30,9 @@ export function GroupedResults({text}: {text: string}) {
               <>
                 <SectionHeader
                   title={GROUP_TITLES[group]}
-                  action={rows.length > VISIBLE_ROW_COUNT ? seeAll : undefined}
+                  action={rows.length > visibleRows.length ? seeAll : undefined}
                 />
-                {rows.slice(0, VISIBLE_ROW_COUNT)}
+                {visibleRows}
               </>
             )
           );
