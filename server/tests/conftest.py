@@ -1,13 +1,12 @@
 """Fixtures on real PostgreSQL and Redis, isolated by a database and a key prefix per process."""
 
-import asyncio
 import os
 from dataclasses import replace
 from datetime import UTC, datetime
+from urllib.parse import urlsplit
 from uuid import uuid4
 
 import pytest
-from aiosmtpd.smtp import SMTP
 from httpx2 import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import make_url, select, text
@@ -26,7 +25,8 @@ from setlight.core.task_runner import run_pending_task
 from setlight.migration import migrate_database
 from setlight.models import register_models
 from tests.factories import Factory
-from tests.mailbox import Mailbox
+from tests.mailbox import SMTP_HOST, Mailbox, serve_smtp
+from tests.network_guard import install_network_guard
 
 # Friday 15 January 2027, 20:00 in Berlin.
 START_TIME = datetime(2027, 1, 15, 19, tzinfo=UTC)
@@ -35,6 +35,13 @@ REFERENCE_TABLES = {"genre", "city", "city_name", "place"}
 
 hypothesis_settings.register_profile("setlight", derandomize=True, deadline=None, max_examples=50)
 hypothesis_settings.load_profile("setlight")
+
+
+def pytest_configure():
+    settings = Settings()
+    install_network_guard(
+        [make_url(settings.database_url).host, urlsplit(settings.redis_url).hostname]
+    )
 
 
 def read_test_places():
@@ -47,7 +54,14 @@ def read_test_places():
 
 
 @pytest.fixture(scope="session")
-async def session_settings():
+async def session_mailbox():
+    """The SMTP server of the fixtures that outlive one test."""
+    async with serve_smtp(Mailbox()) as mailbox:
+        yield mailbox
+
+
+@pytest.fixture(scope="session")
+async def session_settings(session_mailbox):
     """The settings that all tests of this process share. Override `settings` to change them."""
     server_url = make_url(Settings().database_url)
     name = f"setlight_test_{os.getpid()}_{uuid4().hex[:6]}"
@@ -63,6 +77,10 @@ async def session_settings():
                 database_url=database_url,
                 redis_prefix=f"{name}:",
                 public_base_url=BASE_URL,
+                smtp_host=SMTP_HOST,
+                smtp_port=session_mailbox.port,
+                smtp_username=None,
+                smtp_password=None,
                 smtp_security="none",
             )
         finally:
@@ -88,8 +106,16 @@ def clock():
 
 
 @pytest.fixture
-def settings(session_settings, tmp_path):
-    return session_settings.model_copy(update={"media_directory": tmp_path / "media"})
+async def mailbox():
+    """This test's SMTP server, which `settings` points at."""
+    async with serve_smtp(Mailbox()) as mailbox:
+        yield mailbox
+
+
+@pytest.fixture
+def settings(session_settings, mailbox, tmp_path):
+    overrides = {"media_directory": tmp_path / "media", "smtp_port": mailbox.port}
+    return session_settings.model_copy(update=overrides)
 
 
 @pytest.fixture
@@ -177,15 +203,3 @@ def run_pending_tasks(resources):
             await run_pending_task(resources, TASKS, task_id)
 
     return run_tasks
-
-
-@pytest.fixture
-async def mailbox(settings):
-    """Starts an SMTP server on a free loopback port and points `settings` at it."""
-    mailbox = Mailbox()
-    server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(mailbox, hostname="localhost"), "127.0.0.1", 0
-    )
-    settings.smtp_host, settings.smtp_port = server.sockets[0].getsockname()
-    yield mailbox
-    server.close()

@@ -57,6 +57,9 @@ async def worker(resources, settings):
         "DATABASE_URL": settings.database_url,
         "REDIS_PREFIX": settings.redis_prefix,
         "MEDIA_DIRECTORY": str(settings.media_directory),
+        "SMTP_HOST": settings.smtp_host,
+        "SMTP_PORT": str(settings.smtp_port),
+        "SMTP_SECURITY": settings.smtp_security,
     }
     process = await asyncio.create_subprocess_exec(
         sys.executable, "-m", "dev.worker", cwd=SERVER_DIRECTORY, env=environment
