@@ -81,7 +81,12 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         async with open_resources(
-            settings, dependencies, pool_size=_POOL_SIZE, max_overflow=0
+            settings,
+            dependencies,
+            database_timeout_seconds=settings.database_timeout_seconds,
+            pool_timeout=settings.database_timeout_seconds,
+            pool_size=_POOL_SIZE,
+            max_overflow=0,
         ) as app.state.resources:
             yield
 

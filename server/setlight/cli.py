@@ -2,13 +2,17 @@
 
 import asyncio
 import json
+import sys
 from pathlib import Path
 
+import asyncpg
 import typer
+from sqlalchemy.exc import DBAPIError
 
 from setlight.accounts import commands as account_commands
 from setlight.app import create_app
-from setlight.core.settings import Settings
+from setlight.core.logs import configure_logging
+from setlight.core.settings import Settings, load_settings
 from setlight.dependencies import create_production_dependencies
 from setlight.imports import commands as import_commands
 from setlight.migration import migrate_database
@@ -30,3 +34,15 @@ def export_openapi(output_path: Path) -> None:
     settings = Settings()
     document = create_app(settings, create_production_dependencies(settings)).openapi()
     output_path.write_text(json.dumps(document, indent=2) + "\n")
+
+
+def main() -> None:
+    """The entry point of the `setlight` script. Standard output carries only a command's result."""
+    configure_logging()
+    load_settings(Settings)
+    try:
+        app()
+    except DBAPIError as error:
+        sys.exit(f"The command failed: {error.orig}")
+    except (OSError, asyncpg.PostgresError) as error:
+        sys.exit(f"The command failed: {error}")

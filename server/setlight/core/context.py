@@ -36,7 +36,7 @@ class Context:
 
     @cached_property
     def task_queue(self) -> TaskQueue:
-        return TaskQueue(self.session, self.resources.celery, self.now)
+        return TaskQueue(self.session, self.resources.task_publisher, self.now)
 
     def run_after_commit(self, callback: Callable[[], Awaitable[object]]) -> None:
         """Register a best-effort side effect. Work that must not be lost is a task."""

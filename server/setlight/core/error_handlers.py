@@ -40,6 +40,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OSError)
     @app.exception_handler(asyncpg.InterfaceError)
+    @app.exception_handler(asyncpg.InternalClientError)
     @app.exception_handler(database_errors.TimeoutError)
     async def handle_outage(_: Request, error: Exception) -> JSONResponse:
         logger.error("dependency_unavailable", exc_info=error)
@@ -47,7 +48,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        return _render_error(_create_internal_error())
+        # This handler runs outside `RequestLogMiddleware`. uvicorn logs the exception.
+        response = _render_error(_create_internal_error())
+        response.headers["X-Request-ID"] = structlog.contextvars.get_contextvars()["request_id"]
+        return response
 
 
 def _render_error(error: ApiError) -> JSONResponse:

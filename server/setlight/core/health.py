@@ -18,8 +18,12 @@ class Health(ApiModel):
 async def get_health(context: RequestContext) -> Health:
     """Answer 200 while PostgreSQL answers. A Redis outage only delays background work."""
     await context.session.execute(select(1))
+    # Frees the database connection before Redis can stall the request.
+    await context.commit()
+    breaker = context.resources.redis_breaker
     try:
-        await context.redis.time()
+        if not breaker.is_open:
+            await context.redis.time()
     except RedisError:
-        return Health(is_redis_available=False)
-    return Health(is_redis_available=True)
+        breaker.record_failure()
+    return Health(is_redis_available=not breaker.is_open)

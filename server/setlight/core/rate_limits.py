@@ -27,6 +27,8 @@ async def enforce_rate_limit(context: Context, limit: RateLimit, key: object) ->
 
     Requests are allowed during a Redis outage, which must not stop sign-in or publishing.
     """
+    if context.resources.redis_breaker.is_open:
+        return
     limiter = context.resources.rate_limiter
     item = RateLimitItemPerHour(limit.max_per_hour)
     try:
@@ -34,6 +36,7 @@ async def enforce_rate_limit(context: Context, limit: RateLimit, key: object) ->
             return
         window = await limiter.get_window_stats(item, limit.plural_name, str(key))
     except RedisError as error:
+        context.resources.redis_breaker.record_failure()
         logger.warning("rate_limit_unavailable", error=str(error))
         return
     raise ApiError(

@@ -1,13 +1,26 @@
 """Settings, read from environment variables of the same name in uppercase."""
 
+import sys
 from pathlib import Path
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal, Self, TypeVar
 from urllib.parse import urlsplit
 
-from pydantic import SecretStr, field_validator, model_validator
+from pydantic import (
+    Field,
+    SecretStr,
+    ValidationError,
+    ValidationInfo,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 _LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
+_URL_PREFIXES = {
+    "database_url": ("postgresql://", "postgres://"),
+    "redis_url": ("redis://", "rediss://"),
+    "public_base_url": ("https://", "http://"),
+}
 _REQUIRED_NAMES = [
     "database_url",
     "redis_url",
@@ -24,6 +37,7 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str = "postgresql://localhost/setlight"
+    database_timeout_seconds: float = Field(default=10, ge=1, le=3600)
     redis_url: str = "redis://localhost:6379/0"
     redis_prefix: str = "setlight:"
     public_base_url: str = "http://localhost:8000"
@@ -31,7 +45,7 @@ class Settings(BaseSettings):
     support_email: str = "support@example.com"
 
     smtp_host: str = "localhost"
-    smtp_port: int = 587
+    smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["tls", "starttls", "none"] = "starttls"
@@ -47,6 +61,15 @@ class Settings(BaseSettings):
     @classmethod
     def split_comma_separated_list(cls, value: str | list[str]) -> list[str]:
         return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @field_validator(*_URL_PREFIXES)
+    @classmethod
+    def validate_url_scheme(cls, value: str, info: ValidationInfo) -> str:
+        prefixes = _URL_PREFIXES[str(info.field_name)]
+        # `ProductionSettings` reports an empty value as missing.
+        if value and not value.startswith(prefixes):
+            raise ValueError(f"must start with {' or '.join(prefixes)}")
+        return value
 
     @field_validator("public_base_url")
     @classmethod
@@ -83,3 +106,19 @@ class ProductionSettings(Settings):
         return [
             name for name in names if name not in self.model_fields_set or not getattr(self, name)
         ]
+
+
+SettingsT = TypeVar("SettingsT", bound=Settings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment, or exit with one line that names each invalid variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            "".join(f"{name}: ".upper() for name in detail["loc"])
+            + detail["msg"].removeprefix("Value error, ")
+            for detail in error.errors()
+        ]
+        sys.exit(f"Invalid settings: {'; '.join(problems)}")

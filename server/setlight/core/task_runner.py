@@ -11,11 +11,12 @@ from sqlalchemy import select
 
 from setlight.core.context import Context, open_context
 from setlight.core.resources import Resources
-from setlight.core.task_queue import REPUBLISH_DELAY, PendingTask, publish_tasks
+from setlight.core.task_queue import REPUBLISH_DELAY, PendingTask
 
 TaskHandler = Callable[..., Awaitable[None]]
 
-_MAX_RETRY_DELAY = timedelta(hours=1)
+# 15 s * 2**8 is about an hour.
+_MAX_BACKOFF_EXPONENT = 8
 _REPUBLISH_BATCH_SIZE = 500
 
 logger = structlog.get_logger()
@@ -44,19 +45,31 @@ class PeriodicTask:
     interval: timedelta
 
 
-async def run_pending_task(resources: Resources, tasks: Mapping[str, Task], task_id: UUID) -> None:
-    """Run the task, unless it has completed or another worker holds its row lock."""
+async def run_pending_task(
+    resources: Resources,
+    tasks: Mapping[str, Task],
+    task_id: UUID,
+    expected_attempt_count: int | None = None,
+) -> None:
+    """Run the task, unless it has completed or another worker holds its row lock.
+
+    A backlog leaves several messages for one attempt. `expected_attempt_count` discards all but
+    the first, which would otherwise use up the attempts of a failing task without any backoff.
+    """
     # The attempt is committed first, so that it also counts when the process is killed.
     async with open_context(resources) as context:
-        pending_task = await _lock_pending_task(context, task_id)
-        if pending_task is None:
+        pending_task = await context.session.get(
+            PendingTask, task_id, with_for_update={"skip_locked": True}
+        )
+        if pending_task is None or expected_attempt_count not in (None, pending_task.attempt_count):
             return
-        delay = min(REPUBLISH_DELAY * 2**pending_task.attempt_count, _MAX_RETRY_DELAY)
+        structlog.contextvars.bind_contextvars(task_name=pending_task.name)
+        delay = REPUBLISH_DELAY * 2 ** min(pending_task.attempt_count, _MAX_BACKOFF_EXPONENT)
         pending_task.republish_at = context.now + delay
         pending_task.attempt_count += 1
 
     async with open_context(resources) as context:
-        pending_task = await _lock_pending_task(context, task_id)
+        pending_task = await context.session.get(PendingTask, task_id, with_for_update=True)
         if pending_task is not None:
             await _call_handler(context, tasks[pending_task.name], pending_task)
             await context.session.delete(pending_task)
@@ -64,22 +77,17 @@ async def run_pending_task(resources: Resources, tasks: Mapping[str, Task], task
 
 async def republish_overdue_tasks(context: Context) -> None:
     """Announce again the tasks whose message was lost or whose last attempt failed."""
-    overdue_tasks = await context.session.scalars(
+    locked_rows = await context.session.scalars(
         select(PendingTask)
         .where(PendingTask.republish_at <= context.now)
         .order_by(PendingTask.republish_at)
         .limit(_REPUBLISH_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
-    task_ids = []
+    overdue_tasks = locked_rows.all()
     for pending_task in overdue_tasks:
         pending_task.republish_at = context.now + REPUBLISH_DELAY * 4
-        task_ids.append(pending_task.id)
-    context.run_after_commit(lambda: publish_tasks(context.resources.celery, task_ids))
-
-
-async def _lock_pending_task(context: Context, task_id: UUID) -> PendingTask | None:
-    return await context.session.get(PendingTask, task_id, with_for_update={"skip_locked": True})
+    context.run_after_commit(lambda: context.resources.task_publisher.publish_tasks(overdue_tasks))
 
 
 async def _call_handler(context: Context, task: Task, pending_task: PendingTask) -> None:

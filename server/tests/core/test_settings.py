@@ -22,6 +22,7 @@ def test_complete_settings_are_accepted():
     ("values", "expected_message"),
     [
         ({"database_url": ""}, "DATABASE_URL is required"),
+        ({"redis_url": "localhost:6379"}, "must start with redis://"),
         ({"smtp_username": "setlight"}, "SMTP_PASSWORD is required"),
         ({"apple_client_ids": "app.setlight"}, "APPLE_PRIVATE_KEY is required"),
         ({"smtp_security": "none"}, "SMTP_SECURITY=none is not allowed"),

@@ -5,8 +5,9 @@ from uuid import UUID, uuid4
 import pytest
 from sqlalchemy import select
 
+from setlight.celery_app import TASKS
 from setlight.core.context import open_context
-from setlight.core.task_queue import REPUBLISH_DELAY, PendingTask
+from setlight.core.task_queue import QUEUES_BY_TASK_NAME, REPUBLISH_DELAY, PendingTask
 from setlight.core.task_runner import Task, republish_overdue_tasks, run_pending_task
 
 ROW_ID = uuid4()
@@ -76,6 +77,21 @@ async def test_failed_task_stays_pending(resources, task_id, list_task_ids):
         await run_pending_task(resources, {"example": Task("example", raise_error)}, task_id)
 
     assert await list_task_ids() == [task_id]
+
+
+async def test_duplicate_message_does_not_retry_a_failed_task(
+    resources, task_id, record_call, calls
+):
+    with suppress(RuntimeError):
+        await run_pending_task(resources, {"example": Task("example", raise_error)}, task_id, 0)
+
+    await run_pending_task(resources, {"example": Task("example", record_call)}, task_id, 0)
+
+    assert calls == []
+
+
+def test_each_routed_task_name_is_defined():
+    assert QUEUES_BY_TASK_NAME.keys() <= TASKS.keys()
 
 
 async def test_on_failure_runs_after_the_last_attempt(resources, task_id, record_call, calls):
