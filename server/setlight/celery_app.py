@@ -33,7 +33,6 @@ from setlight.models import register_models
 from setlight.moderation import tasks as moderation_tasks
 from setlight.notifications import tasks as notifications_tasks
 from setlight.search import tasks as search_tasks
-from setlight.tracks import tasks as tracks_tasks
 
 _RUN_PERIODIC_TASK = "run_periodic_task"
 _DATABASE_TIMEOUT_SECONDS = 300
@@ -52,7 +51,6 @@ _DEFINITIONS = [
     *moderation_tasks.TASKS,
     *notifications_tasks.TASKS,
     *search_tasks.TASKS,
-    *tracks_tasks.TASKS,
 ]
 TASKS = {task.name: task for task in _DEFINITIONS if isinstance(task, Task)}
 PERIODIC_TASKS = {task.name: task for task in _DEFINITIONS if isinstance(task, PeriodicTask)}

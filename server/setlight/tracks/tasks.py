@@ -1,3 +1,0 @@
-from setlight.core.task_runner import PeriodicTask, Task
-
-TASKS: list[Task | PeriodicTask] = []
