@@ -936,6 +936,32 @@ def upgrade() -> None:
     op.create_index(op.f("ix_track_dj_id"), "track", ["dj_id"], unique=False)
     op.create_index(op.f("ix_track_media_id"), "track", ["media_id"], unique=True)
     op.create_table(
+        "withheld_content",
+        sa.Column("archive_dj_id", sa.Uuid(), nullable=False),
+        sa.Column("dj_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["archive_dj_id"],
+            ["dj.id"],
+            name=op.f("fk_withheld_content_archive_dj_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["dj_id"], ["dj.id"], name=op.f("fk_withheld_content_dj_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["app_user.id"],
+            name=op.f("fk_withheld_content_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("archive_dj_id", name=op.f("pk_withheld_content")),
+    )
+    op.create_index(op.f("ix_withheld_content_dj_id"), "withheld_content", ["dj_id"], unique=False)
+    op.create_index(
+        op.f("ix_withheld_content_user_id"), "withheld_content", ["user_id"], unique=False
+    )
+    op.create_table(
         "clip",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("dj_id", sa.Uuid(), nullable=False),
@@ -1087,6 +1113,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_clip_event_id"), table_name="clip")
     op.drop_index(op.f("ix_clip_dj_id_posted_at_id"), table_name="clip")
     op.drop_table("clip")
+    op.drop_index(op.f("ix_withheld_content_user_id"), table_name="withheld_content")
+    op.drop_index(op.f("ix_withheld_content_dj_id"), table_name="withheld_content")
+    op.drop_table("withheld_content")
     op.drop_index(op.f("ix_track_media_id"), table_name="track")
     op.drop_index(op.f("ix_track_dj_id"), table_name="track")
     op.drop_table("track")

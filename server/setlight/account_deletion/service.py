@@ -4,6 +4,7 @@ Rows that reference the user are deleted or anonymized by their foreign keys. Th
 removes what those keys do not reach: drafts, the content of the claimed DJ page, and files.
 """
 
+from contextlib import suppress
 from uuid import UUID
 
 import structlog
@@ -11,16 +12,16 @@ from sqlalchemy import delete, select
 
 from setlight.accounts import email_verification
 from setlight.accounts.models import EmailVerification, User, VerificationPurpose
-from setlight.clips.models import Clip
+from setlight.claims.withheld_content import delete_withheld_content, release_dj
 from setlight.core.apple import AppleRejectionError
 from setlight.core.context import Context
+from setlight.core.errors import ConflictError
 from setlight.djs.models import Dj
-from setlight.events.models import Event, EventStatus
-from setlight.imports.models import LinkedSource
+from setlight.events.models import Event, EventStatus, LineupSlot, SlotState
+from setlight.lineups.requests import confirm_request
 from setlight.media.models import Media
-from setlight.media.service import delete_media, delete_unused_media
-from setlight.mixes.models import Mix
-from setlight.tracks.models import Track
+from setlight.media.service import delete_unused_media
+from setlight.moderation.visibility import is_event_listed
 
 REVOKE_APPLE_TOKEN = "revoke_apple_token"
 
@@ -36,11 +37,13 @@ async def delete_account(context: Context, user: User) -> None:
         await session.scalars(select(Media.id).where(Media.owner_id == user.id))
     )
 
-    if dj := await session.scalar(select(Dj).where(Dj.claimed_by == user.id)):
+    if dj := await session.scalar(select(Dj).where(Dj.claimed_by == user.id).with_for_update()):
         await release_dj(context, dj)
+    await delete_withheld_content(context, user.id)
     await session.execute(
         delete(Event).where(Event.created_by == user.id, Event.status == EventStatus.DRAFT)
     )
+    await _confirm_lineup_requests(context, user.id)
     await session.execute(delete(EmailVerification).where(EmailVerification.email == user.email))
     if user.apple_refresh_token is not None:
         context.task_queue.enqueue(
@@ -53,20 +56,18 @@ async def delete_account(context: Context, user: User) -> None:
     await delete_unused_media(context, uploaded_media_ids)
 
 
-async def release_dj(context: Context, dj: Dj) -> None:
-    """Revert `dj` to unclaimed, without its owner's content. Slots and followers stay."""
-    media_ids: list[UUID | None] = [dj.photo_media_id]
-    for media_model in (Clip, Track):
-        media_ids += await context.session.scalars(
-            select(media_model.media_id).where(media_model.dj_id == dj.id)
-        )
-    for link_model in (Mix, LinkedSource):
-        await context.session.execute(delete(link_model).where(link_model.dj_id == dj.id))
-    dj.claimed_by = None
-    dj.bio = ""
-    dj.photo_media_id = None
-    dj.music_artist_ref = None
-    await delete_media(context, media_ids)
+async def _confirm_lineup_requests(context: Context, owner_id: UUID) -> None:
+    """Nobody is left to answer them, and a request to an event without an owner is confirmed."""
+    slot_ids = await context.session.scalars(
+        select(LineupSlot.id)
+        .join(Event, Event.id == LineupSlot.event_id)
+        .where(Event.created_by == owner_id, is_event_listed())
+        .where(LineupSlot.state == SlotState.REQUESTED)
+    )
+    for slot_id in slot_ids.all():
+        # A full lineup must not prevent the deletion.
+        with suppress(ConflictError):
+            await confirm_request(context, owner_id, slot_id)
 
 
 async def revoke_apple_token(context: Context, refresh_token: str, client_id: str) -> None:

@@ -8,11 +8,11 @@ from uuid import UUID
 
 from sqlalchemy import or_, select
 
-from setlight.account_deletion.service import release_dj
 from setlight.accounts.models import Role, User
 from setlight.accounts.service import grant_role
 from setlight.claims.models import Claim, ClaimState
 from setlight.claims.service import ensure_claim_pending
+from setlight.claims.withheld_content import release_dj, restore_withheld_content
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError, ForbiddenError, NotFoundError
 from setlight.djs.lookup import CURRENT_DJ_ID
@@ -38,6 +38,7 @@ async def approve_claim(context: Context, moderator_id: UUID, claim_id: UUID) ->
     await _ensure_approvable(context, claimant, dj)
 
     dj.claimed_by = claimant.id
+    await restore_withheld_content(context, dj)
     grant_role(claimant, Role.DJ)
     _decide_claim(context, claim, ClaimState.APPROVED)
     _reject_superseded_claims(context, dj, (item for item in pending_claims if item is not claim))
@@ -55,18 +56,15 @@ async def reject_claim(context: Context, moderator_id: UUID, claim_id: UUID, rea
 
 
 async def revoke_claim(context: Context, moderator_id: UUID, dj_id: UUID, reason: str) -> None:
-    """Revert the page to unclaimed and delete its owner's content, as account deletion does.
+    """Revert the page to unclaimed and withhold its owner's content.
 
     A page that its owner created has no claim row, and is released in the same way.
     """
-    dj = await context.session.scalar(
-        select(Dj).where(Dj.id == CURRENT_DJ_ID).with_for_update(of=Dj, key_share=True),
-        {"dj_id": dj_id},
-    )
+    dj = await context.session.scalar(select(Dj).where(Dj.id == CURRENT_DJ_ID), {"dj_id": dj_id})
     if dj is None:
         raise NotFoundError("DJ")
     owner_id = dj.claimed_by
-    if owner_id is None:
+    if owner_id is None or not await _lock_ownership(context, owner_id, dj.id):
         raise ConflictError("This page is already unclaimed.")
     _ensure_other_claimant(moderator_id, owner_id)
     claim = await context.session.scalar(
@@ -82,6 +80,13 @@ async def reject_claims_on_owned_dj(context: Context, dj: Dj) -> None:
     if dj.claimed_by is not None:
         pending_claims = await _lock_pending_claims(context, dj.id, dj.claimed_by)
         _reject_superseded_claims(context, dj, pending_claims)
+
+
+async def _lock_ownership(context: Context, owner_id: UUID, dj_id: UUID) -> bool:
+    """Lock the account, then reload and lock the page. Return whether it still has that owner."""
+    await context.session.get(User, owner_id, with_for_update={"key_share": True})
+    dj = await context.session.get(Dj, dj_id, with_for_update=True, populate_existing=True)
+    return dj is not None and dj.claimed_by == owner_id
 
 
 async def _get_decidable_claim(

@@ -63,3 +63,14 @@ class ClaimCode(Base):
     user_id: Mapped[UUID] = define_foreign_key("app_user", "CASCADE", index=False, primary_key=True)
     dj_id: Mapped[UUID] = define_foreign_key("dj", "CASCADE", primary_key=True)
     code: Mapped[str]
+
+
+class WithheldContent(Base):
+    """What `user_id` had posted on `dj_id` when a moderator revoked their ownership."""
+
+    __tablename__ = "withheld_content"
+
+    # A removed page that exists only to hold the content, so that no read needs a filter for it.
+    archive_dj_id: Mapped[UUID] = define_foreign_key("dj", "CASCADE", index=False, primary_key=True)
+    dj_id: Mapped[UUID] = define_foreign_key("dj", "CASCADE")
+    user_id: Mapped[UUID] = define_foreign_key("app_user", "CASCADE")

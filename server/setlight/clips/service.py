@@ -22,6 +22,7 @@ from setlight.moderation.visibility import is_event_listed
 from setlight.notifications.triggers import notify_clip_processed
 
 TRANSCODE_CLIP = "transcode_clip"
+DELETE_CLIP_ORIGINAL = "delete_clip_original"
 RETRY_LIMIT = RateLimit("clip retries", 30)
 
 logger = structlog.get_logger()
@@ -88,10 +89,13 @@ async def transcode_clip(context: Context, clip_id: UUID) -> None:
             return
         if await _finish_processing(context, clip_id, failure_reason=None):
             storage.move_directory(staging_directory, public_directory)
-            # The original can contain the recording's location.
-            context.run_after_commit(
-                lambda: asyncio.to_thread(storage.delete_directory, private_directory)
-            )
+            context.task_queue.enqueue(DELETE_CLIP_ORIGINAL, media_id=clip.media_id)
+
+
+async def delete_clip_original(context: Context, media_id: UUID) -> None:
+    """The original can contain the recording's location, so its deletion must survive a crash."""
+    directory = storage.get_private_directory(context.settings, media_id)
+    await asyncio.to_thread(storage.delete_directory, directory)
 
 
 async def abandon_transcoding(context: Context, clip_id: UUID) -> None:

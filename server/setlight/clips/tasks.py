@@ -7,5 +7,6 @@ TASKS: list[Task | PeriodicTask] = [
         service.transcode_clip,
         max_attempts=3,
         on_failure=service.abandon_transcoding,
-    )
+    ),
+    Task(service.DELETE_CLIP_ORIGINAL, service.delete_clip_original),
 ]

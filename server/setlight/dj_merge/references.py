@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from setlight.claims.models import Claim, ClaimCode, ClaimState
+from setlight.claims.models import Claim, ClaimCode, ClaimState, WithheldContent
 from setlight.clips.models import Clip
 from setlight.djs.models import DjRedirect
 from setlight.events.models import LineupSlot, SlotState
@@ -156,4 +156,5 @@ REFERENCE_HANDLERS: dict[str, Callable[[Merge], Awaitable[None]]] = {
         merge, Report.target_id, Report.user_id, Report.resolved_at.is_(None)
     ),
     "track": lambda merge: _move_rows(merge, Track.dj_id),
+    "withheld_content": lambda merge: _move_rows(merge, WithheldContent.dj_id),
 }

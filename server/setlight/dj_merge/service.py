@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from setlight.claims.decisions import reject_claims_on_owned_dj
+from setlight.claims.withheld_content import restore_withheld_content
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from setlight.core.text import normalize_name
@@ -32,6 +33,7 @@ async def merge_djs(context: Context, moderator_id: UUID, kept_id: UUID, merged_
 
     await reject_claims_on_owned_dj(context, kept_dj)
     if kept_dj.claimed_by is not None:
+        await restore_withheld_content(context, kept_dj)
         await delete_blocked_follows(context, kept_dj.claimed_by)
     await resolve_reports(
         context, Report.target_id == kept_id, Report.reason == ReportReason.DUPLICATE

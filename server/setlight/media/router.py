@@ -7,6 +7,7 @@ from setlight.accounts.authentication import CurrentUserId
 from setlight.core.context import RequestContext
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.media import service
+from setlight.media.access import get_public_file_path
 from setlight.media.models import MediaKind
 from setlight.media.multipart import OPENAPI_REQUEST_BODY, open_uploaded_file
 from setlight.media.schemas import UploadedMedia
@@ -61,5 +62,5 @@ async def upload_media(
 async def get_media_file(
     context: RequestContext, media_id: UUID, variant: MediaVariant
 ) -> FileResponse:
-    path = await service.get_public_file_path(context, media_id, variant)
+    path = await get_public_file_path(context, media_id, variant)
     return FileResponse(path, media_type=_CONTENT_TYPES[variant], headers=_FILE_HEADERS)

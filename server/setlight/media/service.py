@@ -11,9 +11,8 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, and_, delete, exists, select
 
-from setlight.clips.models import Clip, ClipStatus
 from setlight.core.context import Context
-from setlight.core.errors import InvalidFieldError, NotFoundError
+from setlight.core.errors import InvalidFieldError
 from setlight.core.settings import Settings
 from setlight.media import storage
 from setlight.media.audio import write_track_excerpt
@@ -47,6 +46,9 @@ async def store_media(
     except InvalidMediaError as error:
         raise InvalidFieldError("file", str(error)) from error
     context.session.add(media)
+    context.run_after_commit(
+        lambda: asyncio.to_thread(storage.delete_commit_marker, context.settings, media.id)
+    )
     return media
 
 
@@ -83,19 +85,6 @@ def get_media_path(settings: Settings, media: Media, variant: MediaVariant) -> P
     return storage.get_public_directory(settings, media.id) / variant
 
 
-async def get_public_file_path(context: Context, media_id: UUID, variant: MediaVariant) -> Path:
-    """Raise 404 unless anyone may read the file. Only a clip's files cost a query."""
-    directory = storage.get_public_directory(context.settings, media_id)
-    file_names = await asyncio.to_thread(lambda: {path.name for path in directory.glob("*")})
-    if variant not in file_names:
-        raise NotFoundError("file")
-    if MediaVariant.VIDEO in file_names:
-        status = await context.session.scalar(select(Clip.status).where(Clip.media_id == media_id))
-        if status is not ClipStatus.LIVE:
-            raise NotFoundError("file")
-    return directory / variant
-
-
 async def delete_media(context: Context, media_ids: Iterable[UUID | None]) -> None:
     """Delete the rows, with their clips and tracks, and after the commit their files."""
     await _delete_matching_media(context, Media.id.in_(list(media_ids)))
@@ -122,6 +111,20 @@ async def delete_orphaned_media(context: Context) -> None:
     await asyncio.to_thread(
         storage.delete_stale_staging_directories, context.settings, _STAGING_RETENTION
     )
+    await _delete_uncommitted_files(context)
+
+
+async def _delete_uncommitted_files(context: Context) -> None:
+    """Delete the files of the uploads whose row was never committed.
+
+    Only marked uploads are considered, so that a worker on the wrong database deletes no others.
+    """
+    settings = context.settings
+    marked_ids = await asyncio.to_thread(storage.list_marked_ids, settings, _STAGING_RETENTION)
+    for media_id in marked_ids:
+        if await context.session.get(Media, media_id) is None:
+            await delete_media_files(context, [media_id])
+        await asyncio.to_thread(storage.delete_commit_marker, settings, media_id)
 
 
 def _write_media_files(
@@ -140,6 +143,7 @@ def _write_media_files(
             original_path.unlink()
         else:
             write_image_variants(source, directory)
+        storage.create_commit_marker(settings, media_id)
         storage.move_directory(directory, get_directory(settings, media_id))
     return duration_sec
 

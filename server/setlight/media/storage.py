@@ -1,8 +1,9 @@
 """Layout of the media directory.
 
-public/{media_id}/{variant}    served to anyone
+public/{media_id}/{variant}    served to anyone, subject to `access`
 private/{media_id}/...         claim evidence, and a clip's original until it is transcoded
 staging/{random}/              files being written, moved into place by one atomic rename
+uncommitted/{media_id}/        an empty marker, until the upload's row is committed
 """
 
 import shutil
@@ -56,11 +57,37 @@ def delete_media_directories(settings: Settings, media_ids: Iterable[UUID]) -> N
 
 
 def delete_stale_staging_directories(settings: Settings, max_age: timedelta) -> None:
-    """Delete what killed processes left. Modification times follow the system clock."""
-    for directory in _get_staging_root(settings).glob("*"):
+    """Delete what killed processes left."""
+    for directory in _list_stale_directories(_get_staging_root(settings), max_age):
+        delete_directory(directory)
+
+
+def create_commit_marker(settings: Settings, media_id: UUID) -> None:
+    (_get_marker_root(settings) / str(media_id)).mkdir(parents=True)
+
+
+def delete_commit_marker(settings: Settings, media_id: UUID) -> None:
+    delete_directory(_get_marker_root(settings) / str(media_id))
+
+
+def list_marked_ids(settings: Settings, min_age: timedelta) -> list[UUID]:
+    return [
+        UUID(path.name) for path in _list_stale_directories(_get_marker_root(settings), min_age)
+    ]
+
+
+def _list_stale_directories(root: Path, max_age: timedelta) -> list[Path]:
+    """Modification times follow the system clock."""
+    directories = []
+    for directory in root.glob("*/"):
         with suppress(FileNotFoundError):
             if time.time() - directory.stat().st_mtime > max_age.total_seconds():
-                delete_directory(directory)
+                directories.append(directory)
+    return directories
+
+
+def _get_marker_root(settings: Settings) -> Path:
+    return settings.media_directory / "uncommitted"
 
 
 def _get_staging_root(settings: Settings) -> Path:

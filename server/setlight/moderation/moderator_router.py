@@ -97,7 +97,7 @@ async def reject_claim(
 async def revoke_claim(
     context: RequestContext, moderator_id: CurrentUserId, dj_id: UUID, body: ActionReason
 ) -> None:
-    """Also deletes the owner's bio, photo, clips, tracks, mixes and linked sources."""
+    """Hides the owner's bio, photo, clips, tracks and mixes until they own the page again."""
     await decisions.revoke_claim(context, moderator_id, dj_id, body.reason)
 
 

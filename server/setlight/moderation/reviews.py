@@ -4,7 +4,7 @@ import asyncio
 from base64 import b64encode
 from uuid import UUID
 
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, case, func, select
 from sqlalchemy.orm import aliased
 
 from setlight.accounts.models import User
@@ -62,6 +62,11 @@ def _build_claim_review() -> Expression:
     )
 
 
+def _build_content_url(media_id: Expression, variant: MediaVariant) -> Expression:
+    """NULL for removed content, whose files are not served."""
+    return build_media_url(case((~CONTENT.c.is_removed, media_id)), variant)
+
+
 def _build_content_review() -> Expression:
     is_open_report = and_(Report.target_id == CONTENT.c.target_id, Report.resolved_at.is_(None))
     latest = (
@@ -80,8 +85,8 @@ def _build_content_review() -> Expression:
         targetId=CONTENT.c.target_id,
         name=CONTENT.c.name,
         text=CONTENT.c.text,
-        imageUrl=build_media_url(CONTENT.c.image_media_id, MediaVariant.FULL),
-        videoUrl=build_media_url(CONTENT.c.video_media_id, MediaVariant.VIDEO),
+        imageUrl=_build_content_url(CONTENT.c.image_media_id, MediaVariant.FULL),
+        videoUrl=_build_content_url(CONTENT.c.video_media_id, MediaVariant.VIDEO),
         isRemoved=CONTENT.c.is_removed,
         owner=_select_account(CONTENT.c.owner_id),
         reportCount=select(func.count()).where(is_open_report).scalar_subquery(),

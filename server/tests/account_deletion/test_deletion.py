@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import Text, cast, select
 
 from setlight.claims.models import Claim, ClaimMethod, ClaimState
-from setlight.events.models import EventStatus
+from setlight.events.models import EventStatus, SlotState
 from setlight.imports.models import LinkedSource
 from setlight.media.models import MediaKind
 from setlight.media.service import store_media
@@ -32,7 +32,7 @@ USER_COLUMN_NAME = re.compile(r"(user|owner|moderator)_id$|_by$")
 def upload_image(context, user):
     async def upload(kind):
         media = await store_media(context, user.id, kind, BytesIO(encode_image()))
-        await context.session.flush()
+        await context.commit()
         return media
 
     return upload
@@ -135,6 +135,15 @@ async def test_published_event_stays_without_its_owner_and_brand(client, user, f
     await factory.reload_row(event)
     assert (event.status, event.created_by, event.brand_id) == (EventStatus.PUBLISHED, None, None)
     assert await factory.reload_row(brand) is None
+
+
+async def test_open_lineup_request_is_confirmed(client, user, factory):
+    event = await factory.create_event(created_by=user.id)
+    slot = await factory.create_slot(event, await factory.create_dj(), SlotState.REQUESTED)
+
+    await client.delete("/me")
+
+    assert (await factory.reload_row(slot)).state is SlotState.CONFIRMED
 
 
 async def test_only_the_flyers_of_published_events_stay_on_disk(
