@@ -1,9 +1,11 @@
 import {useEffect, useState} from 'react';
 import {Keyboard, Platform} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-/** The height of the keyboard in points; 0 while it is hidden. */
+/** The points from the screen's bottom to the keyboard's top; 0 while hidden. */
 export function useKeyboardHeight(): number {
   const [height, setHeight] = useState(0);
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
     // Android emits only the `did` events.
@@ -17,5 +19,8 @@ export function useKeyboardHeight(): number {
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
 
-  return height;
+  // Android's event excludes the navigation bar below the keyboard.
+  return height > 0 && Platform.OS === 'android'
+    ? height + insets.bottom
+    : height;
 }
