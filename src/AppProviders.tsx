@@ -19,15 +19,16 @@ export function AppProviders({services, children}: AppProvidersProps) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <ServicesProvider services={services}>
-          <ErrorBoundary
-            onError={error => services.crashReporter.recordError(error)}>
-            <DeepLinkProvider>
+          {/* Outside the boundary, so that a retry does not reopen the launching link. */}
+          <DeepLinkProvider>
+            <ErrorBoundary
+              onError={error => services.crashReporter.recordError(error)}>
               <SessionProvider>
                 <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
                 <AudioOutput />
               </SessionProvider>
-            </DeepLinkProvider>
-          </ErrorBoundary>
+            </ErrorBoundary>
+          </DeepLinkProvider>
           <ToastHost />
         </ServicesProvider>
       </SafeAreaProvider>

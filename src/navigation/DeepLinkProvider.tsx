@@ -7,12 +7,18 @@ import {
   type ReactNode,
 } from 'react';
 import {useServices} from '../services/ServicesProvider';
-import {parseDeepLink, type DeepLink} from './deepLinks';
+import {parseDeepLink} from './deepLinks';
+import {
+  mergeLinks,
+  readStoredLinks,
+  writeStoredLinks,
+  type PendingLink,
+} from './pendingLinks';
 
 type PendingLinks = {
   /** The newest unopened link to each route. */
-  links: DeepLink[];
-  removeLink: (link: DeepLink) => void;
+  links: PendingLink[];
+  removeLink: (link: PendingLink) => void;
 };
 
 const PendingLinksContext = createContext<PendingLinks>({
@@ -20,24 +26,44 @@ const PendingLinksContext = createContext<PendingLinks>({
   removeLink: () => {},
 });
 
-/** Holds incoming links until their screen exists, across sign-in. */
+/**
+ * Holds incoming links until their screen exists, across sign-in and across a
+ * restart: the system may end the app while the user reads the sign-in email.
+ */
 export function DeepLinkProvider({children}: {children: ReactNode}) {
   const services = useServices();
-  const [links, setLinks] = useState<DeepLink[]>([]);
+  const [links, setLinks] = useState<PendingLink[]>([]);
+  const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    function addUrl(url: string | null) {
+    function parseLinks(url: string | null): PendingLink[] {
       const link = url && parseDeepLink(url);
-      if (link) {
-        setLinks(current => [
-          ...current.filter(other => other.name !== link.name),
-          link,
-        ]);
-      }
+      const receivedAtMs = services.clock.getNow().getTime();
+      return link ? [{...link, receivedAtMs}] : [];
     }
-    services.links.getInitialUrl().then(addUrl);
-    return services.links.subscribeToUrls(addUrl);
+    async function restoreLinks() {
+      const [storedLinks, initialUrl] = await Promise.all([
+        readStoredLinks(services),
+        services.links.getInitialUrl(),
+      ]);
+      setLinks(current =>
+        mergeLinks([...storedLinks, ...parseLinks(initialUrl), ...current]),
+      );
+      setIsRestored(true);
+    }
+    restoreLinks().catch(services.crashReporter.recordError);
+    return services.links.subscribeToUrls(url =>
+      setLinks(current => mergeLinks([...current, ...parseLinks(url)])),
+    );
   }, [services]);
+
+  useEffect(() => {
+    if (isRestored) {
+      writeStoredLinks(services, links).catch(
+        services.crashReporter.recordError,
+      );
+    }
+  }, [isRestored, links, services]);
 
   const pendingLinks = useMemo<PendingLinks>(
     () => ({
