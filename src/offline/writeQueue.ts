@@ -1,9 +1,11 @@
-import {isRefusal, type ApiError} from '../api/apiError';
+import {hasErrorStatus, isRefusal, type ApiError} from '../api/apiError';
 import type {AccountStore} from './accountStore';
 
 const STORE_ENTRY_NAME = 'writeQueue';
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
+/** After this many 500 responses, a write no longer blocks the later ones. */
+const MAX_BLOCKING_ERROR_COUNT = 3;
 const NO_WRITES: never[] = [];
 
 export interface QueuedWrite {
@@ -23,7 +25,10 @@ interface WriteQueueOptions<Write> {
 export interface WriteQueue<Write> {
   /** Replaces the queued write for the same target, if any, and flushes. */
   enqueue(write: Write): Promise<void>;
-  /** Sends the writes in order, until one fails without being refused. */
+  /**
+   * Sends the writes in order, until one fails without being refused. A write
+   * that keeps getting a 500 response is skipped and stays queued.
+   */
   flush(): Promise<void>;
   /** Stops sending for good. The remaining writes stay in the store. */
   stop(): void;
@@ -51,8 +56,11 @@ export function createWriteQueue<Write extends QueuedWrite>({
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let isFlushWaiting = false;
   let isStopped = false;
+  const serverErrorCounts = new WeakMap<Write, number>();
 
   const getWrites = () => getQueuedWrites<Write>(store);
+
+  const getErrorCount = (write: Write) => serverErrorCounts.get(write) ?? 0;
 
   function scheduleRetry(): void {
     retryTimer = setTimeout(flush, retryDelayMs);
@@ -64,6 +72,9 @@ export function createWriteQueue<Write extends QueuedWrite>({
     try {
       await sendWrite(write);
     } catch (error) {
+      if (hasErrorStatus(error, 500)) {
+        serverErrorCounts.set(write, getErrorCount(write) + 1);
+      }
       if (!isRefusal(error)) {
         return false;
       }
@@ -76,16 +87,25 @@ export function createWriteQueue<Write extends QueuedWrite>({
     isFlushWaiting = false;
     clearTimeout(retryTimer);
     const settledWrites: Write[] = [];
-    while (!isStopped && getWrites().length > 0) {
-      const [write] = getWrites();
+    const failedWrites: Write[] = [];
+    while (!isStopped) {
+      const write = getWrites().find(
+        queuedWrite => !failedWrites.includes(queuedWrite),
+      );
+      if (write === undefined) {
+        break;
+      }
       const isSettled = await settleWrite(write);
       // After a stop, a newer queue may own the stored entry.
       if (isStopped) {
         return;
       }
       if (!isSettled) {
-        scheduleRetry();
-        break;
+        failedWrites.push(write);
+        if (getErrorCount(write) < MAX_BLOCKING_ERROR_COUNT) {
+          break;
+        }
+        continue;
       }
       retryDelayMs = FIRST_RETRY_DELAY_MS;
       settledWrites.push(write);
@@ -94,6 +114,9 @@ export function createWriteQueue<Write extends QueuedWrite>({
         STORE_ENTRY_NAME,
         getWrites().filter(queuedWrite => queuedWrite !== write),
       );
+    }
+    if (failedWrites.length > 0 && !isStopped) {
+      scheduleRetry();
     }
     if (settledWrites.length > 0 && !isStopped) {
       onFlushed(settledWrites);

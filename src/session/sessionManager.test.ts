@@ -169,6 +169,22 @@ describe('write queue', () => {
     expect(app.getQueueLength()).toBe(1);
   });
 
+  test('a write that keeps getting a 500 lets later writes through', async () => {
+    const app = await startApp();
+    app.api.setRoutes({
+      'POST /saved': ({body}) =>
+        body.eventId === EVENT.id ? respondWithError(500) : null,
+    });
+    await app.setSaved(EVENT);
+    await app.setSaved(OTHER_EVENT);
+
+    await app.flush();
+
+    expect(getQueuedWrites(app.getAccount().store)).toMatchObject([
+      {targetId: EVENT.id},
+    ]);
+  });
+
   test('a refusal drops the write and shows the server’s message', async () => {
     const app = await startApp();
     app.server.mode = 404;
