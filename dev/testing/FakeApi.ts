@@ -40,6 +40,16 @@ export function neverRespond(): Promise<never> {
   return new Promise(() => undefined);
 }
 
+const pendingRequestsController = new AbortController();
+const pendingRequestsAbortion = waitForAbort(pendingRequestsController.signal);
+// A test file that sends no request has no other handler for the rejection.
+pendingRequestsAbortion.catch(() => undefined);
+
+/** Fails every pending request. A pending mutation's timers would keep Jest from exiting. */
+export function abortPendingRequests(): void {
+  pendingRequestsController.abort();
+}
+
 function matchRoute(
   route: string,
   {method, path}: Pick<ApiRequest, 'method' | 'path'>,
@@ -92,7 +102,11 @@ export class FakeApi {
     if (this.device.state.isAirplaneMode) {
       failToConnect();
     }
-    return Promise.race([this.respond(request), waitForAbort(request.signal)]);
+    return Promise.race([
+      this.respond(request),
+      waitForAbort(request.signal),
+      pendingRequestsAbortion,
+    ]);
   }
 
   private async respond(request: Request): Promise<Response> {

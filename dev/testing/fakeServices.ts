@@ -6,7 +6,7 @@ import {FakeDevice} from '../fakes/FakeDevice';
 import {API_BASE_URL} from './FakeApi';
 import {FakeGradient, FakeMap, FakeVideo} from './fakeComponents';
 
-export function createMemoryStorage(): KeyValueStorage {
+function createMemoryStorage(): KeyValueStorage {
   const valuesByKey = new Map<string, string>();
   return {
     getItem: async key => valuesByKey.get(key) ?? null,

@@ -43,10 +43,6 @@ export function isUnreachableError(error: unknown): boolean {
   return hasErrorCode(error, UNREACHABLE_CODE);
 }
 
-export function isAbortError(error: unknown): boolean {
-  return hasErrorCode(error, ABORTED_CODE);
-}
-
 /** These statuses concern the session or the timing, not the request itself. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
