@@ -1,5 +1,5 @@
 import times from 'lodash/times';
-import {useEffect} from 'react';
+import {createContext, useContext, useEffect} from 'react';
 import {
   StyleSheet,
   View,
@@ -12,14 +12,45 @@ import Animated, {
   useSharedValue,
   withRepeat,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
-import {colors, FLYER_ASPECT_RATIO, motion, radii, spacing} from '../../theme';
+import {
+  applyOpacity,
+  colors,
+  FLYER_ASPECT_RATIO,
+  motion,
+  radii,
+  spacing,
+} from '../../theme';
+import {Gradient} from '../native/Gradient';
 
 type SkeletonProps = Pick<ViewProps, 'style'> & {
   width?: DimensionValue;
   height?: DimensionValue;
   radius?: number;
 };
+
+const HIGHLIGHT_COLORS = [0, 0.07, 0].map(opacity =>
+  applyOpacity(colors.white, opacity),
+);
+
+/** The highlight's progress from 0 to 1; null when no highlight is drawn. */
+const SweepContext = createContext<SharedValue<number> | null>(null);
+
+function Highlight({progress}: {progress: SharedValue<number>}) {
+  const sweepStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: `${progress.get() * 200 - 100}%`}],
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, sweepStyle]}>
+      <Gradient
+        colors={HIGHLIGHT_COLORS}
+        angle={90}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
 
 /** One placeholder shape. Put shapes in a `SkeletonGroup`. */
 export function Skeleton({
@@ -28,33 +59,34 @@ export function Skeleton({
   radius = radii.badge,
   style,
 }: SkeletonProps) {
+  const progress = useContext(SweepContext);
   return (
-    <View
-      style={[styles.shape, {width, height, borderRadius: radius}, style]}
-    />
+    <View style={[styles.shape, {width, height, borderRadius: radius}, style]}>
+      {progress && <Highlight progress={progress} />}
+    </View>
   );
 }
 
-/** Pulses its shapes together and announces them as one loading indicator. */
-export function SkeletonGroup({style, ...viewProps}: ViewProps) {
-  const opacity = useSharedValue(1);
+/** Sweeps a highlight across its shapes and announces them as one loading indicator. */
+export function SkeletonGroup(viewProps: ViewProps) {
+  const progress = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (!isMotionReduced) {
-      opacity.set(withRepeat(withTiming(0.65, motion.skeletonLoop), -1, true));
+      progress.set(withRepeat(withTiming(1, motion.skeletonLoop), -1));
     }
-  }, [isMotionReduced, opacity]);
+  }, [isMotionReduced, progress]);
 
-  const pulseStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      accessibilityLabel="Loading"
-      {...viewProps}
-      style={[style, pulseStyle]}
-    />
+    <SweepContext value={isMotionReduced ? null : progress}>
+      <View
+        accessible
+        role="progressbar"
+        accessibilityLabel="Loading"
+        {...viewProps}
+      />
+    </SweepContext>
   );
 }
 
@@ -96,7 +128,7 @@ export function SkeletonRows({
 }
 
 const styles = StyleSheet.create({
-  shape: {backgroundColor: colors.surfaceRaised},
+  shape: {backgroundColor: colors.surfaceRaised, overflow: 'hidden'},
   rows: {paddingTop: spacing.md},
   row: {
     flexDirection: 'row',

@@ -4,11 +4,15 @@ import {SectionHeader} from './SectionHeader';
 type DateSeparatorProps = {nightDate: string; timeZone: string};
 
 export function DateSeparator({nightDate, timeZone}: DateSeparatorProps) {
-  // An event from an earlier night that is still running counts as tonight's.
-  const isTonight = nightDate <= getNightDate(useNow(), timeZone);
-  return isTonight ? (
-    <SectionHeader highlight="Tonight" title={formatNightDate(nightDate)} />
-  ) : (
-    <SectionHeader title={formatNightDate(nightDate, 'EEEE · d MMM')} />
+  const currentNightDate = getNightDate(useNow(), timeZone);
+  if (nightDate > currentNightDate) {
+    return <SectionHeader title={formatNightDate(nightDate, 'EEEE · d MMM')} />;
+  }
+  // An earlier night is listed only while one of its events is running.
+  return (
+    <SectionHeader
+      highlight={nightDate === currentNightDate ? 'Tonight' : 'Still on'}
+      title={formatNightDate(nightDate)}
+    />
   );
 }
