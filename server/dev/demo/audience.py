@@ -1,10 +1,10 @@
-"""Creates the demo follows and saves."""
+"""Creates the demo follows, saves and ticket clicks."""
 
 from collections.abc import Sequence
 from random import Random
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert
+from sqlalchemy import func, insert, select, update
 
 from dev.demo.accounts import FAN, get_user_id
 from dev.demo.catalog import Catalog
@@ -13,11 +13,13 @@ from dev.demo.schedule import get_event_id
 from setlight.accounts.models import User
 from setlight.brands.models import Brand
 from setlight.core.context import Context
+from setlight.events.models import Event, EventStatus
 from setlight.follows.models import BrandFollow, DjFollow
 from setlight.saved_events.models import SavedEvent
 
 _FOLLOWER_COUNT = 400
 _MIN_SAMPLE_SIZE = 12
+_MIN_TICKET_CLICK_COUNT = 7
 
 _FAN_DJ_NAMES = [
     "Madra Vey",
@@ -66,6 +68,16 @@ async def create_audience(
     await context.session.execute(
         insert(SavedEvent).values(saved_at=context.now),
         [{"user_id": user_id, "event_id": event_id} for user_id, event_id in saves],
+    )
+    await _set_ticket_click_counts(context)
+
+
+async def _set_ticket_click_counts(context: Context) -> None:
+    save_count = select(func.count()).where(SavedEvent.event_id == Event.id).scalar_subquery()
+    await context.session.execute(
+        update(Event)
+        .where(Event.status == EventStatus.PUBLISHED, Event.ticket_url.is_not(None))
+        .values(ticket_click_count=_MIN_TICKET_CLICK_COUNT + 2 * save_count)
     )
 
 

@@ -50,10 +50,12 @@ class CatalogEvent(BaseModel):
     brand: str
     genres: list[str]
     lineup: list[str]
+    # The DJs of a second room.
+    cellar_lineup: list[str] = []
     description: str
     # Null for an event without tickets.
     price: str | None
-    # The next occurrence starts at `start_hour`, local time, `day_offset` days from today.
+    # The next occurrence starts at `start_hour`, local time, `day_offset` nights from tonight.
     day_offset: int
     start_hour: int
     duration_hours: int
@@ -78,6 +80,8 @@ class Catalog(BaseModel):
     venues: list[CatalogVenue]
     events: list[CatalogEvent]
     clips: list[CatalogClip]
+    # Each uses the file of an entry in `clips`.
+    older_clips: list[CatalogClip]
     tracks: list[CatalogTrack]
 
 

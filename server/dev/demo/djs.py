@@ -1,15 +1,11 @@
-"""Creates the demo DJ pages with their tracks, mixes and clips."""
+"""Creates the demo DJ pages with their tracks and mixes."""
 
 from dataclasses import dataclass, field
-from datetime import timedelta
 from uuid import UUID
 
 from dev.demo.accounts import DJ, PROMOTER, get_user_id
 from dev.demo.catalog import Catalog, CatalogDj, get_genre_ids, upload_files
-from dev.demo.schedule import get_event_id
 from setlight.accounts.service import get_or_create_user
-from setlight.clips.schemas import ClipCreate
-from setlight.clips.service import create_clip
 from setlight.core.context import Context
 from setlight.djs.schemas import DjCreate, DjUpdate, OwnDjCreate
 from setlight.djs.service import create_own_dj, create_unlisted_dj, update_dj
@@ -20,7 +16,6 @@ from setlight.tracks.schemas import TrackCreate
 from setlight.tracks.service import add_track
 
 _MIX_TITLES = ["Closing set, recorded live", "Guest mix for Nachtfunk Radio"]
-_CLIP_INTERVAL = timedelta(hours=5)
 
 
 @dataclass
@@ -55,22 +50,6 @@ async def create_djs(context: Context, catalog: Catalog) -> DemoDjs:
         await _fill_page(context, djs, entry, photo_ids[path])
     await _add_tracks(context, catalog, djs)
     return djs
-
-
-async def post_clips(context: Context, catalog: Catalog, djs: DemoDjs) -> None:
-    """Post each clip from the last occurrence of its event, which must exist."""
-    media_ids = await upload_files(
-        context, MediaKind.CLIP, {entry.file: djs.owner_ids[entry.dj] for entry in catalog.clips}
-    )
-    for index, entry in enumerate(catalog.clips):
-        request = ClipCreate(
-            dj_id=djs.ids[entry.dj],
-            media_id=media_ids[entry.file],
-            event_id=get_event_id(entry.event, occurrence=-1),
-            caption=entry.caption,
-        )
-        clip = await create_clip(context, djs.owner_ids[entry.dj], request)
-        clip.posted_at -= _CLIP_INTERVAL * (index + 1)
 
 
 async def _fill_page(context: Context, djs: DemoDjs, entry: CatalogDj, photo_id: UUID) -> None:

@@ -29,7 +29,8 @@ _EVENT_WITH_MISSPELLED_DJ = ("Null Signal", -2)
 _MISSPELLED_LINEUP = ["Oku Lindquist", "Madra Vey"]
 # Later occurrences have no set times yet.
 _LAST_OCCURRENCE_WITH_SET_TIMES = 0
-# Before every clip, so that a feed starts with clips.
+_CELLAR_OPENING_DELAY = timedelta(minutes=30)
+# Before the recent clips, so that a feed starts with clips.
 _PUBLICATION_AGE = timedelta(days=3)
 
 
@@ -104,16 +105,30 @@ async def _create_venues(context: Context, catalog: Catalog) -> dict[str, Venue]
 def _build_lineup(
     entry: CatalogEvent, occurrence: int, starts_at: datetime, dj_ids: dict[str, UUID]
 ) -> list[SlotInput]:
-    """The catalog lists the headliner first. The headliner plays last, until the end."""
     is_misspelled = (entry.title, occurrence) == _EVENT_WITH_MISSPELLED_DJ
     names = _MISSPELLED_LINEUP if is_misspelled else entry.lineup
+    main_dj_ids = [dj_ids[name] for name in names]
+    cellar_dj_ids = [dj_ids[name] for name in entry.cellar_lineup]
     if occurrence > _LAST_OCCURRENCE_WITH_SET_TIMES:
-        return [SlotInput(dj_id=dj_ids[name]) for name in names]
+        return [SlotInput(dj_id=dj_id) for dj_id in main_dj_ids + cellar_dj_ids]
 
-    set_duration = timedelta(hours=entry.duration_hours // len(names))
-    set_starts = [starts_at + set_duration * index for index in range(len(names))]
-    set_ends = [*set_starts[1:], starts_at + timedelta(hours=entry.duration_hours)]
+    ends_at = starts_at + timedelta(hours=entry.duration_hours)
+    if not cellar_dj_ids:
+        return _build_sets(main_dj_ids, starts_at, ends_at, room=None)
     return [
-        SlotInput(dj_id=dj_ids[name], set_start=set_start, set_end=set_end)
-        for name, set_start, set_end in zip(reversed(names), set_starts, set_ends, strict=True)
+        *_build_sets(main_dj_ids, starts_at, ends_at, room="Main Hall"),
+        *_build_sets(cellar_dj_ids, starts_at + _CELLAR_OPENING_DELAY, ends_at, room="Cellar"),
+    ]
+
+
+def _build_sets(
+    dj_ids: list[UUID], starts_at: datetime, ends_at: datetime, room: str | None
+) -> list[SlotInput]:
+    """The first of `dj_ids` is the headliner, who plays last, until `ends_at`."""
+    set_duration = timedelta(hours=(ends_at - starts_at) // timedelta(hours=len(dj_ids)))
+    set_starts = [starts_at + set_duration * index for index in range(len(dj_ids))]
+    set_ends = [*set_starts[1:], ends_at]
+    return [
+        SlotInput(dj_id=dj_id, set_start=set_start, set_end=set_end, room=room)
+        for dj_id, set_start, set_end in zip(reversed(dj_ids), set_starts, set_ends, strict=True)
     ]

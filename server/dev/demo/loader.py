@@ -9,7 +9,8 @@ from dev.demo.accounts import DEMO_ACCOUNTS, create_demo_user
 from dev.demo.activity import create_event_activity, create_moderation_queue
 from dev.demo.audience import create_audience
 from dev.demo.catalog import Catalog, read_catalog
-from dev.demo.djs import DemoDjs, create_djs, post_clips
+from dev.demo.clips import insert_older_clips, post_clips
+from dev.demo.djs import DemoDjs, create_djs
 from dev.demo.events import create_brands, create_events
 from dev.demo.schedule import advance_events, list_event_ids
 from setlight.celery_app import TASKS
@@ -31,10 +32,12 @@ async def load_demo_data(resources: Resources) -> None:
             await advance_events(context, catalog)
             return
         djs = await _create_rows(context, catalog)
+        clip_media_ids = await post_clips(context, catalog, djs)
     await _run_pending_tasks(resources)
-    # Only a live clip can be reported, so this follows the transcoding.
+    # Both steps need transcoded clips.
     async with open_context(resources) as context:
         await create_moderation_queue(context, djs)
+        await insert_older_clips(context, catalog, djs, clip_media_ids)
 
 
 async def _create_rows(context: Context, catalog: Catalog) -> DemoDjs:
@@ -46,7 +49,6 @@ async def _create_rows(context: Context, catalog: Catalog) -> DemoDjs:
     # Announcing every event would bury each account in notifications.
     await context.session.execute(delete(PendingTask))
 
-    await post_clips(context, catalog, djs)
     await create_audience(context, catalog, djs, brands)
     await create_event_activity(context, djs, brands)
     return djs

@@ -1,6 +1,6 @@
-"""The dates of the demo events, which are relative to today in each venue's city."""
+"""The dates of the demo events, which are relative to tonight in each venue's city."""
 
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, datetime, time, timedelta
 from uuid import NAMESPACE_URL, UUID, uuid5
 from zoneinfo import ZoneInfo
 
@@ -10,12 +10,12 @@ from sqlalchemy.orm import joinedload, selectinload
 from dev.demo.catalog import Catalog, CatalogEvent
 from setlight.core.context import Context
 from setlight.events.models import Event
+from setlight.events.nights import get_night_date
 from setlight.events.wall_clock import WallClockShift
 from setlight.lineups.service import move_set_times
 from setlight.venues.models import Venue
 
-# Occurrence 0 is the next one. With a `day_offset` of 9, occurrence -1 began yesterday, so each
-# city has an event in progress between midnight and 06:00.
+# Occurrence 0 is tonight's or the next one.
 OCCURRENCES = range(-2, 3)
 _REPEAT_INTERVAL_DAYS = 10
 
@@ -34,12 +34,12 @@ def list_event_ids(catalog: Catalog) -> list[UUID]:
 
 def get_start_time(entry: CatalogEvent, occurrence: int, now: datetime, time_zone: str) -> datetime:
     day_count = entry.day_offset + occurrence * _REPEAT_INTERVAL_DAYS
-    start_date = _get_local_date(now, time_zone) + timedelta(days=day_count)
+    start_date = get_night_date(now, time_zone) + timedelta(days=day_count)
     return datetime.combine(start_date, time(entry.start_hour), ZoneInfo(time_zone)).astimezone(UTC)
 
 
 async def advance_events(context: Context, catalog: Catalog) -> None:
-    """Move each demo event by the days since its `created_at`, without notifying anyone."""
+    """Move each demo event by the nights since its `created_at`, without notifying anyone."""
     events = await context.session.scalars(
         select(Event)
         .where(Event.id.in_(list_event_ids(catalog)))
@@ -47,16 +47,12 @@ async def advance_events(context: Context, catalog: Catalog) -> None:
     )
     for event in events:
         time_zone = event.venue.city.tz
-        today = _get_local_date(context.now, time_zone)
+        tonight = get_night_date(context.now, time_zone)
         shift = WallClockShift(
-            time_zone, time_zone, today - _get_local_date(event.created_at, time_zone)
+            time_zone, time_zone, tonight - get_night_date(event.created_at, time_zone)
         )
         event.set_schedule(
             event.venue, shift.move_instant(event.starts_at), shift.move_instant(event.ends_at)
         )
         move_set_times(event, shift)
         event.created_at = context.now
-
-
-def _get_local_date(instant: datetime, time_zone: str) -> date:
-    return instant.astimezone(ZoneInfo(time_zone)).date()
