@@ -1,8 +1,9 @@
 import type {Page} from '@playwright/test';
 import {subMinutes} from 'date-fns';
-import {times} from 'lodash';
 
+import type {EventCard} from '../../src/api/generated';
 import {expect, test} from '../support/fixtures';
+import {createLongEvent, LONG_DJ_NAME} from '../support/longContent';
 import {captureScreen} from '../support/screenshots';
 
 async function openTab(page: Page, name: string) {
@@ -53,6 +54,57 @@ test('events and saved without content', async ({page, phone, server}) => {
   await captureScreen(page, 'saved/empty');
 });
 
+test('events and saved that do not load', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  const listPaths = /^\/(events|saved)$/;
+  async function captureTabs(state: string, text: string) {
+    for (const tabName of ['Events', 'Saved']) {
+      await openTab(page, tabName);
+      await expect(page.getByText(text).last()).toBeVisible();
+      await captureScreen(page, `${tabName.toLowerCase()}/${state}`);
+    }
+  }
+
+  const releaseRequests = await phone.holdRequests('/saved');
+  await phone.launch({account});
+  await openTab(page, 'Saved');
+  await captureScreen(page, 'saved/loading');
+  await releaseRequests();
+
+  await phone.failRequests(listPaths);
+  await phone.launch({account});
+  await captureTabs('error', 'Try again');
+
+  await phone.setAirplaneMode(true);
+  await phone.restart();
+  await captureTabs('offline-uncached', 'You’re offline');
+});
+
+test('events and saved with long names and no artwork', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.getDemoAccount('fan');
+  const {items} = await account.api.get('/saved?period=upcoming');
+  await phone.stubRequests(/^\/(events|saved)$/, {
+    items: items.map((event: EventCard) => ({
+      ...createLongEvent(event),
+      reason: {kind: 'followedDj', name: LONG_DJ_NAME},
+    })),
+  });
+  await phone.launch({account});
+  await openTab(page, 'Events');
+  await expect(page.getByTestId('event-row').first()).toBeVisible();
+  await captureScreen(page, 'events/long');
+
+  await phone.setAirplaneMode(true);
+  await captureScreen(page, 'events/offline');
+
+  await openTab(page, 'Saved');
+  await captureScreen(page, 'saved/long-offline');
+});
+
 test('event detail', async ({page, phone, server}) => {
   const eventId = await server.getDemoId('events', 'Hollow Frequencies');
   await phone.launch({
@@ -78,6 +130,9 @@ test('event detail', async ({page, phone, server}) => {
   await phone.restart(`setlight://events/${cancelledId}`);
   await expect(page.getByText('This event is cancelled')).toBeVisible();
   await captureScreen(page, 'event/cancelled');
+
+  await phone.setAirplaneMode(true);
+  await captureScreen(page, 'event/offline');
 });
 
 test('event detail with long names, no artwork and 40 DJs', async ({
@@ -89,19 +144,8 @@ test('event detail with long names, no artwork and 40 DJs', async ({
   const eventId = await server.getDemoId('events', 'Hollow Frequencies');
   const event = await account.api.get(`/events/${eventId}`);
   await phone.stubRequests(`/events/${eventId}`, {
-    ...event,
-    title: 'The Tenth Anniversary Weekender of Subterranean Frequencies',
-    flyerUrl: null,
-    flyerThumbUrl: null,
+    ...createLongEvent(event),
     ticketUrl: null,
-    lineup: times(40, index => ({
-      ...event.lineup[0],
-      id: `slot-${index}`,
-      djId: `dj-${index}`,
-      name: `Wolfgang Schlegelsteinhausen Soundsystem ${index + 1}`,
-      photoThumbUrl: null,
-      b2bGroup: index < 2 ? 1 : null,
-    })),
   });
   await phone.launch({account, link: `setlight://events/${eventId}`});
   await expect(
@@ -128,4 +172,9 @@ test('event detail without content', async ({page, phone, server}) => {
   await phone.restart(`setlight://events/${eventId}`);
   await expect(page.getByText('This event isn’t listed')).toBeVisible();
   await captureScreen(page, 'event/not-found');
+
+  await phone.failRequests(`/events/${eventId}`);
+  await phone.restart(`setlight://events/${eventId}`);
+  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await captureScreen(page, 'event/error');
 });

@@ -1,4 +1,5 @@
 import {expect, test} from '../support/fixtures';
+import {createLongEvent, LONG_DJ_NAME} from '../support/longContent';
 import {captureScreen} from '../support/screenshots';
 
 test('feed with clips', async ({page, phone, server}) => {
@@ -16,6 +17,32 @@ test('feed with Reduce Motion', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('fan')});
   await expect(page.getByRole('button', {name: 'Play clip'})).toBeVisible();
   await captureScreen(page, 'feed/paused');
+});
+
+test('feed with long names and a clip that fails', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.getDemoAccount('fan');
+  const [item] = (await account.api.get('/feed')).items;
+  await phone.stubRequests('/feed', {
+    items: [
+      {
+        ...item,
+        dj: {...item.dj, name: LONG_DJ_NAME, photoThumbUrl: null},
+        clip: {
+          ...item.clip,
+          caption: 'Last record, nobody went home. '.repeat(6),
+          videoUrl: item.clip.posterUrl,
+        },
+        upcomingEvent: createLongEvent(item.upcomingEvent),
+      },
+    ],
+  });
+  await phone.launch({account});
+  await expect(page.getByRole('button', {name: /Try again/})).toBeVisible();
+  await captureScreen(page, 'feed/long-failed');
 });
 
 test('feed with a flyer page', async ({page, phone, server}) => {

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
+import {LONG_DJ_NAME} from '../support/longContent';
 import {captureScreen} from '../support/screenshots';
 
 async function scrollDown(page: Page, distance: number) {
@@ -47,7 +48,7 @@ test('DJ profile states', async ({page, phone, server}) => {
 
   const variants = {
     'long-pending': {
-      name: 'Wolfgang Schlegelsteinhausen Soundsystem',
+      name: LONG_DJ_NAME,
       photoUrl: null,
       bio: 'Selector of slow, strange and heavy records. '.repeat(8),
       myPendingClaimId: crypto.randomUUID(),
@@ -107,4 +108,21 @@ test('brand, lineup player and venue', async ({page, phone, server}) => {
   await phone.setAirplaneMode(false);
   await getButton(page, 'Back').click();
   await captureScreen(page, 'player/feed');
+});
+
+test('brand with a long name and no events', async ({page, phone, server}) => {
+  const account = await server.createAccount({roles: ['promoter']});
+  const brand = await account.api.post('/brands', {
+    name: 'Gesellschaft für Unterirdische Klangforschung',
+    kind: 'collective',
+  });
+  const link = `setlight://brands/${brand.id}`;
+  await phone.launch({account, link});
+  await expect(page.getByText('Nothing coming up')).toBeVisible();
+  await captureScreen(page, 'brand/long-empty');
+
+  await phone.failRequests(`/brands/${brand.id}`);
+  await phone.launch({account, link});
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'brand/error');
 });
