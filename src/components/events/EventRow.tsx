@@ -2,19 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {EventCard} from '../../api/generated';
-import {useSelectedCity} from '../../offline/preferences';
 import {spacing} from '../../theme';
-import {joinDetails, useNow} from '../../utils';
 import {AppText} from '../basics/AppText';
 import {Badge} from '../basics/Badge';
 import {Touchable} from '../basics/Touchable';
 import {EventFlyer} from './EventFlyer';
-import {
-  formatEventNight,
-  formatEventTime,
-  formatEventVenue,
-  isEventTonight,
-} from './eventText';
+import {NightAndVenue} from './NightAndVenue';
 import {ReasonLine, type Reason} from './ReasonLine';
 import {SaveButton} from './SaveButton';
 
@@ -73,24 +66,6 @@ export function EventRow({
       </Touchable>
       {trailing}
     </View>
-  );
-}
-
-function NightAndVenue({event}: {event: EventCard}) {
-  const now = useNow();
-  const venue = formatEventVenue(event, useSelectedCity().city?.id);
-  if (!isEventTonight(event, now)) {
-    return joinDetails(formatEventNight(event, now), venue);
-  }
-  return (
-    <>
-      <AppText variant="caption" color="secondaryAccentText">
-        {event.isStartTimeKnown
-          ? `Tonight, ${formatEventTime(event)}`
-          : 'Tonight'}
-      </AppText>
-      {` · ${venue}`}
-    </>
   );
 }
 

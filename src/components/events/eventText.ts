@@ -28,6 +28,30 @@ export function isEventTonight(event: EventCard, now: Instant): boolean {
   );
 }
 
+/** Undefined unless `isEventTonight`. */
+export function getTonightLabel(
+  event: EventCard,
+  now: Instant,
+): 'On now' | 'Tonight' | undefined {
+  if (!isEventTonight(event, now)) {
+    return undefined;
+  }
+  return event.isStartTimeKnown && hasEventStarted(event, now)
+    ? 'On now'
+    : 'Tonight';
+}
+
+/** "Tonight, 23:00" or "On now". Undefined unless `isEventTonight`. */
+export function formatTonightStart(
+  event: EventCard,
+  now: Instant,
+): string | undefined {
+  const label = getTonightLabel(event, now);
+  return label === 'Tonight' && event.isStartTimeKnown
+    ? `${label}, ${formatEventTime(event)}`
+    : label;
+}
+
 /** "23:00" */
 export function formatEventTime(event: EventCard): string {
   return event.isStartTimeKnown

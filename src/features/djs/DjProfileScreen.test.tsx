@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
+  buildCardSlot,
   buildDjSummary,
   buildEventCard,
   buildPage,
@@ -163,4 +164,21 @@ test.each([
   await renderProfile({}, {'GET /djs/:id': response});
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('tonight’s gig in another city shows that city and the local set time', async () => {
+  const event = buildEventCard({
+    timeZone: 'Europe/London',
+    venue: {...buildEventCard().venue, cityId: 'london', cityName: 'London'},
+    lineup: [buildCardSlot({djId: DJ.id, setStart: '2027-01-15T23:30:00Z'})],
+  });
+
+  await renderProfile(
+    {upcomingEventCount: 1},
+    {'GET /djs/:id/events': buildPage([event])},
+  );
+
+  expect(
+    await screen.findByText('Tonight, 23:30 · Kesselwerk, London'),
+  ).toBeOnTheScreen();
 });

@@ -53,6 +53,12 @@ async function layOutPager() {
   });
 }
 
+function scrollToPage(index: number) {
+  return fireEvent.scroll(screen.getByTestId('feed-list'), {
+    nativeEvent: {contentOffset: {x: 0, y: index * PAGE_HEIGHT}},
+  });
+}
+
 function buildLibrary(followedDjIds: string[]) {
   return {followedDjIds, followedBrandIds: [], savedEventIds: []};
 }
@@ -112,13 +118,46 @@ test('a failed feed loads after a retry', async () => {
 test('only the visible clip has a player', async () => {
   await renderFeed(['a', 'b', 'c'].map(id => buildFeedItem(id)));
 
-  await fireEvent.scroll(screen.getByTestId('feed-list'), {
-    nativeEvent: {contentOffset: {x: 0, y: PAGE_HEIGHT}},
-  });
+  await scrollToPage(1);
 
   expect(queryVideos().map(video => video.props.uri)).toEqual([
     'https://media.example.com/b.mp4',
   ]);
+});
+
+test('the visible clip stays when a refetch adds a newer one', async () => {
+  const items = ['a', 'b'].map(id => buildFeedItem(id));
+  const {api} = await renderFeed(items);
+  await scrollToPage(1);
+  api.setRoutes({'GET /feed': buildPage([buildFeedItem('new'), ...items])});
+  const list = screen.getByTestId('feed-list');
+
+  await act(() => list.props.refreshControl.props.onRefresh());
+
+  await waitFor(() =>
+    expect(
+      screen.getAllByTestId('feed-page', {includeHiddenElements: true}),
+    ).toHaveLength(3),
+  );
+  expect(queryVideos()[0]).toHaveProp('uri', 'https://media.example.com/b.mp4');
+});
+
+test('the next swipe requests a failed page again', async () => {
+  const {api} = await renderScreen(FeedScreen, {
+    routes: {
+      'GET /feed': ({query}) =>
+        query.cursor
+          ? respondWithError(429)
+          : buildPage([buildFeedItem('a'), buildFeedItem('b')], 'next'),
+      'GET /me/library': buildLibrary([DJ.id]),
+    },
+  });
+  await layOutPager();
+  await waitFor(() => expect(api.listRequests('GET /feed')).toHaveLength(2));
+
+  await scrollToPage(1);
+
+  await waitFor(() => expect(api.listRequests('GET /feed')).toHaveLength(3));
 });
 
 test('a clip autoplays muted', async () => {

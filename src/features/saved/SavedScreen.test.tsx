@@ -5,6 +5,7 @@ import {
   buildPage,
   failToConnect,
   renderScreen,
+  respondWithError,
 } from '../../../dev/testing';
 import type {EventCard} from '../../api/generated';
 import {SaveButton} from '../../components/events/SaveButton';
@@ -80,6 +81,26 @@ test('past events are collapsed until opened', async () => {
   await fireEvent.press(toggle);
 
   expect(await screen.findByText('19 Dec 2026 · Kesselwerk')).toBeOnTheScreen();
+});
+
+test('a failure to load the upcoming events shows although the past ones loaded', async () => {
+  await renderScreen(SavedScreen, {
+    routes: {
+      'GET /saved': ({query}) =>
+        query.period === 'past'
+          ? buildPage([PAST_EVENT])
+          : respondWithError(429),
+      'GET /me/library': {
+        followedDjIds: [],
+        followedBrandIds: [],
+        savedEventIds: [PAST_EVENT.id],
+      },
+    },
+  });
+
+  await screen.findByRole('button', {name: 'Try again'});
+
+  expect(screen.queryByText('No nights lined up')).toBeNull();
 });
 
 test('a cancelled event stays, with a label', async () => {

@@ -37,7 +37,8 @@ export function SavedScreen() {
 
   const entries = buildSavedEntries({
     upcomingEvents: upcomingQuery.events,
-    pastEvents: pastQuery.items,
+    // Past events alone would render as having nothing upcoming.
+    pastEvents: upcomingQuery.data ? pastQuery.items : [],
     isPastExpanded,
     now,
   });
@@ -98,7 +99,7 @@ export function SavedScreen() {
           overline={formatNightsAhead(upcomingQuery.events)}
         />
       }>
-      {entries.length > 0 && (
+      {(upcomingQuery.data || entries.length > 0) && (
         <OfflineBanner query={upcomingQuery} style={styles.banner} />
       )}
       <PagedList

@@ -1,4 +1,5 @@
 import differenceBy from 'lodash/differenceBy';
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 import type {EventCard} from '../../api/generated';
@@ -33,10 +34,12 @@ export function buildSavedEntries({
   const endedEvents = differenceBy(pastEvents, upcomingEvents, 'id');
   const entries: SavedEntry[] = [];
 
-  if (tonightEvents.length > 0) {
+  // After 06:00, an event of the previous night can still be running.
+  for (const events of Object.values(groupBy(tonightEvents, 'nightDate'))) {
+    const [event] = events;
     entries.push(
-      {type: 'tonightHeader', key: 'tonightHeader', event: tonightEvents[0]},
-      ...createEventEntries('tonight', tonightEvents),
+      {type: 'tonightHeader', key: event.nightDate, event},
+      ...createEventEntries('tonight', events),
     );
   }
   if (laterEvents.length > 0) {

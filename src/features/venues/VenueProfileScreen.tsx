@@ -10,12 +10,6 @@ import {
   SectionHeader,
   SkeletonRows,
 } from '../../components';
-import {EventRow} from '../../components/events/EventRow';
-import {
-  formatEventNight,
-  formatEventTime,
-  isEventTonight,
-} from '../../components/events/eventText';
 import {useDevicePosition} from '../../components/location/useDevicePosition';
 import {ProfileList} from '../../components/profiles/ProfileList';
 import {ProfileLoader} from '../../components/profiles/ProfileLoader';
@@ -31,9 +25,9 @@ import {
   formatDistance,
   getDistanceKm,
   joinDetails,
-  useNow,
   type RootScreenProps,
 } from '../../utils';
+import {VenueEventRow} from './components/VenueEventRow';
 
 const MAP_HEIGHT = 300;
 const GRADIENT_HEIGHT = 210;
@@ -57,7 +51,6 @@ function VenueProfileContent({venue}: {venue: VenueDetail}) {
   const eventsQuery = useVenueEvents(venue);
   const openDirections = useOpenDirections();
   const {position} = useDevicePosition();
-  const now = useNow();
   const coordinates = getVenueCoordinates(venue);
 
   return (
@@ -77,30 +70,7 @@ function VenueProfileContent({venue}: {venue: VenueDetail}) {
       query={eventsQuery}
       items={eventsQuery.items}
       keyExtractor={event => event.id}
-      renderItem={({item: event}) => (
-        <EventRow
-          event={event}
-          detail={
-            <AppText
-              variant="caption"
-              color={
-                isEventTonight(event, now)
-                  ? 'secondaryAccentText'
-                  : 'textSecondary'
-              }>
-              {joinDetails(
-                isEventTonight(event, now)
-                  ? 'Tonight'
-                  : formatEventNight(event, now),
-                formatEventTime(event),
-              )}
-            </AppText>
-          }>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {event.lineup.map(slot => slot.name).join(', ')}
-          </AppText>
-        </EventRow>
-      )}
+      renderItem={({item: event}) => <VenueEventRow event={event} />}
       skeleton={<SkeletonRows count={3} artwork="flyer" />}
       empty={
         <EmptyState

@@ -13,7 +13,7 @@ import {EventFlyer} from '../../../components/events/EventFlyer';
 import {
   formatEventNight,
   formatEventVenue,
-  isEventTonight,
+  getTonightLabel,
 } from '../../../components/events/eventText';
 import {useColumnWidth} from '../../../components/profiles/useColumnWidth';
 import {useSelectedCity} from '../../../offline/preferences';
@@ -54,7 +54,7 @@ function FlyerTile({event}: {event: EventCard}) {
   const width = useColumnWidth(FLYER_COLUMN_COUNT, COLUMN_GAP);
   const {city} = useSelectedCity();
   const now = useNow();
-  const isTonight = isEventTonight(event, now);
+  const tonightLabel = getTonightLabel(event, now);
 
   return (
     <Touchable
@@ -63,9 +63,9 @@ function FlyerTile({event}: {event: EventCard}) {
       <EventFlyer event={event} width={width} radius={radii.tile} />
       <AppText
         variant="overline"
-        color={isTonight ? 'secondaryAccentText' : 'textSecondary'}
+        color={tonightLabel ? 'secondaryAccentText' : 'textSecondary'}
         style={styles.date}>
-        {isTonight ? 'Tonight' : formatEventNight(event, now)}
+        {tonightLabel ?? formatEventNight(event, now)}
       </AppText>
       <AppText variant="buttonMedium" numberOfLines={2}>
         {event.title}

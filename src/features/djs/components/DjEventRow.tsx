@@ -1,11 +1,8 @@
 import type {EventCard} from '../../../api/generated';
-import {AppText} from '../../../components';
 import {EventRow} from '../../../components/events/EventRow';
-import {
-  hasEventEnded,
-  isEventTonight,
-} from '../../../components/events/eventText';
-import {formatTime, useNow} from '../../../utils';
+import {hasEventEnded} from '../../../components/events/eventText';
+import {NightAndVenue} from '../../../components/events/NightAndVenue';
+import {useNow} from '../../../utils';
 
 /** For tonight's event, it shows the DJ's set time in place of the start time. */
 export function DjEventRow({djId, event}: {djId: string; event: EventCard}) {
@@ -15,16 +12,7 @@ export function DjEventRow({djId, event}: {djId: string; event: EventCard}) {
     <EventRow
       event={event}
       size="medium"
-      detail={
-        setStart && isEventTonight(event, now) ? (
-          <>
-            <AppText variant="caption" color="secondaryAccentText">
-              {`Tonight, ${formatTime(setStart, event.timeZone)}`}
-            </AppText>
-            {` · ${event.venue.name}`}
-          </>
-        ) : undefined
-      }
+      detail={<NightAndVenue event={event} setStart={setStart} />}
       trailing={hasEventEnded(event, now) ? null : undefined}
     />
   );

@@ -10,9 +10,8 @@ import {
   Touchable,
 } from '../../../components';
 import {
+  getTonightLabel,
   hasEventEnded,
-  hasEventStarted,
-  isEventTonight,
 } from '../../../components/events/eventText';
 import {SyncBadge} from '../../../components/events/SyncBadge';
 import {fonts, getHitSlop, spacing} from '../../../theme';
@@ -26,6 +25,7 @@ type EventSummaryProps = {event: EventCard; detail: EventDetail | undefined};
 export function EventSummary({event, detail}: EventSummaryProps) {
   const now = useNow();
   const genreNames = useGenreNames(event.genreIds);
+  const tonightLabel = getTonightLabel(event, now);
 
   return (
     <View style={styles.summary}>
@@ -54,12 +54,8 @@ export function EventSummary({event, detail}: EventSummaryProps) {
         {event.title}
       </AppText>
       <View style={styles.badges}>
-        {isEventTonight(event, now) && (
-          <Badge
-            tone="tonight"
-            icon="clock-outline"
-            label={hasEventStarted(event, now) ? 'On now' : 'Tonight'}
-          />
+        {tonightLabel && (
+          <Badge tone="tonight" icon="clock-outline" label={tonightLabel} />
         )}
         {hasEventEnded(event, now) && <Badge tone="neutral" label="Ended" />}
         {genreNames.map(name => (

@@ -1,6 +1,5 @@
 import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import clamp from 'lodash/clamp';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -11,8 +10,12 @@ import {useClipMute} from '../../../components/player/useClipMute';
 import {useIsInForeground} from '../../../offline/connectivity';
 import {useDataSaver} from '../../../offline/preferences';
 import {sizes} from '../../../theme';
+import {useActivePage} from '../useActivePage';
 import {ClipPage} from './ClipPage';
 import {FlyerPage} from './FlyerPage';
+
+/** The number of remaining items at which the next ones are requested. */
+const LOAD_MORE_THRESHOLD = 4;
 
 type FeedPagerProps = {
   query: PagedQueryState;
@@ -31,7 +34,6 @@ export function FeedPager({
 }: FeedPagerProps) {
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const [pageHeight, setPageHeight] = useState(0);
-  const [scrolledIndex, setScrolledIndex] = useState(initialIndex);
   const [isMuted, setIsMuted] = useClipMute();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -40,19 +42,21 @@ export function FeedPager({
   const {isDataSaverOn} = useDataSaver();
   useScrollToTop(listRef);
 
-  const activeIndex = clamp(scrolledIndex, 0, items.length - 1);
+  const {activeIndex, setScrolledIndex} = useActivePage({
+    items,
+    initialIndex,
+    pageHeight,
+    listRef,
+  });
   const nextPosterUrl = getPosterUrl(items[activeIndex + 1]);
 
-  // The mini-player changes `pageHeight` when it opens and when it closes.
-  const alignActivePage = useEffectEvent((height: number) =>
-    listRef.current?.scrollToOffset({
-      offset: activeIndex * height,
-      animated: false,
-    }),
-  );
+  // Unlike `onEndReached`, this retries a failed request at the next swipe.
+  const loadMore = useEffectEvent(() => query.loadMore?.());
   useEffect(() => {
-    alignActivePage(pageHeight);
-  }, [pageHeight]);
+    if (items.length - activeIndex <= LOAD_MORE_THRESHOLD) {
+      loadMore();
+    }
+  }, [activeIndex, items.length]);
 
   useEffect(() => {
     if (nextPosterUrl) {
@@ -111,8 +115,6 @@ export function FeedPager({
               Math.round(nativeEvent.contentOffset.y / pageHeight),
             )
           }
-          onEndReached={query.loadMore}
-          onEndReachedThreshold={2}
           refreshControl={
             <PullToRefresh
               onRefresh={query.refetch}

@@ -7,8 +7,8 @@ import {EventFlyer} from '../../../components/events/EventFlyer';
 import {
   formatEventStart,
   formatEventVenue,
+  getTonightLabel,
   hasEventEnded,
-  isEventTonight,
 } from '../../../components/events/eventText';
 import {LineupAvatars} from '../../../components/events/LineupAvatars';
 import {SaveButton} from '../../../components/events/SaveButton';
@@ -26,7 +26,7 @@ export const UpcomingEventCard = memo(function UpcomingEventCardContent({
   const now = useNow();
   const {city} = useSelectedCity();
   const isNarrow = useWindowDimensions().width < 380;
-  const isTonight = isEventTonight(event, now);
+  const tonightLabel = getTonightLabel(event, now);
   const openEvent = (section?: 'lineup') =>
     navigation.navigate('EventDetail', {eventId: event.id, section});
 
@@ -43,8 +43,8 @@ export const UpcomingEventCard = memo(function UpcomingEventCardContent({
         <Touchable onPress={() => openEvent()} style={styles.text}>
           <AppText
             variant="overline"
-            color={isTonight ? 'secondaryAccentText' : 'accentText'}>
-            {joinDetails('Next gig', isTonight && 'Tonight')}
+            color={tonightLabel ? 'secondaryAccentText' : 'accentText'}>
+            {joinDetails('Next gig', tonightLabel)}
           </AppText>
           <AppText variant="heading" numberOfLines={1}>
             {event.title}
