@@ -1,10 +1,11 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Response
 from fastapi.responses import HTMLResponse
 
 from setlight.accounts import apple_sign_in, email_sign_in, email_verification, service, sessions
-from setlight.accounts.authentication import BearerToken, ClientAddress, CurrentUser
+from setlight.accounts.authentication import BearerToken, ClientAddress, CurrentUser, CurrentUserId
+from setlight.accounts.me import build_me, fetch_me
 from setlight.accounts.models import User, VerificationPurpose
 from setlight.accounts.schemas import (
     AppleSignIn,
@@ -64,15 +65,15 @@ async def sign_out(context: RequestContext, token: BearerToken) -> None:
     await sessions.revoke_session(context, token)
 
 
-@router.get("/me")
-async def get_me(context: RequestContext, user: CurrentUser) -> Me:
-    return await service.build_me(context, user)
+@router.get("/me", response_model=Me)
+async def get_me(context: RequestContext, user_id: CurrentUserId) -> Response:
+    return await fetch_me(context, user_id)
 
 
 @router.patch("/me")
 async def update_me(context: RequestContext, user: CurrentUser, body: MeUpdate) -> Me:
     await service.update_user(context, user, body)
-    return await service.build_me(context, user)
+    return await build_me(context, user)
 
 
 @router.api_route("/sign-in", methods=["GET", "HEAD"], include_in_schema=False)
@@ -94,4 +95,4 @@ async def _start_session(context: Context, user: User) -> SessionCreated:
             "account_suspended",
         )
     token = sessions.create_session(context, user)
-    return SessionCreated(token=token, user=await service.build_me(context, user))
+    return SessionCreated(token=token, user=await build_me(context, user))

@@ -1,4 +1,4 @@
-"""Creation, reading and editing of accounts."""
+"""Creation and editing of accounts."""
 
 import re
 
@@ -6,11 +6,10 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from setlight.accounts.models import Role, User
-from setlight.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, Me, MeUpdate, Position
+from setlight.accounts.schemas import MAX_DISPLAY_NAME_LENGTH, MeUpdate, Position
 from setlight.cities.models import City
 from setlight.core.context import Context
 from setlight.core.errors import ForbiddenError, InvalidFieldError
-from setlight.djs.models import Dj
 from setlight.genres.service import validate_genre_ids
 
 DEFAULT_DISPLAY_NAME = "Setlight fan"
@@ -49,23 +48,6 @@ def derive_display_name(email: str) -> str:
     """Return an initial display name: "lena.kraus+clubs@example.com" gives "Lena Kraus"."""
     local_part = re.split(r"[+@]", email)[0]
     return " ".join(re.findall(r"[^\W\d_]+", local_part)).title() or DEFAULT_DISPLAY_NAME
-
-
-async def build_me(context: Context, user: User) -> Me:
-    home_city = await context.session.get(City, user.home_city_id) if user.home_city_id else None
-    return Me.model_validate(
-        {
-            "id": user.id,
-            "email": user.email,
-            "display_name": user.display_name,
-            "roles": user.roles,
-            "genre_ids": user.genre_ids,
-            "home_city_id": user.home_city_id,
-            "home_city": home_city,
-            "is_onboarded": user.onboarded_at is not None,
-            "dj_id": await context.session.scalar(select(Dj.id).where(Dj.claimed_by == user.id)),
-        }
-    )
 
 
 async def update_user(context: Context, user: User, update: MeUpdate) -> None:

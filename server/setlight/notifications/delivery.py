@@ -86,12 +86,14 @@ async def deliver_notification(
         messages[user_id] = PushMessage(topic=policy.topic, notification=notification)
         if policy.is_emailed:
             context.task_queue.enqueue("send_notification_email", notification_id=notification_id)
-    _push_after_commit(context, messages)
+    # A lost push loses nothing: the app refetches whenever its socket reconnects.
+    context.run_after_commit(lambda: context.dependencies.push_gateway.send_batch(messages))
 
 
 def send_invalidation(context: Context, user_id: UUID | None, topic: Topic) -> None:
     if user_id is not None:
-        _push_after_commit(context, {user_id: PushMessage(topic=topic)})
+        message = PushMessage(topic=topic)
+        context.run_after_commit(lambda: context.dependencies.push_gateway.send(user_id, message))
 
 
 async def _insert_notifications(
@@ -130,13 +132,3 @@ def _build_push_notification(
         event_id=content.event_id,
         claim_id=content.claim_id,
     )
-
-
-def _push_after_commit(context: Context, messages: dict[UUID, PushMessage]) -> None:
-    """A lost push loses nothing: the app refetches whenever its socket reconnects."""
-
-    async def push_messages() -> None:
-        for user_id, message in messages.items():
-            await context.dependencies.push_gateway.send(user_id, message)
-
-    context.run_after_commit(push_messages)

@@ -12,6 +12,7 @@ from setlight.core.context import Context
 from setlight.events.models import Event
 from setlight.moderation.visibility import is_event_listed
 from setlight.notifications.emails import create_email_item, send_list_email
+from setlight.notifications.inbox import IS_VISIBLE
 from setlight.notifications.models import Notification
 from setlight.notifications.preferences import EmailList
 
@@ -60,6 +61,7 @@ async def send_digest_email(context: Context, user_id: UUID, notification_ids: l
                 Notification.read_at.is_(None),
                 Event.ends_at > context.now,
                 is_event_listed(),
+                IS_VISIBLE,
             )
             .order_by(Event.starts_at)
         )

@@ -3,10 +3,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import select
+
 from setlight.accounts.models import User
 from setlight.core.context import Context
 from setlight.core.mail import send_email
 from setlight.core.templates import render_template
+from setlight.notifications.inbox import IS_VISIBLE
 from setlight.notifications.models import Notification
 from setlight.notifications.preferences import EmailList, get_or_create_preferences, is_subscribed
 
@@ -27,7 +30,9 @@ def create_email_item(context: Context, notification: Notification) -> EmailItem
 
 
 async def send_notification_email(context: Context, notification_id: UUID) -> None:
-    notification = await context.session.get(Notification, notification_id)
+    notification = await context.session.scalar(
+        select(Notification).where(Notification.id == notification_id, IS_VISIBLE)
+    )
     if notification is not None:
         item = create_email_item(context, notification)
         await send_list_email(
@@ -45,7 +50,7 @@ async def send_list_email(
 ) -> None:
     """Render the templates of `email_list` with `values`; send them unless the user opted out."""
     user = await context.session.get(User, user_id)
-    if user is None or user.email is None:
+    if user is None or user.email is None or user.suspended_at is not None:
         return
     preferences = await get_or_create_preferences(context, user_id)
     if not is_subscribed(preferences, email_list):

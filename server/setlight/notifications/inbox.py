@@ -3,12 +3,19 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, or_, select, update
+from sqlalchemy import ColumnElement, delete, exists, func, or_, select, update
 
 from setlight.brands.models import Brand
 from setlight.core.context import Context
-from setlight.core.json_queries import USER_ID, RawJsonResponse, build_json_object, execute_query
+from setlight.core.json_queries import (
+    USER_ID,
+    Expression,
+    RawJsonResponse,
+    build_json_object,
+    fetch_rows,
+)
 from setlight.core.pagination import decode_time_cursor, fetch_json_page, paginate_by_time
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.djs.models import Dj
 from setlight.events.models import Event
 from setlight.media.urls import MediaVariant, build_media_url
@@ -19,11 +26,17 @@ from setlight.notifications.push_gateway import Topic
 MAX_UNREAD_COUNT = 100
 RETENTION_PERIOD = timedelta(days=180)
 
+
+def _is_removed(model: type[Event | Dj | Brand], subject_id: Expression) -> ColumnElement[bool]:
+    is_removed = exists().where(model.id == subject_id, model.removed_at.is_not(None))
+    return is_removed.correlate(Notification)
+
+
 # A notification repeats its subject's name, so it is hidden while a moderator has removed that.
 IS_VISIBLE = ~or_(
-    exists().where(Event.id == Notification.event_id, Event.removed_at.is_not(None)),
-    exists().where(Dj.id == Notification.dj_id, Dj.removed_at.is_not(None)),
-    exists().where(Brand.id == Notification.brand_id, Brand.removed_at.is_not(None)),
+    _is_removed(Event, Notification.event_id),
+    _is_removed(Dj, Notification.dj_id),
+    _is_removed(Brand, Notification.brand_id),
 )
 
 _EVENT = build_json_object(
@@ -51,12 +64,13 @@ _ITEM = build_json_object(
 )
 
 _NOTIFICATIONS = select(Notification.id).where(Notification.user_id == USER_ID, IS_VISIBLE)
-_SELECT_PAGE = paginate_by_time(
-    _NOTIFICATIONS, _ITEM, Notification.created_at, Notification.id, descending=True
+_SELECT_PAGE = PreparedQuery(
+    paginate_by_time(
+        _NOTIFICATIONS, _ITEM, Notification.created_at, Notification.id, descending=True
+    )
 )
-_SELECT_UNREAD_COUNT = select(func.count()).select_from(
-    _NOTIFICATIONS.where(Notification.read_at.is_(None)).limit(MAX_UNREAD_COUNT).subquery()
-)
+_UNREAD = _NOTIFICATIONS.where(Notification.read_at.is_(None)).limit(MAX_UNREAD_COUNT)
+_SELECT_UNREAD_COUNT = PreparedQuery(select(func.count()).select_from(_UNREAD.subquery()))
 
 
 async def fetch_inbox_page(
@@ -67,7 +81,7 @@ async def fetch_inbox_page(
 
 
 async def count_unread(context: Context, user_id: UUID) -> int:
-    count: int = (await execute_query(context, _SELECT_UNREAD_COUNT, user_id=user_id)).scalar_one()
+    count: int = (await fetch_rows(context, _SELECT_UNREAD_COUNT, user_id=user_id))[0][0]
     return count
 
 

@@ -1,6 +1,7 @@
 """The interface through which messages reach phones, and its implementation over Redis."""
 
 import asyncio
+from collections.abc import Mapping
 from datetime import timedelta
 from enum import StrEnum
 from typing import Literal, Protocol
@@ -52,6 +53,9 @@ class PushGateway(Protocol):
     async def send(self, user_id: UUID, message: PushMessage) -> None:
         """Deliver `message` to the user's installations, at most once each."""
 
+    async def send_batch(self, messages_by_user_id: Mapping[UUID, PushMessage]) -> None:
+        """Like `send` for each entry, with a constant number of network round trips."""
+
 
 class PushEnvelope(ApiModel):
     """What `RedisPushGateway` publishes to the API processes."""
@@ -91,13 +95,23 @@ class RedisPushGateway:
         await asyncio.to_thread(pipeline.execute)
 
     async def send(self, user_id: UUID, message: PushMessage) -> None:
-        await asyncio.to_thread(self._publish_message, user_id, message)
+        await self.send_batch({user_id: message})
 
-    def _publish_message(self, user_id: UUID, message: PushMessage) -> None:
-        tokens = self._redis.lrange(self._get_installations_key(user_id), 0, -1)
-        if tokens:
-            envelope = PushEnvelope(user_id=user_id, tokens=tokens, message=message)
-            self._redis.publish(get_push_channel(self._settings), envelope.model_dump_json())
+    async def send_batch(self, messages_by_user_id: Mapping[UUID, PushMessage]) -> None:
+        await asyncio.to_thread(self._publish_messages, messages_by_user_id)
+
+    def _publish_messages(self, messages_by_user_id: Mapping[UUID, PushMessage]) -> None:
+        pipeline = self._redis.pipeline(transaction=False)
+        for user_id in messages_by_user_id:
+            pipeline.lrange(self._get_installations_key(user_id), 0, -1)
+        token_lists = pipeline.execute()
+        for (user_id, message), tokens in zip(
+            messages_by_user_id.items(), token_lists, strict=True
+        ):
+            if tokens:
+                envelope = PushEnvelope(user_id=user_id, tokens=tokens, message=message)
+                pipeline.publish(get_push_channel(self._settings), envelope.model_dump_json())
+        pipeline.execute()
 
     def _get_installations_key(self, user_id: UUID) -> str:
         return f"{self._settings.redis_prefix}installations:{user_id}"

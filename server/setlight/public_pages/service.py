@@ -4,16 +4,17 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import model_validator
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from setlight.brands.models import Brand
 from setlight.core.context import Context
-from setlight.core.json_queries import execute_query, serialize_json
+from setlight.core.json_queries import NOW, fetch_rows, serialize_json
+from setlight.core.prepared_queries import PreparedQuery
 from setlight.events.card import EventCard, build_event_card
-from setlight.events.models import Event, LineupSlot, SlotState
+from setlight.events.models import Event, LineupSlot
 from setlight.events.timeline import is_event_upcoming
 from setlight.genres.models import Genre
-from setlight.moderation.visibility import is_event_public
+from setlight.moderation.visibility import is_event_public, is_slot_confirmed
 
 MAX_LISTED_EVENT_COUNT = 20
 
@@ -26,6 +27,20 @@ _SELECT_EVENTS = (
     .where(is_event_public())
     .order_by(Event.starts_at, Event.id)
     .limit(MAX_LISTED_EVENT_COUNT)
+)
+_SUBJECT_ID = bindparam("subject_id")
+_DJ_EVENT_IDS = select(LineupSlot.event_id).where(
+    LineupSlot.dj_id == _SUBJECT_ID, is_slot_confirmed(), LineupSlot.event_ends_at > NOW
+)
+_SELECT_EVENT = PreparedQuery(_SELECT_EVENTS.where(Event.id == _SUBJECT_ID))
+_SELECT_DJ_EVENTS = PreparedQuery(_SELECT_EVENTS.where(Event.id.in_(_DJ_EVENT_IDS)))
+_SELECT_BRAND_EVENTS = PreparedQuery(
+    _SELECT_EVENTS.where(Event.brand_id == _SUBJECT_ID, is_event_upcoming())
+)
+_SELECT_GENRE_NAMES = PreparedQuery(
+    select(Genre.name)
+    .where(Genre.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+    .order_by(Genre.sort_index)
 )
 
 
@@ -47,7 +62,7 @@ class PublicEvent(EventCard):
 
 
 async def find_event(context: Context, event_id: UUID) -> PublicEvent | None:
-    return next(iter(await _fetch_events(context, Event.id == event_id)), None)
+    return next(iter(await _fetch_events(context, _SELECT_EVENT, event_id)), None)
 
 
 async def find_brand(context: Context, brand_id: UUID) -> Brand | None:
@@ -57,23 +72,19 @@ async def find_brand(context: Context, brand_id: UUID) -> Brand | None:
 
 
 async def list_upcoming_dj_events(context: Context, dj_id: UUID) -> list[PublicEvent]:
-    event_ids = select(LineupSlot.event_id).where(
-        LineupSlot.dj_id == dj_id,
-        LineupSlot.state == SlotState.CONFIRMED,
-        LineupSlot.event_ends_at > context.now,
-    )
-    return await _fetch_events(context, Event.id.in_(event_ids))
+    return await _fetch_events(context, _SELECT_DJ_EVENTS, dj_id)
 
 
 async def list_upcoming_brand_events(context: Context, brand_id: UUID) -> list[PublicEvent]:
-    return await _fetch_events(context, Event.brand_id == brand_id, is_event_upcoming())
+    return await _fetch_events(context, _SELECT_BRAND_EVENTS, brand_id)
 
 
 async def list_genre_names(context: Context, genre_ids: list[UUID]) -> list[str]:
-    statement = select(Genre.name).where(Genre.id.in_(genre_ids)).order_by(Genre.sort_index)
-    return list(await context.session.scalars(statement))
+    return [row["name"] for row in await fetch_rows(context, _SELECT_GENRE_NAMES, ids=genre_ids)]
 
 
-async def _fetch_events(context: Context, *conditions: ColumnElement[bool]) -> list[PublicEvent]:
-    result = await execute_query(context, _SELECT_EVENTS.where(*conditions))
-    return [PublicEvent.model_validate_json(event_json) for event_json in result.scalars()]
+async def _fetch_events(
+    context: Context, query: PreparedQuery, subject_id: UUID
+) -> list[PublicEvent]:
+    rows = await fetch_rows(context, query, subject_id=subject_id)
+    return [PublicEvent.model_validate_json(row[0]) for row in rows]

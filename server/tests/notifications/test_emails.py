@@ -125,3 +125,37 @@ async def test_no_digest_is_sent_for_read_notifications(
     await send_digests(DIGEST_TIME)
 
     assert mailbox.messages == []
+
+
+async def test_suspended_account_gets_no_digest(
+    announced_events, send_digests, factory, user, mailbox
+):
+    await factory.update_row(user, suspended_at=factory.now)
+
+    await send_digests(DIGEST_TIME)
+
+    assert mailbox.messages == []
+
+
+async def test_digest_omits_a_removed_dj(
+    announced_events, send_digests, factory, followed_dj, mailbox
+):
+    await factory.update_row(followed_dj, removed_at=factory.now)
+
+    await send_digests(DIGEST_TIME)
+
+    assert mailbox.messages == []
+
+
+async def test_delayed_email_about_a_removed_event_is_dropped(
+    factory, saved_event, deliver, run_pending_tasks, mailbox
+):
+    mailbox.reply = "451 Try again later"
+    with pytest.raises(MailDeliveryError):
+        await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    mailbox.messages.clear()
+    await factory.update_row(saved_event, removed_at=factory.now)
+
+    await run_pending_tasks()
+
+    assert mailbox.messages == []

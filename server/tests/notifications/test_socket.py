@@ -103,6 +103,22 @@ async def test_socket_receives_only_its_own_users_messages(
     assert (await receive_message(connection))["topic"] == "clips"
 
 
+async def test_batch_gives_each_user_their_own_message(factory, connect_user, push_gateway):
+    offline_user, first_user, second_user = [await factory.create_user() for _ in range(3)]
+    connections = [await connect_user(first_user), await connect_user(second_user)]
+
+    await push_gateway.send_batch(
+        {
+            offline_user.id: PushMessage(topic=Topic.EVENTS),
+            first_user.id: PushMessage(topic=Topic.CLAIMS),
+            second_user.id: PushMessage(topic=Topic.CLIPS),
+        }
+    )
+
+    topics = [(await receive_message(connection))["topic"] for connection in connections]
+    assert topics == ["claims", "clips"]
+
+
 async def test_open_socket_holds_no_database_connection(user, servers, connect_user):
     await connect_user(user)
 
