@@ -7,6 +7,7 @@ import {
   listOwnedBrands,
   updateBrand,
   type BrandCreate,
+  type BrandDetail,
   type Period,
 } from './generated';
 import {invalidateResources} from './queryClient';
@@ -45,7 +46,8 @@ interface BrandSubmission {
   isRetry: boolean;
 }
 
-export function useSaveBrand() {
+/** `onSaved` is called even when the caller has unmounted. */
+export function useSaveBrand(onSaved: (brand: BrandDetail) => void) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async ({brand, isNew, isRetry}: BrandSubmission) => {
@@ -62,6 +64,7 @@ export function useSaveBrand() {
         'promoterEvents',
         'search',
       ]);
+      onSaved(brand);
     },
   });
 }

@@ -6,6 +6,7 @@ import {
   joinDetails,
   type Instant,
 } from '../../utils';
+import {formatUrl} from '../../utils/urls';
 import type {IconName} from '../basics/Icon';
 
 export interface SourceStatus {
@@ -16,9 +17,7 @@ export interface SourceStatus {
 
 /** The query is left out, since it often holds a calendar's secret. */
 export function getSourceName({url, fileName}: LinkedSource): string {
-  return (
-    fileName ?? (url ?? '').replace(/^https:\/\/(www\.)?|\/?(\?.*)?$/g, '')
-  );
+  return fileName ?? formatUrl((url ?? '').split('?')[0]);
 }
 
 export function getSourceStatus(

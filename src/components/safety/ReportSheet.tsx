@@ -1,8 +1,8 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {getErrorMessage} from '../../api/apiError';
 import type {ReportReason} from '../../api/generated';
 import {useCreateReport} from '../../api/safety';
+import {usePersistedState} from '../../offline/usePersistedState';
 import {Button} from '../controls/Button';
 import {RadioMark} from '../controls/RadioMark';
 import {Banner} from '../feedback/Banner';
@@ -24,17 +24,21 @@ type ReportSheetProps = {
   onClose: () => void;
 };
 
-/** Closing the sheet keeps what was entered until the report is sent. */
+type ReportDraft = {reason?: ReportReason; details: string};
+
+/** What was entered stays on the device until the report is sent. */
 export function ReportSheet({content, isOpen, onClose}: ReportSheetProps) {
   const {targetType, targetId} = content;
   const createReport = useCreateReport();
-  const [reason, setReason] = useState<ReportReason>();
-  const [details, setDetails] = useState('');
+  const [draft, setDraft, clearDraft] = usePersistedState<ReportDraft>(
+    `draft/report/${targetId}`,
+    {details: ''},
+  );
+  const {reason, details} = draft;
 
   function handleSuccess() {
     onClose();
-    setReason(undefined);
-    setDetails('');
+    clearDraft();
     showToast('Thanks. A moderator will take a look.', {tone: 'success'});
   }
 
@@ -63,14 +67,14 @@ export function ReportSheet({content, isOpen, onClose}: ReportSheetProps) {
             accessibilityLabel={REPORT_REASON_LABELS[option]}
             title={REPORT_REASON_LABELS[option]}
             accessory={<RadioMark isSelected={option === reason} />}
-            onPress={() => setReason(option)}
+            onPress={() => setDraft({...draft, reason: option})}
           />
         ))}
       </View>
       <TextField
         label="Details (optional)"
         value={details}
-        onChangeText={setDetails}
+        onChangeText={text => setDraft({...draft, details: text})}
         maxLength={MAX_REASON_LENGTH}
         multiline
       />
@@ -78,7 +82,7 @@ export function ReportSheet({content, isOpen, onClose}: ReportSheetProps) {
         <Banner tone="danger" title={getErrorMessage(createReport.error)} />
       )}
       <Button
-        label="Send report"
+        label={createReport.isError ? 'Retry' : 'Send report'}
         isDisabled={!reason}
         isLoading={createReport.isPending}
         onPress={sendReport}

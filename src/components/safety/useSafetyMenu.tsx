@@ -73,7 +73,7 @@ export function useSafetyMenu({
   return {
     actions: hasOwner ? [reportAction, blockAction] : [reportAction],
     sheets: (
-      // A recycled list cell must not carry a draft report over to other content.
+      // A recycled list cell must not carry an error over to other content.
       <Fragment key={targetId}>
         <ReportSheet
           content={content}

@@ -1,6 +1,7 @@
 import {ApiError, getErrorMessage, isRefusal} from '../../api/apiError';
 import type {MediaKind, UploadedMedia} from '../../api/generated';
 import {getFileSizeError, sendMediaFile} from '../../api/media';
+import {createAccountFiles} from '../../offline/accountFiles';
 import type {AccountStore} from '../../offline/accountStore';
 import type {LocalFile} from '../../services/files';
 import type {Services} from '../../services/types';
@@ -42,8 +43,10 @@ export function createFileUploader(
   kind: MediaKind,
   storageName: string,
   accountStore: AccountStore,
-  {files, videoCompressor, crashReporter}: Services,
+  services: Services,
 ) {
+  const {videoCompressor, crashReporter} = services;
+  const files = createAccountFiles(services.files, accountStore);
   const transferStore = createStore(IDLE_TRANSFER);
   let abortController = new AbortController();
 

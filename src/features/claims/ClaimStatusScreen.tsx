@@ -13,6 +13,7 @@ import {
   StackHeader,
   StickyFooter,
 } from '../../components';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {colors, spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {CLAIM_STATES, getClaimSteps} from './claimProgress';
@@ -39,6 +40,7 @@ export function ClaimStatusScreen({route, navigation}: ClaimStatusScreenProps) {
         )
       }
       onRefresh={claimQuery.refetch}>
+      {claimQuery.data && <OfflineBanner query={claimQuery} />}
       <QueryContent query={claimQuery} skeleton={<ClaimSkeleton />}>
         {claim => <ClaimProgress claim={claim} />}
       </QueryContent>

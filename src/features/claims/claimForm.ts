@@ -1,9 +1,8 @@
 import {z} from 'zod';
 import type {ClaimCreate, UploadedMedia} from '../../api/generated';
+import {httpsUrlSchema} from '../../utils/httpsUrlSchema';
 
 export const MAX_NOTE_LENGTH = 500;
-
-const HTTPS_URL = /^https:\/\/[^\s/]+\.\S+$/i;
 
 /** People often type or paste a profile's address without its scheme. */
 function addMissingScheme(url: string): string {
@@ -19,7 +18,8 @@ export const claimFormSchema = z
   })
   .refine(
     ({method, evidenceUrl}) =>
-      method !== 'code' || HTTPS_URL.test(addMissingScheme(evidenceUrl)),
+      method !== 'code' ||
+      httpsUrlSchema.safeParse(addMissingScheme(evidenceUrl)).success,
     {
       path: ['evidenceUrl'],
       message: 'Enter the https link of the page where you posted the code.',

@@ -7,6 +7,7 @@ import {
   renderScreen,
   TEST_TIME,
 } from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import type {ClaimDetail} from '../../api/generated';
 import {ClaimDjScreen} from './ClaimDjScreen';
 import {ClaimStatusScreen} from './ClaimStatusScreen';
@@ -27,18 +28,15 @@ const pendingClaim: ClaimDetail = {
   decidedAt: null,
 };
 
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function submitLink(link: string) {
   await fireEvent.changeText(await screen.findByLabelText(LINK_LABEL), link);
   await pressButton('Send claim');
 }
 
-function renderForm({routes = {}, user = buildUser()} = {}) {
+function renderForm({routes = {}, user = buildUser(), services = {}} = {}) {
   return renderScreen(ClaimDjScreen, {
     user,
+    services,
     params: {djId: dj.id},
     routes: {
       'GET /djs/:id': dj,
@@ -104,13 +102,17 @@ describe('claim form', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a failed request shows the error and keeps the link', async () => {
-    await renderForm({routes: {'POST /claims': failToConnect}});
-
+  test('a failed request keeps the link across a restart', async () => {
+    const {services} = await renderForm({
+      routes: {'POST /claims': failToConnect},
+    });
     await submitLink('giglist.example/selvamarr');
+    await screen.findByRole('button', {name: 'Retry'});
+    await screen.unmount();
 
-    expect(await screen.findByRole('alert')).toBeOnTheScreen();
-    expect(screen.getByLabelText(LINK_LABEL)).toHaveDisplayValue(
+    await renderForm({services});
+
+    expect(await screen.findByLabelText(LINK_LABEL)).toHaveDisplayValue(
       'giglist.example/selvamarr',
     );
   });

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 
 import {FormScreen, StackHeader} from '../../components';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import type {FileUpload} from '../../components/uploads/useFileUpload';
-import {SubmitFooter} from './SubmitFooter';
 import type {useDraftForm} from './useDraftForm';
 
 type DraftFormScreenProps = {

@@ -203,7 +203,7 @@ test('a retried mix is sent with the same id', async () => {
   await pressButton('Save mix');
   await screen.findByText('Not saved yet');
 
-  await pressButton('Save mix');
+  await pressButton('Retry');
 
   const listIds = () =>
     api.listRequests('POST /djs/:id/mixes').map(({body}) => body.id);

@@ -1,53 +1,29 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
-import isEqual from 'lodash/isEqual';
 import {useEffect, useState} from 'react';
-import {useForm, type DefaultValues, type FieldValues} from 'react-hook-form';
-import type {z} from 'zod';
+import type {FieldValues} from 'react-hook-form';
 
 import {applyFieldErrors} from '../../api/apiError';
 import {showToast} from '../../components';
-import {usePersistedState} from '../../offline/usePersistedState';
+import {
+  usePersistedForm,
+  type PersistedFormOptions,
+} from '../../components/forms/usePersistedForm';
 
-interface DraftFormOptions<Values extends FieldValues, Output> {
-  /** Names the stored draft. */
-  name: string;
-  /** Read on the first render only. */
-  initialValues: NoInfer<Values>;
-  schema: z.ZodType<Output, Values>;
+interface DraftFormOptions<
+  Values extends FieldValues,
+  Output,
+> extends PersistedFormOptions<Values, Output> {
   save: (output: NoInfer<Output>) => Promise<unknown>;
   successMessage: string;
 }
 
-/** A form whose changes survive a restart, and whose screen closes on success. */
+/** A persisted form whose screen closes once `save` has succeeded. */
 export function useDraftForm<Values extends FieldValues, Output>(
   options: DraftFormOptions<Values, Output>,
 ) {
   const navigation = useNavigation();
-  const [initialValues] = useState(options.initialValues);
+  const {form, hasDraft, discardDraft} = usePersistedForm(options);
   const [isSaved, setIsSaved] = useState(false);
-  const [draft, setDraft, discardDraft] = usePersistedState<Values | null>(
-    `draft/${options.name}`,
-    null,
-  );
-  const form = useForm<Values, unknown, Output>({
-    defaultValues: (draft ?? initialValues) as DefaultValues<Values>,
-    resolver: zodResolver(options.schema),
-  });
-
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: {values: true},
-        callback: ({name, values}) => {
-          // `name` is absent when only the submission state has changed.
-          if (name && !isSaved) {
-            setDraft(isEqual(values, initialValues) ? null : {...values});
-          }
-        },
-      }),
-    [form, initialValues, isSaved, setDraft],
-  );
 
   // The discard question must be unmounted before the screen is removed.
   useEffect(() => {
@@ -72,7 +48,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
     submit: () => submit(),
     isSubmitting: form.formState.isSubmitting,
     errorMessage: form.formState.errors.root?.server?.message,
-    hasUnsavedChanges: draft !== null,
+    hasUnsavedChanges: hasDraft,
     discardDraft,
   };
 }

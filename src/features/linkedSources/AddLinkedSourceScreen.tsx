@@ -2,15 +2,13 @@ import {useWatch} from 'react-hook-form';
 
 import type {LinkedSource} from '../../api/imports';
 import {
-  Banner,
-  Button,
   FormScreen,
   FormTextField,
   ScreenTitle,
   SegmentedControl,
   StackHeader,
-  StickyFooter,
 } from '../../components';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import type {RootScreenProps} from '../../utils';
 import {CalendarFileField} from './components/CalendarFileField';
 import {OwnScheduleSwitch} from './components/OwnScheduleSwitch';
@@ -35,9 +33,12 @@ export function AddLinkedSourceScreen({
     name: ['kind', 'file', 'isOwnSchedule'],
   });
   const {errors} = formState;
-  const serverError = errors.root?.server?.message;
 
   function showSource({id, djId}: LinkedSource) {
+    // Navigating from a closed screen would replace the one that is showing.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (replacedFile) {
       navigation.goBack();
     } else {
@@ -49,13 +50,12 @@ export function AddLinkedSourceScreen({
     <FormScreen
       header={<StackHeader backIcon="close" />}
       footer={
-        <StickyFooter>
-          <Button
-            label={serverError ? 'Retry' : SUBMIT_LABELS[kind]}
-            isLoading={formState.isSubmitting}
-            onPress={() => submitForm()}
-          />
-        </StickyFooter>
+        <SubmitFooter
+          label={SUBMIT_LABELS[kind]}
+          errorMessage={errors.root?.server?.message}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
       }>
       <ScreenTitle
         title={replacedFile ? 'New version' : 'Add a source'}
@@ -65,7 +65,6 @@ export function AddLinkedSourceScreen({
             : 'Your gigs appear on your page and reach your followers.'
         }
       />
-      {serverError ? <Banner tone="danger" title={serverError} /> : null}
       {!replacedFile && (
         <SegmentedControl
           options={KIND_OPTIONS}

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildEventCard,
@@ -7,6 +7,8 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
+import {createDeferredResponse} from '../../../dev/testing/deferredResponse';
+import {pressButton} from '../../../dev/testing/interactions';
 import type {LinkedSource} from '../../api/imports';
 import {LinkedSourcesSection} from '../../components/linkedSources/LinkedSourcesSection';
 import {AddLinkedSourceScreen} from './AddLinkedSourceScreen';
@@ -39,10 +41,6 @@ function buildSource(overrides: Partial<LinkedSource> = {}): LinkedSource {
     skippedItems: [{label: 'Paper Moon', reason: 'It names no venue.'}],
     ...overrides,
   };
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 function renderList(sources: LinkedSource[]) {
@@ -131,6 +129,16 @@ describe('form', () => {
     await waitFor(() =>
       expect(navigations).toMatchObject([{name: 'LinkedSourceDetail'}]),
     );
+  });
+
+  test('a link saved after the form has closed does not navigate', async () => {
+    const creation = createDeferredResponse(buildSource());
+    const {getCurrentRouteName} = await submitLink(creation.handler);
+    await pressButton('Close');
+
+    await act(creation.respond);
+
+    expect(getCurrentRouteName()).toBe('Previous');
   });
 
   test('a refused link shows its error once', async () => {

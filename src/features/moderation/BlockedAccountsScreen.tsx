@@ -13,6 +13,7 @@ import {
   StackHeader,
 } from '../../components';
 import {CONTENT_TYPES, getOwnerName} from '../../components/safety/safetyText';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {formatRelativeTime, joinDetails, useNow} from '../../utils';
 
 export function BlockedAccountsScreen() {
@@ -24,6 +25,7 @@ export function BlockedAccountsScreen() {
         items={blocks.items}
         keyExtractor={block => block.id}
         renderItem={({item}) => <BlockRow key={item.id} block={item} />}
+        ListHeaderComponent={blocks.data && <OfflineBanner query={blocks} />}
         empty={
           <EmptyState
             icon="shield-check-outline"

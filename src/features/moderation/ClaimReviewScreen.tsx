@@ -1,12 +1,9 @@
 import {useClaimEvidence, useClaimReview} from '../../api/moderation';
 import {
   QueryContent,
-  ScrollScreen,
   SectionHeader,
   Skeleton,
   SkeletonGroup,
-  StackHeader,
-  StickyFooter,
 } from '../../components';
 import {radii} from '../../theme';
 import {
@@ -19,69 +16,56 @@ import {AccountSection} from './components/AccountSection';
 import {ClaimCard, ClaimDecision} from './components/ClaimCard';
 import {FactRow} from './components/FactRow';
 import {REVIEW_MEDIA_HEIGHT, ReviewImage} from './components/ReviewMedia';
-import {ReviewSkeleton} from './components/ReviewSkeleton';
+import {ReviewScreen} from './components/ReviewScreen';
 import {createRevocation} from './moderatorActions';
-import {useModeratorSheet} from './useModeratorSheet';
 
 export function ClaimReviewScreen({
   route,
   navigation,
 }: RootScreenProps<'ClaimReview'>) {
   const claimQuery = useClaimReview(route.params.claimId);
-  const {startAction, sheet} = useModeratorSheet();
   const now = useNow();
 
   return (
-    <ScrollScreen
-      header={<StackHeader title="Review claim" />}
-      footer={
-        claimQuery.data && (
-          <StickyFooter>
-            <ClaimDecision
-              claim={claimQuery.data}
-              size="large"
-              onAction={startAction}
-            />
-          </StickyFooter>
-        )
-      }
-      onRefresh={claimQuery.refetch}>
-      <QueryContent query={claimQuery} skeleton={<ReviewSkeleton />}>
-        {claim => (
-          <>
-            <SectionHeader
-              title="Claim"
-              detail={formatRelativeTime(claim.createdAt, now)}
-            />
-            <ClaimCard
-              claim={claim}
-              onPress={() =>
-                navigation.navigate('DjProfile', {djId: claim.dj.id})
-              }>
-              <FactRow label="Followers">
-                {formatCompactNumber(claim.dj.followerCount)}
-              </FactRow>
-              <FactRow label="Claimant’s other rejections">
-                {String(claim.rejectedClaimCount)}
-              </FactRow>
-              {claim.note ? <FactRow label="Note">{claim.note}</FactRow> : null}
-            </ClaimCard>
-            {claim.hasEvidence && <EvidenceSection claimId={claim.id} />}
-            <AccountSection
-              title="Claimant"
-              account={claim.claimant}
-              revocation={
-                claim.state === 'approved'
-                  ? createRevocation(claim.dj.id, claim.dj.name)
-                  : undefined
-              }
-              onAction={startAction}
-            />
-          </>
-        )}
-      </QueryContent>
-      {sheet}
-    </ScrollScreen>
+    <ReviewScreen
+      title="Review claim"
+      query={claimQuery}
+      renderDecision={(claim, startAction) => (
+        <ClaimDecision claim={claim} size="large" onAction={startAction} />
+      )}>
+      {(claim, startAction) => (
+        <>
+          <SectionHeader
+            title="Claim"
+            detail={formatRelativeTime(claim.createdAt, now)}
+          />
+          <ClaimCard
+            claim={claim}
+            onPress={() =>
+              navigation.navigate('DjProfile', {djId: claim.dj.id})
+            }>
+            <FactRow label="Followers">
+              {formatCompactNumber(claim.dj.followerCount)}
+            </FactRow>
+            <FactRow label="Claimant’s other rejections">
+              {String(claim.rejectedClaimCount)}
+            </FactRow>
+            {claim.note ? <FactRow label="Note">{claim.note}</FactRow> : null}
+          </ClaimCard>
+          {claim.hasEvidence && <EvidenceSection claimId={claim.id} />}
+          <AccountSection
+            title="Claimant"
+            account={claim.claimant}
+            revocation={
+              claim.state === 'approved'
+                ? createRevocation(claim.dj.id, claim.dj.name)
+                : undefined
+            }
+            onAction={startAction}
+          />
+        </>
+      )}
+    </ReviewScreen>
   );
 }
 

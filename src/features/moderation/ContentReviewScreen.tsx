@@ -1,16 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import type {ContentReview} from '../../api/generated';
 import {useContentReview} from '../../api/moderation';
-import {
-  AppText,
-  ListGroup,
-  ListRow,
-  QueryContent,
-  ScrollScreen,
-  SectionHeader,
-  StackHeader,
-  StickyFooter,
-} from '../../components';
+import {AppText, ListGroup, ListRow, SectionHeader} from '../../components';
 import {
   CONTENT_TYPES,
   REPORT_REASON_LABELS,
@@ -25,9 +16,8 @@ import {
 import {AccountSection} from './components/AccountSection';
 import {ContentCard, ContentDecision} from './components/ContentCard';
 import {ReviewImage, ReviewVideo} from './components/ReviewMedia';
-import {ReviewSkeleton} from './components/ReviewSkeleton';
+import {ReviewScreen} from './components/ReviewScreen';
 import {createRevocation} from './moderatorActions';
-import {useModeratorSheet} from './useModeratorSheet';
 
 export function ContentReviewScreen({
   route,
@@ -35,7 +25,6 @@ export function ContentReviewScreen({
 }: RootScreenProps<'ContentReview'>) {
   const {targetType, targetId} = route.params;
   const contentQuery = useContentReview(route.params);
-  const {startAction, sheet} = useModeratorSheet();
   const openPublicPage = {
     // A clip plays on this screen.
     clip: undefined,
@@ -45,51 +34,42 @@ export function ContentReviewScreen({
   }[targetType];
 
   return (
-    <ScrollScreen
-      header={
-        <StackHeader title={`Review ${CONTENT_TYPES[targetType].noun}`} />
-      }
-      footer={
-        contentQuery.data && (
-          <StickyFooter>
-            <ContentDecision
-              content={contentQuery.data}
-              size="large"
+    <ReviewScreen
+      title={`Review ${CONTENT_TYPES[targetType].noun}`}
+      query={contentQuery}
+      renderDecision={(content, startAction) => (
+        <ContentDecision
+          content={content}
+          size="large"
+          onAction={startAction}
+        />
+      )}>
+      {(content, startAction) => (
+        <>
+          <View style={styles.content}>
+            <ContentCard
+              content={content}
+              onPress={content.isRemoved ? undefined : openPublicPage}>
+              {content.text ? <AppText>{content.text}</AppText> : null}
+            </ContentCard>
+            <ContentMedia content={content} />
+          </View>
+          {content.reportCount > 0 && <ReportList content={content} />}
+          {content.owner && (
+            <AccountSection
+              title="Posted by"
+              account={content.owner}
+              revocation={
+                targetType === 'dj'
+                  ? createRevocation(targetId, content.name)
+                  : undefined
+              }
               onAction={startAction}
             />
-          </StickyFooter>
-        )
-      }
-      onRefresh={contentQuery.refetch}>
-      <QueryContent query={contentQuery} skeleton={<ReviewSkeleton />}>
-        {content => (
-          <>
-            <View style={styles.content}>
-              <ContentCard
-                content={content}
-                onPress={content.isRemoved ? undefined : openPublicPage}>
-                {content.text ? <AppText>{content.text}</AppText> : null}
-              </ContentCard>
-              <ContentMedia content={content} />
-            </View>
-            {content.reportCount > 0 && <ReportList content={content} />}
-            {content.owner && (
-              <AccountSection
-                title="Posted by"
-                account={content.owner}
-                revocation={
-                  targetType === 'dj'
-                    ? createRevocation(targetId, content.name)
-                    : undefined
-                }
-                onAction={startAction}
-              />
-            )}
-          </>
-        )}
-      </QueryContent>
-      {sheet}
-    </ScrollScreen>
+          )}
+        </>
+      )}
+    </ReviewScreen>
   );
 }
 

@@ -1,5 +1,6 @@
 import {useModerationLog} from '../../api/moderation';
 import {EmptyState, PagedList, Screen, StackHeader} from '../../components';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {LogRow} from './components/LogRow';
 import {useModeratorSheet} from './useModeratorSheet';
 
@@ -13,6 +14,7 @@ export function ModerationLogScreen() {
         items={log.items}
         keyExtractor={entry => entry.id}
         renderItem={({item}) => <LogRow entry={item} onAction={startAction} />}
+        ListHeaderComponent={log.data && <OfflineBanner query={log} />}
         empty={
           <EmptyState
             icon="history"

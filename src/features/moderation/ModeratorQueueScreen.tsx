@@ -12,6 +12,7 @@ import {
   ScreenTitle,
   StackHeader,
 } from '../../components';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {QueueEntry} from './components/QueueEntry';
@@ -76,6 +77,9 @@ export function ModeratorQueueScreen({
               counts={counts.data}
               onChange={setKind}
             />
+            {queue.data && (
+              <OfflineBanner query={queue} style={styles.banner} />
+            )}
           </>
         }
         skeleton={<ReviewSkeleton />}
@@ -101,4 +105,5 @@ const styles = StyleSheet.create({
     gap: spacing.buttonGap,
   },
   badge: {alignSelf: 'center'},
+  banner: {marginTop: spacing.md},
 });

@@ -3,10 +3,12 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   buildDjSummary,
   buildPage,
+  failToConnect,
   renderScreen,
   respondWithError,
   TEST_TIME,
 } from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import type {
   ClaimReview,
   DuplicateReview,
@@ -54,13 +56,10 @@ const duplicate: DuplicateReview = {
   secondDj: buildDuplicateDj('Lindqvist', true),
 };
 
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
-
-function renderQueue(item: Partial<QueueItem>, routes = {}) {
+function renderQueue(item: Partial<QueueItem>, routes = {}, services = {}) {
   const emptyItem = {claim: null, report: null, duplicate: null};
   return renderScreen(ModeratorQueueScreen, {
+    services,
     routes: {
       'GET /moderation/queue': buildPage([
         {id: 'item-1', createdAt: TEST_TIME, ...emptyItem, ...item},
@@ -119,6 +118,26 @@ describe('review queue', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('No code.');
+  });
+
+  test('the reason of a failed decision is kept across a restart', async () => {
+    const routes = {'POST /moderation/claims/:id/reject': failToConnect};
+    const {services} = await renderQueue({claim}, routes);
+    await pressButton('Reject');
+    await fireEvent.changeText(
+      await screen.findByLabelText('Reason'),
+      'No code.',
+    );
+    await pressButton('Reject claim');
+    await screen.findByRole('button', {name: 'Retry'});
+    await screen.unmount();
+    await renderQueue({claim}, routes, services);
+
+    await pressButton('Reject');
+
+    expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(
+      'No code.',
+    );
   });
 
   test('a moderator’s own claim has no decision buttons', async () => {
@@ -185,8 +204,8 @@ test('the log reinstates a suspended account with a preset reason', async () => 
   );
 });
 
-describe('blocking', () => {
-  function renderMenu(hasOwner: boolean) {
+describe('reporting and blocking', () => {
+  function renderMenu(hasOwner: boolean, services = {}) {
     return renderScreen(
       () => (
         <SafetyMenuButton
@@ -196,9 +215,33 @@ describe('blocking', () => {
           hasOwner={hasOwner}
         />
       ),
-      {routes: {'POST /blocks': null}},
+      {
+        services,
+        routes: {'POST /blocks': null, 'POST /reports': failToConnect},
+      },
     );
   }
+
+  async function openReportSheet() {
+    await pressButton('More options');
+    await fireEvent.press(await screen.findByText('Report page'));
+  }
+
+  test('a failed report is kept across a restart', async () => {
+    const {services} = await renderMenu(false);
+    await openReportSheet();
+    await fireEvent.press(
+      await screen.findByRole('radio', {name: 'Duplicate'}),
+    );
+    await pressButton('Send report');
+    await screen.findByRole('button', {name: 'Retry'});
+    await screen.unmount();
+    await renderMenu(false, services);
+
+    await openReportSheet();
+
+    expect(await screen.findByRole('radio', {name: 'Duplicate'})).toBeChecked();
+  });
 
   test('the menu blocks the owner after a confirmation', async () => {
     const {api} = await renderMenu(true);

@@ -1,10 +1,10 @@
-import isEqual from 'lodash/isEqual';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getErrorMessage} from '../../api/apiError';
+import {getErrorMessage, isRefusal} from '../../api/apiError';
 import {useModeratorCommand} from '../../api/moderation';
 import {Chip, ConfirmSheet, showToast, TextField} from '../../components';
 import {MAX_REASON_LENGTH} from '../../components/safety/safetyText';
+import {usePersistedState} from '../../offline/usePersistedState';
 import {spacing} from '../../theme';
 import {
   ACTION_LABELS,
@@ -14,23 +14,22 @@ import {
 
 type ModeratorSheet = {startAction: StartAction; sheet: ReactNode};
 
-/** One sheet per screen, which confirms an action and asks for its reason. */
+/**
+ * One sheet per screen, which confirms an action and asks for its reason. The
+ * reason stays on the device until its command has succeeded.
+ */
 export function useModeratorSheet(): ModeratorSheet {
   const sendCommand = useModeratorCommand();
   const [action, setAction] = useState<ModeratorAction>();
   const [isOpen, setIsOpen] = useState(false);
-  const [reason, setReason] = useState('');
+  const [reason, setReason, clearReason] = usePersistedState(
+    `draft/moderatorReason/${JSON.stringify(action?.command)}`,
+    '',
+  );
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isReasonMissing = Boolean(action?.reasonPresets) && !reason.trim();
 
   function startAction(nextAction: ModeratorAction) {
-    // Reopening the same action keeps its typed reason.
-    if (
-      sendCommand.isSuccess ||
-      !isEqual(nextAction.command, action?.command)
-    ) {
-      setReason('');
-    }
     sendCommand.reset();
     setWasSubmitted(false);
     setAction(nextAction);
@@ -47,6 +46,7 @@ export function useModeratorSheet(): ModeratorSheet {
       {
         onSuccess: () => {
           setIsOpen(false);
+          clearReason();
           showToast(ACTION_LABELS[command.kind], {tone: 'success'});
         },
       },
@@ -59,7 +59,11 @@ export function useModeratorSheet(): ModeratorSheet {
       onClose={() => setIsOpen(false)}
       title={action.title}
       message={action.message}
-      confirmLabel={action.confirmLabel}
+      confirmLabel={
+        sendCommand.isError && !isRefusal(sendCommand.error)
+          ? 'Retry'
+          : action.confirmLabel
+      }
       isDestructive={action.isDestructive}
       isLoading={sendCommand.isPending}
       error={

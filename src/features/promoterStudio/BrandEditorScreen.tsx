@@ -10,7 +10,6 @@ import {
   type UploadedMedia,
 } from '../../api/generated';
 import {
-  Banner,
   Button,
   Field,
   FormScreen,
@@ -20,10 +19,10 @@ import {
   SegmentedControl,
   showToast,
   StackHeader,
-  StickyFooter,
   TextButton,
   TextField,
 } from '../../components';
+import {SubmitFooter} from '../../components/forms/SubmitFooter';
 import {ImageUploadField} from '../../components/uploads/ImageUploadField';
 import {useFileUpload} from '../../components/uploads/useFileUpload';
 import {usePersistedState} from '../../offline/usePersistedState';
@@ -75,7 +74,7 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
   const [storedDraft, setStoredDraft, clearStoredDraft] =
     usePersistedState<BrandDraft | null>(draftName, null);
   const logoUpload = useFileUpload('logo', draftName);
-  const saving = useSaveBrand();
+  const saving = useSaveBrand(finishEditing);
   const [showsErrors, setShowsErrors] = useState(false);
 
   const draft: BrandDraft = storedDraft ?? {
@@ -96,7 +95,10 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
   function discardAndClose() {
     clearStoredDraft();
     logoUpload.discardFile();
-    navigation.goBack();
+    // A save can finish after the user has left.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   function saveBrand() {
@@ -105,19 +107,16 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
       return;
     }
     updateDraft({hasBeenSent: true});
-    saving.mutate(
-      {
-        brand: {...validation.data, logoMediaId: draft.logo?.id ?? null},
-        isNew: !brand,
-        isRetry: draft.hasBeenSent,
-      },
-      {
-        onSuccess: ({name}) => {
-          showToast(brand ? 'Saved' : `${name} is live`, {tone: 'success'});
-          discardAndClose();
-        },
-      },
-    );
+    saving.mutate({
+      brand: {...validation.data, logoMediaId: draft.logo?.id ?? null},
+      isNew: !brand,
+      isRetry: draft.hasBeenSent,
+    });
+  }
+
+  function finishEditing({name}: BrandDetail) {
+    showToast(brand ? 'Saved' : `${name} is live`, {tone: 'success'});
+    discardAndClose();
   }
 
   function renderHeaderAction() {
@@ -142,17 +141,13 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
     <FormScreen
       header={<StackHeader trailing={renderHeaderAction()} />}
       footer={
-        <StickyFooter>
-          {saving.error && (
-            <Banner tone="danger" title={getErrorMessage(saving.error)} />
-          )}
-          <Button
-            label={brand ? 'Save changes' : 'Create brand'}
-            isDisabled={logoUpload.file !== null}
-            isLoading={saving.isPending}
-            onPress={saveBrand}
-          />
-        </StickyFooter>
+        <SubmitFooter
+          label={brand ? 'Save changes' : 'Create brand'}
+          errorMessage={saving.error && getErrorMessage(saving.error)}
+          isDisabled={logoUpload.file !== null}
+          isLoading={saving.isPending}
+          onPress={saveBrand}
+        />
       }>
       <ScreenTitle
         title={brand ? 'Edit brand' : 'New brand'}

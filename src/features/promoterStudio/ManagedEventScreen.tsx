@@ -6,6 +6,7 @@ import {useManagedEvent} from '../../api/promoterEvents';
 import {
   AppText,
   Badge,
+  Banner,
   Button,
   Card,
   HeaderBackdrop,
@@ -20,6 +21,7 @@ import {
   hasEventEnded,
 } from '../../components/events/eventText';
 import {useShare} from '../../components/sharing/useShare';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
 import {
   formatCompactNumber,
@@ -29,6 +31,7 @@ import {
 } from '../../utils';
 import {EventActions} from './components/EventActions';
 import {LineupRequests} from './components/LineupRequests';
+import {useEventDraft} from './editor/useEventDraft';
 
 const STATUS_BADGES = {
   draft: {label: 'Draft', tone: 'neutral', icon: 'pencil-outline'},
@@ -73,6 +76,7 @@ export function ManagedEventScreen({
         skeleton={<SkeletonRows count={4} artwork="flyer" />}>
         {loadedEvent => (
           <>
+            <OfflineBanner query={eventQuery} />
             <EventOverview event={loadedEvent} />
             <LineupRequests event={loadedEvent} />
             <EventActions event={loadedEvent} />
@@ -87,6 +91,9 @@ function EventOverview({event}: {event: ManagedEvent}) {
   const navigation = useNavigation();
   const {shareEvent} = useShare();
   const now = useNow();
+  const {hasChanges} = useEventDraft(event);
+  const openEditor = () =>
+    navigation.navigate('EventEditor', {eventId: event.id});
   const isDraft = event.status === 'draft';
   const hasEnded = event.status === 'published' && hasEventEnded(event, now);
   const statistics = {
@@ -109,13 +116,20 @@ function EventOverview({event}: {event: ManagedEvent}) {
           </AppText>
         </View>
       </View>
+      {hasChanges && (
+        <Banner
+          tone="warning"
+          icon="pencil-outline"
+          title="Changes not saved yet"
+          message="They’re kept on this phone."
+          action={{label: 'Continue', onPress: openEditor}}
+        />
+      )}
       <View style={styles.row}>
         <Button
           label={isDraft ? 'Edit and publish' : 'Edit event'}
           size="medium"
-          onPress={() =>
-            navigation.navigate('EventEditor', {eventId: event.id})
-          }
+          onPress={openEditor}
           style={styles.filler}
         />
         {!isDraft && (

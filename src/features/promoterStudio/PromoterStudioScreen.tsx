@@ -21,6 +21,7 @@ import {
   StackHeader,
   type EmptyStateProps,
 } from '../../components';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {usePersistedState} from '../../offline/usePersistedState';
 import {spacing} from '../../theme';
 import {BrandList} from './components/BrandList';
@@ -87,6 +88,12 @@ export function PromoterStudioScreen() {
           <View style={styles.header}>
             <ScreenTitle overline={me?.displayName} title="Promoter Studio" />
             <NewEventAction />
+            {eventsQuery.data && (
+              <OfflineBanner
+                query={{...eventsQuery, refetch}}
+                style={styles.action}
+              />
+            )}
             <BrandList />
             <SectionHeader title="Events" variant="title" />
             <SegmentedControl

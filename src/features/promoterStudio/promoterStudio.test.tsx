@@ -1,4 +1,10 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {
   buildDjSummary,
@@ -8,6 +14,7 @@ import {
   GENRES,
   renderScreen,
 } from '../../../dev/testing';
+import {createDeferredResponse} from '../../../dev/testing/deferredResponse';
 import type {
   DjMatch,
   ManagedEvent,
@@ -100,8 +107,10 @@ async function advanceToLineup() {
 function renderSavedEvent(
   Screen: Parameters<typeof renderScreen>[0],
   event: ManagedEvent,
+  services = {},
 ) {
   return renderScreen(Screen, {
+    services,
     params: {eventId: EVENT_ID},
     routes: {
       ...ROUTES,
@@ -151,6 +160,67 @@ describe('event editor', () => {
     const [first, second] = api.listRequests('POST /events');
     expect(first.body).toMatchObject({id: expect.any(String)});
     expect(second.body).toEqual(first.body);
+  });
+
+  test('Retry after a failed draft save does not publish', async () => {
+    const {api} = await renderScreen(EventEditorScreen, {
+      routes: {...ROUTES, 'POST /events': failToConnect},
+    });
+    await advanceToLineup();
+    await pressButton('Next: review');
+    await pressButton('Save draft');
+
+    await pressButton('Retry');
+
+    await waitFor(() =>
+      expect(api.listRequests('POST /events')).toHaveLength(2),
+    );
+    expect(api.listRequests('POST /events')[1].body).not.toHaveProperty(
+      'status',
+    );
+  });
+
+  test('a flyer upload that finishes during a later step leaves that step open', async () => {
+    const upload = createDeferredResponse({id: 'media-1', url: null});
+    await renderScreen(EventEditorScreen, {
+      device: {
+        pickedFile: {
+          uri: 'file:///tmp/a.jpg',
+          name: 'a.jpg',
+          mimeType: 'image/jpeg',
+          sizeBytes: 1,
+        },
+      },
+      routes: {...ROUTES, 'POST /media': upload.handler},
+    });
+    await fillField('Title', 'Basement Hours');
+    await userEvent.press(screen.getByRole('button', {name: 'Choose flyer'}));
+    await screen.findByText(/Uploading/);
+    await pressButton('Next: venue and time');
+
+    await act(upload.respond);
+
+    await pressButton('Back');
+    expect(await screen.findByLabelText('Replace flyer')).toBeOnTheScreen();
+  });
+
+  test('a publication that finishes after the editor has closed clears the draft', async () => {
+    const creation = createDeferredResponse(buildManagedEvent());
+    const {services} = await renderScreen(EventEditorScreen, {
+      routes: {...ROUTES, 'POST /events': creation.handler},
+    });
+    await advanceToLineup();
+    await pressButton('Next: review');
+    await pressButton('Publish');
+    await pressButton('Close');
+    await pressButton(/Finish later/);
+
+    await act(creation.respond);
+
+    await screen.findByText('Published');
+    expect(await services.storage.getAllKeys()).not.toContainEqual(
+      expect.stringContaining('eventDraft'),
+    );
   });
 
   test('a pasted lineup is saved with the DJs that were confirmed', async () => {
@@ -248,6 +318,22 @@ test('the studio lists each event with its saves and ticket clicks', async () =>
   ).toBeOnTheScreen();
 });
 
+test('an event with unsaved changes leads back to the editor', async () => {
+  const event = buildManagedEvent();
+  const {services} = await renderSavedEvent(EventEditorScreen, event);
+  await fillField('Title', 'Basement Hours');
+  await screen.unmount();
+  const {navigations} = await renderSavedEvent(
+    ManagedEventScreen,
+    event,
+    services,
+  );
+
+  await pressButton('Continue');
+
+  expect(navigations).toMatchObject([{name: 'EventEditor'}]);
+});
+
 test('an event is cancelled after a confirmation', async () => {
   const {api} = await renderSavedEvent(ManagedEventScreen, buildManagedEvent());
   api.setRoutes({
@@ -262,6 +348,26 @@ test('an event is cancelled after a confirmation', async () => {
   expect(api.listRequests('PATCH /events/:id')[0].body).toEqual({
     status: 'cancelled',
   });
+});
+
+test('a brand created after its editor has closed leaves no draft', async () => {
+  const creation = createDeferredResponse({
+    id: 'brand-1',
+    name: 'Basement Society',
+  });
+  const {services} = await renderScreen(BrandEditorScreen, {
+    routes: {'POST /brands': creation.handler},
+  });
+  await fillField('Name', 'Basement Society');
+  await pressButton('Create brand');
+  await pressButton('Back');
+
+  await act(creation.respond);
+
+  await screen.findByText('Basement Society is live');
+  expect(await services.storage.getAllKeys()).not.toContainEqual(
+    expect.stringContaining('brandDraft'),
+  );
 });
 
 test('a brand that failed to save is kept across a restart', async () => {

@@ -1,6 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useEffect} from 'react';
-import {useController, useForm, type FieldErrors} from 'react-hook-form';
+import {useController, type FieldErrors} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {applyFieldErrors} from '../../../api/apiError';
 import type {useCreateClaim} from '../../../api/claims';
@@ -8,19 +6,17 @@ import type {DjSummary, UploadedMedia} from '../../../api/generated';
 import {
   AppText,
   Avatar,
-  Banner,
-  Button,
   FormScreen,
   FormTextField,
   HeaderBackdrop,
   ScreenTitle,
   showToast,
   StackHeader,
-  StickyFooter,
 } from '../../../components';
+import {SubmitFooter} from '../../../components/forms/SubmitFooter';
+import {usePersistedForm} from '../../../components/forms/usePersistedForm';
 import {ImageUploadField} from '../../../components/uploads/ImageUploadField';
 import {useFileUpload} from '../../../components/uploads/useFileUpload';
-import {usePersistedState} from '../../../offline/usePersistedState';
 import {spacing} from '../../../theme';
 import {
   buildClaimRequest,
@@ -40,38 +36,26 @@ type ClaimFormProps = {
 /** The draft is stored, because posting the code means leaving the app. */
 export function ClaimForm({dj, createClaim}: ClaimFormProps) {
   const draftName = `claim/${dj.id}`;
-  const [draft, setDraft, clearDraft] = usePersistedState(
-    draftName,
-    EMPTY_CLAIM_FORM,
-  );
-  const upload = useFileUpload('evidence', draftName);
-  const {control, formState, handleSubmit, setError, subscribe} = useForm({
-    resolver: zodResolver(claimFormSchema),
-    defaultValues: draft,
+  const {form, setDraft, discardDraft} = usePersistedForm({
+    name: draftName,
+    initialValues: EMPTY_CLAIM_FORM,
+    schema: claimFormSchema,
   });
+  const upload = useFileUpload('evidence', draftName);
+  const {control, formState, handleSubmit, setError} = form;
   const method = useController({control, name: 'method'}).field;
   const evidence = useController({control, name: 'evidence'});
-  const serverError = formState.errors.root?.server?.message;
-
-  useEffect(
-    () =>
-      subscribe({
-        formState: {values: true},
-        callback: ({values}) => setDraft({...values}),
-      }),
-    [subscribe, setDraft],
-  );
 
   function changeEvidence(media: UploadedMedia | null) {
     evidence.field.onChange(media);
     // An upload can finish after this screen has closed.
-    setDraft(values => ({...values, evidence: media}));
+    setDraft(draft => ({...(draft ?? form.getValues()), evidence: media}));
   }
 
   async function sendClaim(values: ClaimFormValues) {
     try {
       await createClaim.mutateAsync(buildClaimRequest(dj.id, values));
-      clearDraft();
+      discardDraft();
       upload.discardFile();
     } catch (error) {
       applyFieldErrors(error, setError);
@@ -92,15 +76,13 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
       }
       header={<StackHeader isOverArtwork />}
       footer={
-        <StickyFooter>
-          {serverError ? <Banner tone="danger" title={serverError} /> : null}
-          <Button
-            label="Send claim"
-            isDisabled={method.value === 'evidence' && upload.file !== null}
-            isLoading={createClaim.isPending}
-            onPress={() => handleSubmit(sendClaim, announceMissingImage)()}
-          />
-        </StickyFooter>
+        <SubmitFooter
+          label="Send claim"
+          errorMessage={formState.errors.root?.server?.message}
+          isDisabled={method.value === 'evidence' && upload.file !== null}
+          isLoading={createClaim.isPending}
+          onPress={handleSubmit(sendClaim, announceMissingImage)}
+        />
       }>
       <View style={styles.title}>
         <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={60} />

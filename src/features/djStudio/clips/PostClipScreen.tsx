@@ -24,7 +24,7 @@ import {
   type RootScreenProps,
 } from '../../../utils';
 import {FileChooser} from '../FileChooser';
-import {UploadFooter} from '../SubmitFooter';
+import {UploadFooter} from '../UploadFooter';
 import {SourceEventField} from './SourceEventField';
 import {
   MAX_CAPTION_LENGTH,

@@ -19,7 +19,7 @@ import {usePersistedState} from '../../../offline/usePersistedState';
 import {useServices} from '../../../services/ServicesProvider';
 import type {RootScreenProps} from '../../../utils';
 import {FileChooser} from '../FileChooser';
-import {UploadFooter} from '../SubmitFooter';
+import {UploadFooter} from '../UploadFooter';
 
 const MAX_TITLE_LENGTH = 120;
 

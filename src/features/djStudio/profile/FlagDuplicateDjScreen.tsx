@@ -21,9 +21,9 @@ import {
   DJ_MATCH_DIVIDER_INSET,
   DjMatchRow,
 } from '../../../components/djs/DjMatchRow';
+import {useDjNameSearch} from '../../../components/djs/useDjNameSearch';
 import {spacing} from '../../../theme';
 import type {RootScreenProps} from '../../../utils';
-import {useDjNameSearch} from '../setup/useDjNameSearch';
 import {MAX_NAME_LENGTH} from './profileForm';
 
 export function FlagDuplicateDjScreen({

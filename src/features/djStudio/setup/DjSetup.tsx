@@ -24,15 +24,15 @@ import {
   DJ_MATCH_DIVIDER_INSET,
   DjMatchRow,
 } from '../../../components/djs/DjMatchRow';
+import {useDjNameSearch} from '../../../components/djs/useDjNameSearch';
 import {spacing} from '../../../theme';
 import {MAX_NAME_LENGTH} from '../profile/profileForm';
 import {OpenClaims} from './OpenClaims';
 import {StudioBenefits} from './StudioBenefits';
-import {useDjNameSearch} from './useDjNameSearch';
 
 /** DJ Studio for an account without a page: claim one, or create one. */
 export function DjSetup() {
-  const {text, setText, name, matchesQuery, isCurrent} = useDjNameSearch('');
+  const {text, setText, name, matchesQuery, isCurrent} = useDjNameSearch();
   return (
     <ScrollScreen
       backdrop={<HeaderBackdrop id="studio" />}

@@ -1,6 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
-import {useForm} from 'react-hook-form';
 
 import {applyFieldErrors} from '../../../api/apiError';
 import {
@@ -8,7 +6,9 @@ import {
   useUploadCalendarFile,
   type LinkedSource,
 } from '../../../api/imports';
-import {usePersistedState} from '../../../offline/usePersistedState';
+import {usePersistedForm} from '../../../components/forms/usePersistedForm';
+import {createAccountFiles} from '../../../offline/accountFiles';
+import {useAccountStore} from '../../../offline/accountStoreContext';
 import {useServices} from '../../../services/ServicesProvider';
 import {
   EMPTY_SOURCE_FORM,
@@ -23,30 +23,29 @@ export function useSourceForm(
   {djId, kind, replacedFile}: FormOptions,
   onSaved: (source: LinkedSource) => void,
 ) {
-  const {documentPicker, files} = useServices();
+  const services = useServices();
+  const files = createAccountFiles(services.files, useAccountStore());
   const linkUrl = useLinkSourceUrl();
   const uploadFile = useUploadCalendarFile();
-  const [draft, setDraft, clearDraft] = usePersistedState(
-    `linkedSourceDraft/${replacedFile?.name ?? ''}`,
-    {...EMPTY_SOURCE_FORM, isOwnSchedule: replacedFile?.isOwnSchedule ?? false},
-  );
-  const form = useForm<SourceFormValues>({
-    resolver: zodResolver(sourceFormSchema),
-    defaultValues: {...draft, kind: kind ?? draft.kind},
+  const {form, discardDraft} = usePersistedForm({
+    name: `linkedSource/${replacedFile?.name ?? ''}`,
+    initialValues: {
+      ...EMPTY_SOURCE_FORM,
+      isOwnSchedule: replacedFile?.isOwnSchedule ?? false,
+    },
+    schema: sourceFormSchema,
   });
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: {values: true},
-        callback: ({values}) => setDraft({...values}),
-      }),
-    [form, setDraft],
-  );
+  // The route's `kind` takes precedence over the draft's.
+  useEffect(() => {
+    if (kind) {
+      form.setValue('kind', kind);
+    }
+  }, [form, kind]);
 
   async function pickFile() {
     try {
-      const pickedFile = await documentPicker.pickDocument('calendar');
+      const pickedFile = await services.documentPicker.pickDocument('calendar');
       if (pickedFile) {
         const previousFile = form.getValues('file');
         const file = await files.moveToAppStorage(pickedFile);
@@ -71,7 +70,7 @@ export function useSourceForm(
   const submitForm = form.handleSubmit(async values => {
     try {
       const source = await sendSource(values);
-      clearDraft();
+      discardDraft();
       onSaved(source);
       await (values.file && files.delete(values.file));
     } catch (error) {

@@ -2,18 +2,23 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {useOwnedBrands} from '../../../api/brands';
+import type {UploadedMedia} from '../../../api/generated';
 import {Chip, Field, TextField} from '../../../components';
 import {ImageUploadField} from '../../../components/uploads/ImageUploadField';
 import {spacing} from '../../../theme';
 import type {StepProps} from './stepProps';
 
-type DetailsStepProps = StepProps & {uploadName: string};
+type DetailsStepProps = StepProps & {
+  uploadName: string;
+  onFlyerChange: (flyer: UploadedMedia | null) => void;
+};
 
 export function DetailsStep({
   draft,
   errors,
   onChange,
   uploadName,
+  onFlyerChange,
 }: DetailsStepProps) {
   const navigation = useNavigation();
   const {data: brands = draft.brand ? [draft.brand] : []} = useOwnedBrands();
@@ -33,7 +38,7 @@ export function DetailsStep({
         kind="flyer"
         name={uploadName}
         value={draft.flyer}
-        onChange={flyer => onChange({flyer})}
+        onChange={onFlyerChange}
       />
       <Field label="Brand">
         <View style={styles.brands}>

@@ -1,7 +1,6 @@
 import {useRef, useState, type ComponentRef} from 'react';
 import {StyleSheet, View, type TextInput} from 'react-native';
 
-import {useDjMatches} from '../../../api/djStudio';
 import type {DjMatch} from '../../../api/generated';
 import {
   Badge,
@@ -17,8 +16,8 @@ import {
   DJ_MATCH_DIVIDER_INSET,
   DjMatchRow,
 } from '../../../components/djs/DjMatchRow';
+import {useDjNameSearch} from '../../../components/djs/useDjNameSearch';
 import {spacing} from '../../../theme';
-import {useDebouncedValue} from '../../../utils';
 import {
   createUnlistedDj,
   toDraftDj,
@@ -26,7 +25,6 @@ import {
   type DraftSlot,
 } from '../draft/draftSlots';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const VISIBLE_MATCH_COUNT = 5;
 
 type DjSearchProps = {
@@ -38,16 +36,13 @@ type DjSearchProps = {
 /** Offers to add an unlisted DJ only below the DJs with similar names. */
 export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
-  const [searchText, setSearchText] = useState('');
+  const {text, setText, name, matchesQuery, isCurrent} = useDjNameSearch();
   const [isAddingUnlisted, setIsAddingUnlisted] = useState(false);
-  const name = searchText.trim();
-  const query = useDebouncedValue(name, SEARCH_DEBOUNCE_MS);
-  const matchesQuery = useDjMatches(query);
-  const matches = query ? (matchesQuery.data ?? []) : [];
-  const isSearching = query !== name || matchesQuery.isFetching;
+  const matches = name ? (matchesQuery.data ?? []) : [];
+  const isSearching = !isCurrent || matchesQuery.isFetching;
 
   function addDj(dj: DraftDj) {
-    setSearchText('');
+    setText('');
     setIsAddingUnlisted(false);
     onAdd(dj);
   }
@@ -107,12 +102,12 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
       <SearchField
         ref={inputRef}
         placeholder={isAddingUnlisted ? 'Type the DJ’s name' : 'Search DJs'}
-        value={searchText}
+        value={text}
         maxLength={80}
         autoCapitalize="words"
-        onChangeText={setSearchText}
+        onChangeText={setText}
       />
-      {name ? (
+      {text.trim() ? (
         <ListGroup dividerInset={DJ_MATCH_DIVIDER_INSET}>
           {matches.slice(0, VISIBLE_MATCH_COUNT).map(renderMatch)}
           {renderLastRow()}

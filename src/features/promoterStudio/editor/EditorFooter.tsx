@@ -19,6 +19,8 @@ type EditorFooterProps = {
   isSaving: boolean;
   onBack?: () => void;
   onSubmit: () => void;
+  /** Repeats the failed save, which may have been a draft's. */
+  onRetry: () => void;
 };
 
 export function EditorFooter({
@@ -29,11 +31,17 @@ export function EditorFooter({
   isSaving,
   onBack,
   onSubmit,
+  onRetry,
 }: EditorFooterProps) {
-  const lastLabel = saveError ? 'Retry' : saveLabel;
   return (
     <StickyFooter>
-      {saveError && <Banner tone="danger" title={saveError} />}
+      {saveError && (
+        <Banner
+          tone="danger"
+          title={saveError}
+          action={{label: 'Retry', onPress: onRetry}}
+        />
+      )}
       {hasFieldErrors && (
         <AppText variant="caption" color="dangerText" align="center">
           Check what’s marked in red above.
@@ -50,7 +58,7 @@ export function EditorFooter({
           />
         )}
         <Button
-          label={step === 'review' ? lastLabel : NEXT_LABELS[step]}
+          label={step === 'review' ? saveLabel : NEXT_LABELS[step]}
           isLoading={isSaving}
           onPress={() => onSubmit()}
           style={styles.submitButton}

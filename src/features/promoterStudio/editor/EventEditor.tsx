@@ -27,14 +27,19 @@ import {ReviewStep} from './ReviewStep';
 import {ScheduleStep} from './ScheduleStep';
 import {StepHeading} from './StepHeading';
 import {useEventDraft} from './useEventDraft';
-import {useSaveEvent} from './useSaveEvent';
+import {useSaveEvent, type SaveRequest} from './useSaveEvent';
 
 /** Edits `event`, or a new event, in the four `EDITOR_STEPS`. */
 export function EventEditor({event}: {event?: ManagedEvent}) {
   const navigation = useNavigation();
   const {draft, draftName, hasChanges, flyerUpload, updateDraft, discardDraft} =
     useEventDraft(event);
-  const saving = useSaveEvent(draft, updateDraft, event);
+  const saving = useSaveEvent({
+    draft,
+    updateDraft,
+    event,
+    onSaved: finishEditing,
+  });
   const [showsErrors, setShowsErrors] = useState(false);
   const [isPasting, setIsPasting] = useState(false);
   const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
@@ -78,14 +83,16 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
       showToast('Retry or discard the flyer first.', {tone: 'warning'});
       openStep('details');
     } else {
-      saving.mutate({body, isPublishing}, {onSuccess: finishEditing});
+      saving.mutate({body, isPublishing});
     }
   }
 
-  function finishEditing(savedEvent: ManagedEvent) {
-    const isPublished = isUnpublished && savedEvent.status === 'published';
-    showToast(isPublished ? 'Published' : 'Saved', {tone: 'success'});
+  function finishEditing(savedEvent: ManagedEvent, request: SaveRequest) {
+    showToast(request.isPublishing ? 'Published' : 'Saved', {tone: 'success'});
     discardDraft();
+    if (!navigation.isFocused()) {
+      return;
+    }
     navigation.dispatch(
       event
         ? StackActions.pop()
@@ -142,6 +149,7 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
           saveLabel={isUnpublished ? 'Publish' : 'Save changes'}
           hasFieldErrors={!isEmpty(stepErrors)}
           saveError={saving.error ? getErrorMessage(saving.error) : undefined}
+          onRetry={() => saveEvent(saving.variables?.isPublishing ?? false)}
           isSaving={saving.isPending}
           onBack={stepIndex > 0 ? openPreviousStep : undefined}
           onSubmit={submitStep}
@@ -149,7 +157,12 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
       }>
       <StepHeading step={step} draft={draft} />
       {step === 'details' && (
-        <DetailsStep {...stepProps} uploadName={draftName} />
+        <DetailsStep
+          {...stepProps}
+          uploadName={draftName}
+          // The upload can finish during a later step, which must stay open.
+          onFlyerChange={flyer => updateDraft({flyer})}
+        />
       )}
       {step === 'schedule' && <ScheduleStep {...stepProps} />}
       {step === 'lineup' && (

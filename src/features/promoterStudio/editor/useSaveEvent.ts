@@ -9,17 +9,27 @@ import {
 import type {EventBody} from '../draft/draftValidation';
 import type {DraftUpdater, EventDraft} from '../draft/eventDraft';
 
-interface SaveRequest {
+export interface SaveRequest {
   body: EventBody;
   isPublishing: boolean;
 }
 
+interface SaveEventOptions {
+  draft: EventDraft;
+  updateDraft: DraftUpdater;
+  /** The saved event that `draft` edits, if any. */
+  event?: ManagedEvent;
+  /** Called even when the caller has unmounted. */
+  onSaved: (savedEvent: ManagedEvent, request: SaveRequest) => void;
+}
+
 /** Saves `draft`, then creates its repeats. Every request is safe to retry. */
-export function useSaveEvent(
-  draft: EventDraft,
-  updateDraft: DraftUpdater,
-  event?: ManagedEvent,
-) {
+export function useSaveEvent({
+  draft,
+  updateDraft,
+  event,
+  onSaved,
+}: SaveEventOptions) {
   const creation = useCreateEvent();
   const update = useUpdateEvent(draft.id);
   const repetition = useRepeatEvent(draft.id);
@@ -44,5 +54,6 @@ export function useSaveEvent(
       }
       return savedEvent;
     },
+    onSuccess: onSaved,
   });
 }
