@@ -4,6 +4,7 @@ from setlight.brands.models import Brand
 from setlight.brands.schemas import BrandCreate, BrandUpdate
 from setlight.core.context import Context
 from setlight.core.errors import ForbiddenError, NotFoundError
+from setlight.core.retries import find_created_row
 from setlight.media.models import MediaKind
 from setlight.media.service import get_own_media
 
@@ -23,8 +24,8 @@ async def get_owned_brand(context: Context, user_id: UUID, brand_id: UUID) -> Br
 
 
 async def create_brand(context: Context, user_id: UUID, body: BrandCreate) -> Brand:
-    if body.id and await context.session.get(Brand, body.id) is not None:
-        return await get_owned_brand(context, user_id, body.id)
+    if existing_brand := await find_created_row(context, Brand, body.id):
+        return await get_owned_brand(context, user_id, existing_brand.id)
     await _validate_logo(context, user_id, body.logo_media_id)
     brand = Brand(**body.model_dump(by_alias=False), owner_id=user_id, created_at=context.now)
     context.session.add(brand)

@@ -2,9 +2,14 @@
 
 from sqlalchemy import ColumnElement, Select, bindparam, func, select, union
 
-from setlight.cities.models import City, CityName
+from setlight.cities.models import LARGE_CITY_POPULATION, City, CityName
 from setlight.core.context import Context
-from setlight.core.json_queries import RawJsonResponse, build_json_object, serialize_json
+from setlight.core.json_queries import (
+    Expression,
+    RawJsonResponse,
+    build_json_object,
+    serialize_json,
+)
 from setlight.core.pagination import ROW_LIMIT, fetch_json_page
 from setlight.core.text import escape_like_pattern, normalize_name
 from setlight.events.models import Event
@@ -28,7 +33,7 @@ _NEXT_FLYER_ID = (
 )
 
 
-def _select_listings(condition: ColumnElement[bool]) -> Select[str]:
+def _select_listings(condition: ColumnElement[bool], *leading_rank: Expression) -> Select[str]:
     listing = build_json_object(
         id=City.id,
         name=City.name,
@@ -42,7 +47,7 @@ def _select_listings(condition: ColumnElement[bool]) -> Select[str]:
     return (
         select(serialize_json(listing))
         .where(condition)
-        .order_by(_EVENT_COUNT.desc(), City.population.desc())
+        .order_by(*leading_rank, _EVENT_COUNT.desc(), City.population.desc())
         .limit(ROW_LIMIT)
     )
 
@@ -51,9 +56,10 @@ _SELECT_ACTIVE_CITIES = _select_listings(City.id.in_(select(Venue.city_id).disti
 
 _NAME = bindparam("name", type_=City.search_name.type)
 _PREFIX = bindparam("prefix", type_=City.search_name.type)
+_EXACT_CITY_IDS = select(CityName.city_id).where(CityName.search_name == _NAME)
 # A prefix of another language's name matches too many cities, so those need 4 characters.
 _MATCHING_CITY_IDS = union(
-    select(CityName.city_id).where(CityName.search_name == _NAME),
+    _EXACT_CITY_IDS,
     select(CityName.city_id)
     .join(City)
     .where(
@@ -61,11 +67,15 @@ _MATCHING_CITY_IDS = union(
         (CityName.search_name == City.search_name.collate("C")) | (func.length(_NAME) >= 4),
     ),
 )
-_SELECT_MATCHING_CITIES = _select_listings(City.id.in_(_MATCHING_CITY_IDS))
+_SELECT_MATCHING_CITIES = _select_listings(
+    City.id.in_(_MATCHING_CITY_IDS),
+    ((City.search_name == _NAME) & (City.population >= LARGE_CITY_POPULATION)).desc(),
+    City.id.in_(_EXACT_CITY_IDS).desc(),
+)
 
 
 async def fetch_city_listings(context: Context, query: str) -> RawJsonResponse:
-    """List the cities that match `query`, or those with venues; most events first."""
+    """List the cities that match `query`, or those with venues: exact names, then most events."""
     name = normalize_name(query)
     if not name:
         return await fetch_json_page(context, _SELECT_ACTIVE_CITIES, _MAX_CITY_COUNT)

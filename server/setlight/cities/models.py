@@ -5,6 +5,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from setlight.core.database import Base, PrimaryKey, define_foreign_key
 
+# From this size, a city's own name outranks a district or an alternate name of another city.
+LARGE_CITY_POPULATION = 100_000
+
 
 class City(Base):
     __tablename__ = "city"

@@ -8,7 +8,6 @@ from setlight.claims.decisions import reject_claims_on_owned_dj
 from setlight.claims.withheld_content import restore_withheld_content
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
-from setlight.core.text import normalize_name
 from setlight.dj_merge.references import REFERENCE_HANDLERS, Merge
 from setlight.djs.models import Dj, DjRedirect
 from setlight.genres.service import MAX_GENRE_COUNT
@@ -78,9 +77,5 @@ def _combine_profiles(kept_dj: Dj, merged_dj: Dj) -> None:
     kept_dj.music_artist_ref = primary.music_artist_ref or secondary.music_artist_ref
     genre_ids = dict.fromkeys([*primary.genre_ids, *secondary.genre_ids])
     kept_dj.genre_ids = list(genre_ids)[:MAX_GENRE_COUNT]
-
-    aliases_by_search_name: dict[str, str] = {}
-    for alias in [*kept_dj.aliases, merged_dj.name, *merged_dj.aliases]:
-        aliases_by_search_name.setdefault(normalize_name(alias), alias)
-    aliases_by_search_name.pop(kept_dj.search_name, None)
-    kept_dj.aliases = list(aliases_by_search_name.values())
+    aliases = [*kept_dj.aliases, merged_dj.name, *merged_dj.aliases]
+    kept_dj.aliases = kept_dj.get_distinct_aliases(aliases)

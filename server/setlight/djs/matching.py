@@ -1,37 +1,26 @@
-"""Look-up of DJs by similar name, with the details that tell namesakes apart."""
+"""The representation of a DJ with the details that tell namesakes apart."""
 
 from datetime import date
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, any_, func, or_, select
 from sqlalchemy.orm import aliased
 
-from setlight.core.context import Context
 from setlight.core.json_queries import (
     NOW,
     USER_ID,
     Expression,
-    RawJsonResponse,
     aggregate_json_array,
     build_json_object,
-    fetch_json_object,
     inline_text,
-    serialize_json,
 )
-from setlight.core.pagination import ROW_LIMIT, fetch_json_page
 from setlight.core.schemas import ApiModel
-from setlight.core.text import normalize_name
 from setlight.djs.models import Dj
 from setlight.djs.summary import DjSummary, build_dj_summary
 from setlight.events.models import Event, LineupSlot, SlotState
 from setlight.genres.models import Genre
 from setlight.moderation.visibility import is_event_listed
 from setlight.venues.models import Venue
-
-MAX_MATCH_COUNT = 10
-
-_MIN_TYPO_QUERY_LENGTH = 4
 
 
 class LastEvent(ApiModel):
@@ -43,10 +32,6 @@ class LastEvent(ApiModel):
 class DjMatch(DjSummary):
     genre_names: list[str]
     last_event: LastEvent | None
-
-
-class DjNameMatch(DjMatch):
-    is_exact_match: bool
 
 
 def has_name(search_name: str) -> ColumnElement[bool]:
@@ -63,33 +48,6 @@ def is_dj_selectable() -> ColumnElement[bool]:
 def build_dj_match(**extra_fields: Expression) -> ColumnElement[Any]:
     """Build the JSON of `DjMatch` for `Dj`."""
     return build_dj_summary(genreNames=_GENRE_NAMES, lastEvent=_LAST_EVENT, **extra_fields)
-
-
-async def fetch_dj_match(context: Context, user_id: UUID, dj_id: UUID) -> RawJsonResponse:
-    statement = select(serialize_json(build_dj_match())).where(Dj.id == dj_id, is_dj_selectable())
-    return await fetch_json_object(context, statement, "DJ", user_id=user_id)
-
-
-async def fetch_name_matches(context: Context, user_id: UUID, name: str) -> RawJsonResponse:
-    """Respond with exact matches, then names with a word that starts with `name`, then typos."""
-    search_name = normalize_name(name)
-    is_exact_match = has_name(search_name)
-    is_prefix_match = or_(
-        Dj.search_name.startswith(search_name, autoescape=True),
-        Dj.search_name.contains(f" {search_name}", autoescape=True),
-    )
-    conditions = [is_exact_match, is_prefix_match] if len(search_name) > 1 else [is_exact_match]
-    ranking = [condition.desc() for condition in conditions]
-    if len(search_name) >= _MIN_TYPO_QUERY_LENGTH:
-        conditions.append(Dj.search_name.bool_op("%")(search_name))
-        ranking.append(func.similarity(Dj.search_name, search_name).desc())
-    statement = (
-        select(serialize_json(build_dj_match(isExactMatch=is_exact_match)))
-        .where(or_(*conditions), is_dj_selectable())
-        .order_by(*ranking, Dj.follower_count.desc(), Dj.id)
-        .limit(ROW_LIMIT)
-    )
-    return await fetch_json_page(context, statement, MAX_MATCH_COUNT, user_id=user_id)
 
 
 def _build_last_event() -> Expression:

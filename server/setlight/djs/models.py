@@ -56,6 +56,14 @@ class Dj(NamedModel, Base):
         self.search_aliases = [normalize_name(alias) for alias in aliases]
         return aliases
 
+    def get_distinct_aliases(self, aliases: list[str]) -> list[str]:
+        """Return the first spelling of each item of `aliases`, without the DJ's own name."""
+        aliases_by_search_name: dict[str, str] = {}
+        for alias in aliases:
+            aliases_by_search_name.setdefault(normalize_name(alias), alias)
+        aliases_by_search_name.pop(self.search_name, None)
+        return list(aliases_by_search_name.values())
+
 
 class DjRedirect(Base):
     """The id of a page that was merged into `dj_id`."""

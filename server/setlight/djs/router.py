@@ -7,26 +7,27 @@ from setlight.accounts.authentication import CurrentUser, CurrentUserId
 from setlight.core.context import RequestContext
 from setlight.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from setlight.core.schemas import Page
-from setlight.djs import matching, service, studio
+from setlight.djs import picker, service, studio
+from setlight.djs.matching import DjMatch
 from setlight.djs.ownership import get_own_dj
 from setlight.djs.schemas import DjCreate, DjUpdate, OwnDjCreate
 
 router = APIRouter(tags=["djs"])
 
 
-@router.get("/djs", response_model=Page[matching.DjNameMatch])
+@router.get("/djs")
 async def list_dj_matches(
     context: RequestContext, user_id: CurrentUserId, q: Annotated[str, Query(max_length=80)]
-) -> Response:
+) -> Page[picker.DjNameMatch]:
     """Up to 10 DJs whose name or alias resembles `q`, for pickers."""
-    return await matching.fetch_name_matches(context, user_id, q)
+    return Page(items=await picker.list_name_matches(context, user_id, q), next_cursor=None)
 
 
-@router.post("/djs", status_code=201, response_model=matching.DjMatch)
+@router.post("/djs", status_code=201, response_model=DjMatch)
 async def create_dj(context: RequestContext, user_id: CurrentUserId, body: DjCreate) -> Response:
     """Add an unlisted DJ as an unclaimed page."""
     dj = await service.create_unlisted_dj(context, user_id, body)
-    response = await matching.fetch_dj_match(context, user_id, dj.id)
+    response = await picker.fetch_dj_match(context, user_id, dj.id)
     response.status_code = 201
     return response
 

@@ -2,13 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from setlight.accounts.models import Role, User
 from setlight.accounts.service import grant_role
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError, InvalidFieldError
+from setlight.core.locks import acquire_lock
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
+from setlight.core.retries import find_created_row
 from setlight.core.text import normalize_name
 from setlight.djs.matching import has_name
 from setlight.djs.models import Dj
@@ -25,7 +27,7 @@ NEW_DJ_LIMIT = RateLimit("new DJ pages", 300)
 
 async def create_unlisted_dj(context: Context, user_id: UUID, request: DjCreate) -> Dj:
     """Create an unclaimed page. Two DJs can share a name, so existing names are allowed."""
-    existing_dj = await context.session.get(Dj, request.id)
+    existing_dj = await find_created_row(context, Dj, request.id)
     if existing_dj is not None:
         if existing_dj.name != request.name or existing_dj.draft_owner_id not in (None, user_id):
             raise ConflictError("That DJ was already added under another name.")
@@ -38,7 +40,7 @@ async def create_own_dj(context: Context, user: User, request: OwnDjCreate) -> D
     """Create a page that `user` owns at once. A name that is in use needs a claim instead."""
     search_name = normalize_name(request.name)
     # Serializes concurrent requests for one name, which no unique constraint can do.
-    await context.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(search_name))))
+    await acquire_lock(context, search_name)
     own_dj = await context.session.scalar(select(Dj).where(Dj.claimed_by == user.id))
     if own_dj is not None:
         if own_dj.search_name == search_name:
@@ -84,17 +86,14 @@ async def _find_namesake(context: Context, name: str, *, excluded_id: UUID) -> D
 
 async def _validate_aliases(context: Context, dj: Dj, aliases: list[str]) -> list[str]:
     """Drop repetitions. Refuse another page's name, which would attract that DJ's lineups."""
-    aliases_by_search_name: dict[str, str] = {}
-    for alias in aliases:
-        aliases_by_search_name.setdefault(normalize_name(alias), alias)
-    aliases_by_search_name.pop(dj.search_name, None)
-    for search_name, alias in aliases_by_search_name.items():
-        is_new = search_name not in dj.search_aliases
+    distinct_aliases = dj.get_distinct_aliases(aliases)
+    for alias in distinct_aliases:
+        is_new = normalize_name(alias) not in dj.search_aliases
         if is_new and await _find_namesake(context, alias, excluded_id=dj.id):
             raise InvalidFieldError(
                 "aliases", f"“{alias}” has its own page. If it’s yours, flag it as a duplicate."
             )
-    return list(aliases_by_search_name.values())
+    return distinct_aliases
 
 
 async def _replace_photo(context: Context, user_id: UUID, dj: Dj, media_id: UUID | None) -> None:

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError
+from setlight.core.retries import find_created_row
 from setlight.events.access import lock_owned_event
 from setlight.events.models import MAX_EVENT_DURATION, Event, EventStatus, LineupSlot
 from setlight.events.revisions import announce_publication
@@ -30,8 +31,8 @@ async def duplicate_event(
 ) -> Event:
     """Create a draft on the event's weekday, in the next week that is in the future."""
     event = await lock_owned_event(context, user_id, event_id)
-    if duplicate_id and await context.session.get(Event, duplicate_id) is not None:
-        return await lock_owned_event(context, user_id, duplicate_id)
+    if existing_duplicate := await find_created_row(context, Event, duplicate_id):
+        return await lock_owned_event(context, user_id, existing_duplicate.id)
     duplicate = _copy_event(context, event, _get_first_future_week(context, event))
     duplicate.status = EventStatus.DRAFT
     if duplicate_id:

@@ -13,6 +13,7 @@ from setlight.venues.models import Venue
 MAX_EVENT_DURATION = timedelta(hours=24)
 
 _IS_PUBLISHED = text("status = 'published'")
+_IS_DRAFT = text("status = 'draft'")
 _IS_NOT_ARCHIVED = text("NOT is_archived")
 
 
@@ -50,6 +51,7 @@ class Event(Base):
         Index(None, "venue_id", "starts_at", "id"),
         Index(None, "brand_id", "starts_at", "id"),
         Index(None, "created_by", "starts_at", "id"),
+        Index("ix_event_owner_draft", "created_by", "starts_at", "id", postgresql_where=_IS_DRAFT),
     )
 
     id: Mapped[PrimaryKey]

@@ -7,7 +7,8 @@ from sqlalchemy import update
 
 from setlight.brands.service import get_owned_brand
 from setlight.core.context import Context
-from setlight.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from setlight.core.errors import ApiError, ConflictError, InvalidFieldError, NotFoundError
+from setlight.core.retries import find_created_row
 from setlight.events.access import lock_owned_event
 from setlight.events.models import MAX_EVENT_DURATION, Event, EventSource, EventStatus
 from setlight.events.revisions import announce_edit, announce_publication, capture_revision
@@ -32,8 +33,8 @@ _NEXT_STATUS = {
 
 async def create_event(context: Context, user_id: UUID, body: EventCreate) -> Event:
     """Create the event, or return it unchanged if `body.id` was created by an earlier attempt."""
-    if body.id and await context.session.get(Event, body.id) is not None:
-        return await lock_owned_event(context, user_id, body.id)
+    if existing_event := await find_created_row(context, Event, body.id):
+        return await lock_owned_event(context, user_id, existing_event.id)
     event = Event(
         id=body.id,
         created_by=user_id,
@@ -130,7 +131,7 @@ async def _assign_details(
     context: Context, user_id: UUID, event: Event, body: EventCreate | EventUpdate
 ) -> None:
     if body.brand_id and body.brand_id != event.brand_id:
-        await get_owned_brand(context, user_id, body.brand_id)
+        await _validate_brand(context, user_id, body.brand_id)
     if body.flyer_media_id and body.flyer_media_id != event.flyer_media_id:
         await get_own_media(context, user_id, body.flyer_media_id, MediaKind.FLYER, "flyerMediaId")
     for field_name in body.model_fields_set & OptionalEventFields.model_fields.keys():
@@ -141,3 +142,11 @@ async def _assign_details(
         event.description = body.description
     if body.genre_ids is not None:
         event.genre_ids = await validate_genre_ids(context, body.genre_ids)
+
+
+async def _validate_brand(context: Context, user_id: UUID, brand_id: UUID) -> None:
+    try:
+        await get_owned_brand(context, user_id, brand_id)
+    except ApiError as error:
+        error.field_errors = {"brandId": error.message}
+        raise

@@ -18,5 +18,8 @@ class WallClockShift:
 
     def move_instant(self, instant: datetime) -> datetime:
         """A result that the clocks skip moves forward with them: 02:30 becomes 03:30."""
-        wall_clock_time = get_wall_clock_time(instant, self.source_time_zone) + self.offset
+        wall_clock_time = get_wall_clock_time(instant, self.source_time_zone)
+        # An addition resets `fold`, which tells the two readings of a repeated hour apart.
+        if self.offset:
+            wall_clock_time += self.offset
         return wall_clock_time.replace(tzinfo=ZoneInfo(self.target_time_zone)).astimezone(UTC)

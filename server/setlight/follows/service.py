@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
-from setlight.brands.models import Brand
+from setlight.brands.service import get_public_brand
 from setlight.core.context import Context
-from setlight.core.errors import ConflictError, NotFoundError
+from setlight.core.errors import ConflictError
 from setlight.djs.lookup import CURRENT_DJ_ID, get_public_dj
 from setlight.follows.models import BrandFollow, DjFollow
 from setlight.follows.schemas import FollowTargetType
@@ -19,11 +19,7 @@ async def create_follow(
         dj = await get_public_dj(context, target_id)
         await _insert_follow(context, DjFollow, user_id, dj.id, dj.claimed_by)
         return
-    brand = await context.session.scalar(
-        select(Brand).where(Brand.id == target_id, Brand.removed_at.is_(None))
-    )
-    if brand is None:
-        raise NotFoundError("brand")
+    brand = await get_public_brand(context, target_id)
     await _insert_follow(context, BrandFollow, user_id, brand.id, brand.owner_id)
 
 

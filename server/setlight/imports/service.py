@@ -92,9 +92,8 @@ async def _find_or_add_source(
     url: str | None = None,
     file_name: str | None = None,
 ) -> LinkedSource:
+    # Its row lock serializes the duplicate check and the limit.
     dj = await get_own_dj(context, user_id, dj_id)
-    # The row lock serializes the duplicate check and the limit.
-    await context.session.refresh(dj, with_for_update={"key_share": True})
     sources = await list_sources(context, user_id, dj.id)
     for source in sources:
         if (source.url, source.file_name) == (url, file_name):

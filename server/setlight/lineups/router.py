@@ -4,15 +4,10 @@ from fastapi import APIRouter, Response
 
 from setlight.accounts.authentication import CurrentUserId
 from setlight.core.context import RequestContext
-from setlight.core.pagination import (
-    DEFAULT_PAGE_SIZE,
-    Cursor,
-    PageSize,
-    decode_time_cursor,
-    fetch_json_page,
-)
+from setlight.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize, fetch_json_page
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.core.schemas import Page
+from setlight.events.timeline import Period, decode_period_cursor
 from setlight.lineups import requests
 from setlight.lineups.matching import match_lineup_text
 from setlight.lineups.queries import UPCOMING_DJ_SLOTS
@@ -78,6 +73,7 @@ async def list_dj_lineup_slots(
 ) -> Response:
     """The upcoming slots of the caller's own page, in every state."""
     await requests.get_claimed_dj(context, user_id, dj_id)
+    cursor_parameters = decode_period_cursor(context, Period.UPCOMING, cursor)
     return await fetch_json_page(
-        context, UPCOMING_DJ_SLOTS, limit, dj_id=dj_id, **decode_time_cursor(cursor)
+        context, UPCOMING_DJ_SLOTS, limit, dj_id=dj_id, **cursor_parameters
     )

@@ -57,6 +57,9 @@ def move_set_times(event: Event, shift: WallClockShift) -> None:
     for slot in list_confirmed_slots(event):
         slot.set_start = slot.set_start and shift.move_instant(slot.set_start)
         slot.set_end = slot.set_end and shift.move_instant(slot.set_end)
+        # A start in the hour that the clocks skip can move past the end.
+        if slot.set_start and slot.set_end and slot.set_end <= slot.set_start:
+            slot.set_end = None
         if not is_set_inside_event(event, slot.set_start, slot.set_end):
             raise InvalidFieldError(
                 "endsAt", "A set would fall outside these times. Change the set times too."

@@ -2,22 +2,10 @@
 
 import json
 from collections.abc import Callable
-from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    Text,
-    bindparam,
-    func,
-    or_,
-    select,
-    union,
-    update,
-)
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import Select, func, select, update
 
 from setlight.brands.models import Brand
 from setlight.brands.summary import build_brand_summary
@@ -30,7 +18,6 @@ from setlight.core.json_queries import (
     execute_query,
     serialize_json,
 )
-from setlight.core.pagination import ROW_LIMIT
 from setlight.core.text import normalize_name
 from setlight.djs.models import Dj
 from setlight.djs.summary import build_dj_summary
@@ -40,44 +27,19 @@ from setlight.events.timeline import is_event_upcoming
 from setlight.genres.models import Genre
 from setlight.moderation.visibility import is_dj_public, is_event_listed, is_not_blocked
 from setlight.search import patterns
+from setlight.search.name_search import NameSearch
 
-
-@dataclass(frozen=True)
-class _Group:
-    id: InstrumentedAttribute[Any]
-    names: InstrumentedAttribute[str]
-    item: Expression
-    conditions: list[ColumnElement[bool]]
-    rank: list[Expression]
-    pattern_prefix: str = ""
-
-    def matches(self, pattern_name: str) -> ColumnElement[bool]:
-        is_anchored = pattern_name in {"exact", "prefix"}
-        name = self.pattern_prefix + pattern_name if is_anchored else pattern_name
-        return self.names.like(bindparam(name, type_=Text))
-
-    def select_ids(self, *conditions: ColumnElement[bool]) -> Select[Any]:
-        return (
-            select(self.id)
-            .where(*self.conditions, *conditions)
-            .order_by(*self.rank, self.id)
-            .limit(ROW_LIMIT)
-        )
-
-
-_GROUPS = {
-    "djs": _Group(
+_SEARCHES = {
+    "djs": NameSearch(
         id=Dj.id,
         names=Dj.search_text,
-        item=build_dj_summary(),
         conditions=[is_dj_public(), is_not_blocked(Dj.claimed_by)],
         rank=[Dj.follower_count.desc()],
-        pattern_prefix="line_",
+        has_one_name_per_line=True,
     ),
-    "events": _Group(
+    "events": NameSearch(
         id=Event.id,
         names=Event.search_name,
-        item=build_event_card(),
         conditions=[
             ~Event.is_archived,
             is_event_listed(),
@@ -86,56 +48,38 @@ _GROUPS = {
         ],
         rank=[Event.starts_at],
     ),
-    "genres": _Group(
-        id=Genre.id,
-        names=Genre.search_name,
-        item=build_json_object(id=Genre.id, name=Genre.name, slug=Genre.slug),
-        conditions=[],
-        rank=[Genre.sort_index],
+    "genres": NameSearch(
+        id=Genre.id, names=Genre.search_name, conditions=[], rank=[Genre.sort_index]
     ),
-    "brands": _Group(
+    "brands": NameSearch(
         id=Brand.id,
         names=Brand.search_name,
-        item=build_brand_summary(),
         conditions=[Brand.removed_at.is_(None), is_not_blocked(Brand.owner_id)],
         rank=[Brand.follower_count.desc()],
     ),
 }
+_ITEMS = {
+    "djs": build_dj_summary(),
+    "events": build_event_card(),
+    "genres": build_json_object(id=Genre.id, name=Genre.name, slug=Genre.slug),
+    "brands": build_brand_summary(),
+}
 
 
-def _select_matches(group: _Group) -> Select[Any]:
-    """Exact matches, then prefixes, then substrings. Each tier reads at most one page."""
-    is_exact, is_prefix = group.matches("exact"), group.matches("prefix")
-    leading = union(group.select_ids(is_exact), group.select_ids(is_prefix)).cte()
-    has_room = select(func.count()).select_from(leading).scalar_subquery() < ROW_LIMIT
-    ids = union(select(leading), group.select_ids(has_room, group.matches("substring")))
-    return (
-        select(group.item)
-        .where(group.id.in_(ids))
-        .order_by(is_exact.desc(), is_prefix.desc(), *group.rank, group.id)
-        .limit(ROW_LIMIT)
-    )
-
-
-def _select_typo_matches(group: _Group) -> Select[Any]:
-    is_candidate = or_(*map(group.matches, ["prefix", "word_prefix", "substring"]))
-    is_match = group.names.regexp_match(bindparam("regex", type_=Text))
-    return group.select_ids(is_candidate, is_match).with_only_columns(group.item)
-
-
-def _select_results(select_items: Callable[[_Group], Select[Any]]) -> Select[str]:
+def _select_results(select_items: Callable[[NameSearch, Expression], Select[Any]]) -> Select[str]:
     arrays = {
-        name: func.array(select_items(group).scalar_subquery()) for name, group in _GROUPS.items()
+        group: func.array(select_items(search, _ITEMS[group]).scalar_subquery())
+        for group, search in _SEARCHES.items()
     }
     return select(serialize_json(build_json_object(**arrays)))
 
 
-_SELECT_MATCHES = _select_results(_select_matches)
-_SELECT_TYPO_MATCHES = _select_results(_select_typo_matches)
+_SELECT_MATCHES = _select_results(NameSearch.select_matches)
+_SELECT_TYPO_MATCHES = _select_results(NameSearch.select_typo_matches)
 
 
 async def search_catalog(context: Context, user_id: UUID, text: str, limit: int) -> RawJsonResponse:
-    """Return at most `limit` items per group. Typos are considered only when nothing matches."""
+    """Return at most `limit` items per group. If no DJ matches, empty groups allow one typo."""
 
     async def fetch_results(statement: Select[str], parameters: dict[str, str]) -> str:
         result = await execute_query(
@@ -147,9 +91,12 @@ async def search_catalog(context: Context, user_id: UUID, text: str, limit: int)
     if len(query) < patterns.MIN_QUERY_LENGTH:
         raise InvalidFieldError("q", f"Type at least {patterns.MIN_QUERY_LENGTH} characters.")
     body = await fetch_results(_SELECT_MATCHES, patterns.build_match_patterns(query))
-    if len(query) >= patterns.MIN_TYPO_QUERY_LENGTH and not any(json.loads(body).values()):
-        body = await fetch_results(_SELECT_TYPO_MATCHES, patterns.build_typo_patterns(query))
-    return RawJsonResponse(body)
+    matches = json.loads(body)
+    if matches["djs"] or len(query) < patterns.MIN_TYPO_QUERY_LENGTH:
+        return RawJsonResponse(body)
+    typo_body = await fetch_results(_SELECT_TYPO_MATCHES, patterns.build_typo_patterns(query))
+    results = {group: matches[group] or items for group, items in json.loads(typo_body).items()}
+    return RawJsonResponse(json.dumps(results))
 
 
 async def archive_ended_events(context: Context) -> None:

@@ -8,6 +8,7 @@ from setlight.cities.models import City
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError, InvalidFieldError
 from setlight.core.geography import calculate_distance_km
+from setlight.core.retries import find_created_row
 from setlight.core.text import normalize_name
 from setlight.events.models import Event
 from setlight.venues.models import Venue
@@ -27,9 +28,10 @@ async def find_venue(context: Context, venue_id: UUID) -> Venue | None:
 
 
 async def create_venue(context: Context, user_id: UUID, body: VenueCreate) -> Venue:
-    if body.id and (existing_venue := await find_venue(context, body.id)):
+    if existing_venue := await find_created_row(context, Venue, body.id):
         if existing_venue.created_by != user_id:
             raise ConflictError("That venue already exists.")
+        await context.session.refresh(existing_venue, ["city"])
         return existing_venue
     city = await context.session.get(City, body.city_id)
     if city is None:

@@ -96,3 +96,12 @@ async def test_brand_of_a_blocked_account_is_marked(client, user, factory):
     await factory.create_block(user, owner)
 
     assert (await client.get(f"/brands/{brand.id}")).json()["isBlocked"] is True
+
+
+async def test_city_is_the_most_frequent_one_of_the_brands_events(client, factory):
+    brand = await factory.create_brand()
+    for city_name in ["London", "Berlin", "London"]:
+        venue = await factory.create_venue(city_name=city_name)
+        await factory.create_event(brand_id=brand.id, venue=venue)
+
+    assert (await client.get(f"/brands/{brand.id}")).json()["cityName"] == "London"

@@ -56,3 +56,9 @@ async def test_latitude_out_of_range_names_the_field(client):
     response = await client.get("/cities/nearest", params={"lat": 91, "lng": 0})
 
     assert list(response.json()["fieldErrors"]) == ["lat"]
+
+
+async def test_exact_name_precedes_a_larger_city_that_also_matches(client):
+    names = [city.name for city in await search_cities(client, "Hamm")]
+
+    assert names[:2] == ["Hamm", "Hamburg"]

@@ -7,7 +7,8 @@ import pytest
 
 from setlight.clips.models import ClipStatus
 from setlight.djs import service
-from setlight.djs.matching import DjMatch, DjNameMatch
+from setlight.djs.matching import DjMatch
+from setlight.djs.picker import DjNameMatch
 from setlight.djs.studio import DjStudio, JoinableEvent
 from setlight.events.models import EventStatus, SlotState
 from tests.factories import get_genre_ids

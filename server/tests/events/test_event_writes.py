@@ -165,6 +165,31 @@ async def test_set_times_move_with_the_event_across_a_clock_change(client, facto
     assert format_berlin_time(response.json()["lineup"][0]["setStart"]) == "2027-03-28 04:00"
 
 
+async def test_set_that_moves_into_the_skipped_hour_never_ends_before_it_starts(client, venue):
+    slot = {"name": "Pia", "setStart": "2027-01-23T02:30+01:00", "setEnd": "2027-01-23T03:15+01:00"}
+    event = await post_event(client, venue, lineup=[slot])
+
+    response = await client.patch(
+        f"/events/{event['id']}",
+        json=build_event_body(venue, start="2027-03-27 23:00", end="2027-03-28 06:00"),
+    )
+
+    assert response.json()["lineup"][0]["setEnd"] is None
+
+
+async def test_new_end_keeps_a_set_in_the_repeated_hour(client, venue):
+    slot = {"name": "Pia", "setStart": "2027-10-31T02:30+01:00"}
+    event = await post_event(
+        client, venue, start="2027-10-30 23:00", end="2027-10-31 06:00", lineup=[slot]
+    )
+
+    response = await client.patch(
+        f"/events/{event['id']}", json={"endsAt": get_berlin_instant("2027-10-31 08:00")}
+    )
+
+    assert response.json()["lineup"] == event["lineup"]
+
+
 async def test_end_before_a_set_is_refused(client, factory, venue):
     slot = build_slot_body(await factory.create_dj(), "2027-01-23 04:00")
     event = await post_event(client, venue, lineup=[slot])
@@ -225,7 +250,7 @@ async def test_another_accounts_brand_cannot_be_attached(client, factory, venue)
 
     response = await client.post("/events", json=build_event_body(venue, brandId=str(brand.id)))
 
-    assert response.status_code == 403
+    assert (response.status_code, list(response.json()["fieldErrors"])) == (403, ["brandId"])
 
 
 @pytest.mark.parametrize(("kind", "is_own"), [(MediaKind.FLYER, False), (MediaKind.EVIDENCE, True)])

@@ -136,3 +136,13 @@ async def test_archived_event_is_found_again_after_it_is_postponed(search, facto
 
 async def test_single_character_is_refused(client):
     assert list((await client.get("/search?q=m")).json()["fieldErrors"]) == ["q"]
+
+
+async def test_exact_brand_does_not_hide_a_dj_with_one_typo(search, factory):
+    await factory.create_brand("Selva")
+    await factory.create_brand("Selvi Nights")
+    await factory.create_dj("Selvo")
+
+    results = await search("selva")
+
+    assert [item.name for item in results.brands + results.djs] == ["Selva", "Selvo"]

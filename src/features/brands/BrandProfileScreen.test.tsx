@@ -7,6 +7,7 @@ const BRAND: BrandDetail = {
   id: 'brand-madhouse',
   name: 'Madhouse Nights',
   kind: 'series',
+  cityName: 'Berlin',
   logoUrl: null,
   logoMediaId: null,
   coverUrl: null,

@@ -7,14 +7,13 @@ from functools import cache
 from sqlalchemy import select
 
 from setlight.cities.geonames import read_us_states
-from setlight.cities.models import City
+from setlight.cities.models import LARGE_CITY_POPULATION, City
 from setlight.cities.service import find_cities_by_name, find_nearest_city
 from setlight.core.context import Context
 from setlight.core.text import normalize_name
 from setlight.imports.parsers.types import ParsedVenue
 
 _DOMINANT_POPULATION_RATIO = 4
-_LARGE_CITY_POPULATION = 100_000
 _MAX_ADDRESS_PARTS = 5
 _POSTAL_CODE = re.compile(r"\S*\d\S*(?: [A-Z]{2}\b)?")
 # Names that listings use besides the English name and the ISO code.
@@ -98,7 +97,7 @@ def _prefer_primary_name(cities: list[City], name: str) -> list[City]:
     return [
         city
         for city in cities
-        if city.search_name == normalize_name(name) and city.population >= _LARGE_CITY_POPULATION
+        if city.search_name == normalize_name(name) and city.population >= LARGE_CITY_POPULATION
     ] or cities
 
 

@@ -6,9 +6,8 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime
 
-from sqlalchemy import func, select
-
 from setlight.core.context import Context
+from setlight.core.locks import acquire_lock
 from setlight.core.text import normalize_name
 from setlight.djs.models import Dj
 from setlight.imports.models import LinkedSource
@@ -44,9 +43,7 @@ async def import_events(
 ) -> ImportReport:
     """Import into the transaction of `context`. Without `source`, the input is an operator's."""
     # Concurrent imports would each create the same venue, DJ or event.
-    await context.session.execute(
-        select(func.pg_advisory_xact_lock(func.hashtext(_IMPORT_LOCK_NAME)))
-    )
+    await acquire_lock(context, _IMPORT_LOCK_NAME)
     linking_dj = await context.session.get_one(Dj, source.dj_id) if source else None
     dj_resolver = DjResolver(context, linking_dj)
     await dj_resolver.load_djs(item.artists for event in parse_result.events for item in event.sets)
