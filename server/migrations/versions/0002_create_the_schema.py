@@ -849,6 +849,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_flyer_media_id"), "event", ["flyer_media_id"], unique=False)
     op.create_index(
+        "ix_event_owner_draft",
+        "event",
+        ["created_by", "starts_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'draft'"),
+    )
+    op.create_index(
         "ix_event_search_name_trigram",
         "event",
         ["search_name"],
@@ -1133,6 +1140,9 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
         postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.drop_index(
+        "ix_event_owner_draft", table_name="event", postgresql_where=sa.text("status = 'draft'")
     )
     op.drop_index(op.f("ix_event_flyer_media_id"), table_name="event")
     op.drop_index(op.f("ix_event_created_by_starts_at_id"), table_name="event")
