@@ -8,7 +8,6 @@ import {
 import {
   addMix,
   addTrack,
-  createDj,
   createOwnDj,
   deleteMix,
   deleteTrack,
@@ -19,7 +18,6 @@ import {
   listTrackPreviews,
   updateDj,
   updateMix,
-  type DjCreate,
   type DjStudio,
   type DjUpdate,
   type MixCreate,
@@ -51,10 +49,6 @@ export function useDjMatches(name: string) {
     staleTime: 0,
     placeholderData: keepPreviousData,
   });
-}
-
-export function useCreateUnlistedDj() {
-  return useMutation({mutationFn: (dj: DjCreate) => createDj(dj)});
 }
 
 function useStudioMutation<Variables>(

@@ -1,14 +1,12 @@
-import {
-  addMonths,
-  eachDayOfInterval,
-  endOfISOWeek,
-  endOfMonth,
-  format,
-  isSameMonth,
-  parseISO,
-  startOfISOWeek,
-  startOfMonth,
-} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
+import {endOfISOWeek} from 'date-fns/endOfISOWeek';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {format} from 'date-fns/format';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {parseISO} from 'date-fns/parseISO';
+import {startOfISOWeek} from 'date-fns/startOfISOWeek';
+import {startOfMonth} from 'date-fns/startOfMonth';
 import chunk from 'lodash/chunk';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';

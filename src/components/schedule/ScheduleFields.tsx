@@ -1,4 +1,6 @@
-import {isFriday, isSaturday, parseISO} from 'date-fns';
+import {isFriday} from 'date-fns/isFriday';
+import {isSaturday} from 'date-fns/isSaturday';
+import {parseISO} from 'date-fns/parseISO';
 import range from 'lodash/range';
 import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';

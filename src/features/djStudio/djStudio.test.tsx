@@ -49,8 +49,9 @@ async function waitForRequestBody(api, route) {
 }
 
 describe('the studio', () => {
-  function renderStudio(dj, routes = {}) {
+  function renderStudio(dj, routes = {}, services = {}) {
     return renderScreen(DjStudioScreen, {
+      services,
       routes: {'GET /me/dj': {dj}, 'GET /claims': buildPage([]), ...routes},
     });
   }
@@ -83,6 +84,20 @@ describe('the studio', () => {
     expect(navigations).toMatchObject([
       {name: 'ClaimDj', params: {djId: 'dj-2'}},
     ]);
+  });
+
+  test('keeps the name of a failed page creation across a restart', async () => {
+    const routes = {'GET /djs': buildPage([]), 'POST /me/dj': failToConnect};
+    const {services} = await renderStudio(null, routes);
+    await typeText('Your DJ name', 'Wren Aldous');
+    await pressButton('Create my page');
+    await pressButton('Create page');
+    await screen.findByRole('alert');
+    await screen.unmount();
+
+    await renderStudio(null, routes, services);
+
+    expect(await screen.findByDisplayValue('Wren Aldous')).toBeOnTheScreen();
   });
 
   test('lists a pending claim', async () => {

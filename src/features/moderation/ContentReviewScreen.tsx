@@ -74,10 +74,9 @@ export function ContentReviewScreen({
 }
 
 function ContentMedia({content}: {content: ContentReview}) {
-  const {videoUrl, imageUrl, isRemoved, name} = content;
+  const {videoUrl, imageUrl, name} = content;
   if (videoUrl) {
-    // The server does not serve the files of a removed clip.
-    return !isRemoved && <ReviewVideo url={videoUrl} posterUrl={imageUrl} />;
+    return <ReviewVideo url={videoUrl} posterUrl={imageUrl} />;
   }
   return imageUrl ? (
     <ReviewImage url={imageUrl} label={`Image of ${name}`} />

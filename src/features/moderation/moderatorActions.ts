@@ -88,7 +88,7 @@ export function createRevocation(
   return {
     command: {kind: 'revoke_claim', djId},
     title: 'Revoke this claim?',
-    message: `${djName} becomes unclaimed and keeps its gigs and followers. The owner’s bio, photo, clips, tracks, mixes and sources are deleted for good.`,
+    message: `${djName} becomes unclaimed and keeps its gigs and followers. The owner’s bio, photo, clips, tracks and mixes are hidden, and come back if you approve a new claim by them.`,
     confirmLabel: 'Revoke claim',
     isDestructive: true,
     reasonPresets: {

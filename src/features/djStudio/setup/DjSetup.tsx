@@ -25,6 +25,7 @@ import {
   DjMatchRow,
 } from '../../../components/djs/DjMatchRow';
 import {useDjNameSearch} from '../../../components/djs/useDjNameSearch';
+import {usePersistedState} from '../../../offline/usePersistedState';
 import {spacing} from '../../../theme';
 import {MAX_NAME_LENGTH} from '../profile/profileForm';
 import {OpenClaims} from './OpenClaims';
@@ -32,7 +33,17 @@ import {StudioBenefits} from './StudioBenefits';
 
 /** DJ Studio for an account without a page: claim one, or create one. */
 export function DjSetup() {
-  const {text, setText, name, matchesQuery, isCurrent} = useDjNameSearch();
+  const [failedName, setFailedName, clearFailedName] = usePersistedState(
+    'draft/djName',
+    '',
+  );
+  const {text, setText, name, matchesQuery, isCurrent} =
+    useDjNameSearch(failedName);
+
+  function changeText(nextText: string) {
+    clearFailedName();
+    setText(nextText);
+  }
   return (
     <ScrollScreen
       backdrop={<HeaderBackdrop id="studio" />}
@@ -47,7 +58,7 @@ export function DjSetup() {
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
       />
       {name === '' ? (
         <>
@@ -66,6 +77,7 @@ export function DjSetup() {
                 name={name}
                 matches={matches}
                 isDisabled={!isCurrent}
+                onFailure={() => setFailedName(name)}
               />
             </>
           )}
@@ -110,9 +122,15 @@ type NewPageOfferProps = {
   name: string;
   matches: DjNameMatch[];
   isDisabled: boolean;
+  onFailure: () => void;
 };
 
-function NewPageOffer({name, matches, isDisabled}: NewPageOfferProps) {
+function NewPageOffer({
+  name,
+  matches,
+  isDisabled,
+  onFailure,
+}: NewPageOfferProps) {
   const createOwnDj = useCreateOwnDj();
   const [isConfirming, setConfirming] = useState(false);
   const isNameTaken = matches.some(dj => dj.isExactMatch);
@@ -148,7 +166,7 @@ function NewPageOffer({name, matches, isDisabled}: NewPageOfferProps) {
         error={
           createOwnDj.error ? getErrorMessage(createOwnDj.error) : undefined
         }
-        onConfirm={() => createOwnDj.mutate({name})}
+        onConfirm={() => createOwnDj.mutate({name}, {onError: onFailure})}
         onClose={() => setConfirming(false)}
       />
     </>

@@ -35,7 +35,7 @@ export function ContentCard({content, onPress, children}: ContentCardProps) {
           <Avatar
             id={targetId}
             name={name}
-            url={content.isRemoved ? null : content.imageUrl}
+            url={content.imageUrl}
             size={48}
             shape={targetType === 'dj' ? 'circle' : 'rounded'}
           />
