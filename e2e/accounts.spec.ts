@@ -1,9 +1,23 @@
+import type {Page} from '@playwright/test';
+
 import {
   expect,
   findSignInDeepLink,
   generateEmail,
   test,
 } from './support/fixtures';
+
+async function completeGenreStep(page: Page) {
+  await page.getByRole('checkbox', {name: 'Techno', exact: true}).click();
+  await page.getByRole('button', {name: 'Continue'}).click();
+}
+
+async function followFirstDj(page: Page) {
+  await page
+    .getByRole('checkbox', {name: /^Follow/})
+    .first()
+    .click();
+}
 
 test('acceptance check 1: a new account finishes onboarding with 1 genre and 5 follows, and the Feed shows their clips', async ({
   page,
@@ -17,8 +31,7 @@ test('acceptance check 1: a new account finishes onboarding with 1 genre and 5 f
   const {text} = await server.waitForEmail(email);
   await phone.openDeepLink(findSignInDeepLink(text)!);
 
-  await page.getByRole('checkbox', {name: 'Techno', exact: true}).click();
-  await page.getByRole('button', {name: 'Continue'}).click();
+  await completeGenreStep(page);
   const followedNames: string[] = [];
   for (let count = 1; count <= 5; count++) {
     const tile = page
@@ -56,19 +69,23 @@ test('the emailed code signs an onboarded account in to the Feed', async ({
   await expect(page.getByText('Follow DJs to fill your feed')).toBeVisible();
 });
 
-test('a deep link opens its screen after Apple sign-in', async ({
+test('a deep link opens its screen after Apple sign-in and onboarding', async ({
   page,
   phone,
   server,
 }) => {
-  const {email} = await server.createAccount();
   const eventId = await server.getDemoId('events', 'Slow Sunrise');
   await phone.launch({
-    device: {appleEmail: email},
+    device: {appleEmail: generateEmail()},
     link: `https://setlight.example.com/e/${eventId}`,
   });
 
   await page.getByRole('button', {name: 'Continue with Apple'}).click();
+  await completeGenreStep(page);
+  await followFirstDj(page);
+  await page.getByRole('button', {name: 'Continue with 1'}).click();
+  await page.getByRole('radio', {name: /London/}).click();
+  await page.getByRole('button', {name: 'Show me London'}).click();
 
   await expect(page.getByText('Tickets not listed')).toBeVisible();
 });
@@ -81,12 +98,8 @@ test('onboarding resumes at its step after a restart', async ({
   await phone.launch({
     account: await server.createAccount({isOnboarded: false}),
   });
-  await page.getByRole('checkbox', {name: 'Techno', exact: true}).click();
-  await page.getByRole('button', {name: 'Continue'}).click();
-  await page
-    .getByRole('checkbox', {name: /^Follow/})
-    .first()
-    .click();
+  await completeGenreStep(page);
+  await followFirstDj(page);
   await expect(page.getByText('1/5')).toBeVisible();
 
   await phone.restart();

@@ -103,7 +103,7 @@ test('Tonight shows now, next and clashes offline, opened from a reminder', asyn
   });
   await phone.restart();
   await page.getByRole('tab', {name: 'Saved'}).waitFor();
-  await phone.pressNotification(`doors/${eventId}`);
+  await phone.pressNotification(`doors/${eventId}/${getInstant(0).getTime()}`);
 
   await expect(page.getByText('On now · Main Hall')).toBeVisible();
   await expect(page.getByText('Cellar · in 30 min')).toBeVisible();

@@ -1,6 +1,13 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
-import {deleteMe, getMe, updateMe, type MeUpdate} from './generated';
+import {useSession} from '../session/useSession';
+import {
+  deleteMe,
+  getMe,
+  updateMe,
+  type AccountDeleted,
+  type MeUpdate,
+} from './generated';
 import {invalidateResources} from './queryClient';
 import {queryKeys} from './queryKeys';
 
@@ -14,6 +21,8 @@ export function useMe() {
 export function useUpdateMe() {
   const queryClient = useQueryClient();
   return useMutation({
+    // Updates run in order, so the last response holds every change.
+    scope: {id: 'me'},
     mutationFn: (update: MeUpdate) => updateMe(update),
     onSuccess: async (me, update) => {
       // A read that started before the update would restore the old values.
@@ -26,7 +35,19 @@ export function useUpdateMe() {
   });
 }
 
-/** Not queued offline: a deletion must not happen later, unasked. */
-export function useDeleteMe() {
-  return useMutation({mutationFn: () => deleteMe()});
+/**
+ * Deletes the account, then its data on the device. It is not queued offline:
+ * a deletion must not happen later, unasked.
+ */
+export function useDeleteMe(onDeleted: (result: AccountDeleted) => void) {
+  const {eraseAccount} = useSession();
+  return useMutation({
+    mutationFn: () => deleteMe(),
+    // The deletion revokes the token, so a 401 can unmount the caller before
+    // the response arrives. A callback passed to `mutate` would then not run.
+    onSuccess: result => {
+      onDeleted(result);
+      return eraseAccount();
+    },
+  });
 }

@@ -11,6 +11,7 @@ import {
 import type {EnvironmentOptions} from '../../dev/testing/environment';
 import {SaveButton} from '../components/events/SaveButton';
 import {NotificationSwitches} from '../components/notifications/NotificationSwitches';
+import {PermissionBanner} from '../components/notifications/PermissionBanner';
 import {NotificationsScreen} from '../features/notifications/NotificationsScreen';
 import {useSession} from '../session/useSession';
 import {BackgroundSync} from './BackgroundSync';
@@ -47,6 +48,7 @@ function SyncedScreen() {
       <>
         <NotificationsScreen />
         <NotificationSwitches />
+        <PermissionBanner message="No reminders." />
         <SaveButton event={EVENT} />
         <BackgroundSync />
       </>
@@ -176,6 +178,33 @@ describe('reminders', () => {
     await fireEvent.press(screen.getByRole('button', {name: /^Save /}));
 
     await waitForReminders(app, ['2027-01-15T21:00:00.000Z']);
+  });
+
+  test('after a refused prompt the banner offers the system settings', async () => {
+    await renderSyncedScreen({
+      device: {
+        notificationPermission: 'denied',
+        notificationPromptResult: 'denied',
+      },
+    });
+
+    await fireEvent.press(await screen.findByRole('button', {name: 'Turn on'}));
+
+    expect(
+      await screen.findByRole('button', {name: 'Settings'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('an event moved to within the hour loses its old reminder', async () => {
+    const app = await renderSyncedScreen({routes: SAVED_ROUTES});
+    await waitForReminders(app, ['2027-01-15T21:00:00.000Z']);
+    app.api.setRoutes({
+      'GET /saved': buildPage([{...EVENT, startsAt: '2027-01-15T19:30:00Z'}]),
+    });
+
+    await act(() => app.socket.receive({...PUSH, notification: null}));
+
+    await waitForReminders(app, []);
   });
 
   test('a moved event reschedules its reminder', async () => {

@@ -86,7 +86,7 @@ export function WelcomeScreen({route, navigation}: RootScreenProps<'Welcome'>) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={() => requestEmail()}
+        onSubmitEditing={() => !emailRequest.isPending && requestEmail()}
       />
       <Button
         label={isOpeningLink ? 'Signing you in' : 'Email me a sign-in link'}

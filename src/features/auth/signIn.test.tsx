@@ -1,8 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildUser,
   failToConnect,
+  neverRespond,
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
@@ -40,6 +41,8 @@ function typeCode(code: string) {
   return fireEvent.changeText(screen.getByLabelText('Six-digit code'), code);
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('Welcome', () => {
   test('a sent email leads to the code screen', async () => {
     const {navigations} = await renderWelcome({
@@ -76,6 +79,20 @@ describe('Welcome', () => {
     await waitFor(() =>
       expect(screen.queryByRole('button', {busy: true})).toBeNull(),
     );
+  });
+
+  test('a sign-in times out after 15 s and offers Retry', async () => {
+    jest.useFakeTimers();
+    await renderWelcome({
+      params: {token: 'link-token'},
+      routes: {'POST /auth/link': neverRespond},
+    });
+
+    await act(() => jest.advanceTimersByTimeAsync(14_000));
+    expect(screen.getByRole('button', {busy: true})).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(1_500));
+
+    expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
   });
 
   test('Retry repeats a link sign-in that got no answer', async () => {

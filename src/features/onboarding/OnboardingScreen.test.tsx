@@ -12,6 +12,7 @@ import {
 } from '../../../dev/testing';
 import {OnboardingScreen} from './OnboardingScreen';
 
+const DJ = buildDjSummary();
 const NEW_USER = buildUser({
   genreIds: [],
   homeCityId: null,
@@ -27,11 +28,11 @@ function renderOnboarding({routes, ...options}: Options = {}) {
     user: NEW_USER,
     routes: {
       'PATCH /me': {...NEW_USER, genreIds: [GENRES[0].id]},
-      'GET /djs/suggestions': buildPage([buildDjSummary()]),
+      'GET /djs/suggestions': buildPage([DJ]),
       'GET /follows/djs': buildPage([]),
       'GET /cities/nearest': BERLIN,
-      'POST /follows': ({body}: {body: any}) => {
-        followedDjIds.push(body.targetId);
+      'POST /follows': () => {
+        followedDjIds.push(DJ.id);
         return null;
       },
       'GET /me/library': () => ({
@@ -45,19 +46,19 @@ function renderOnboarding({routes, ...options}: Options = {}) {
   });
 }
 
-async function press(role: 'button' | 'checkbox', name: string) {
+async function pressControl(role: 'button' | 'checkbox', name: string) {
   await fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
 }
 
 async function completeGenreStep() {
-  await press('checkbox', 'Techno');
-  await press('button', 'Continue');
+  await pressControl('checkbox', 'Techno');
+  await pressControl('button', 'Continue');
 }
 
 async function reachCityStep() {
   await completeGenreStep();
-  await press('checkbox', 'Follow Madra Vey');
-  await press('button', 'Continue with 1');
+  await pressControl('checkbox', 'Follow Madra Vey');
+  await pressControl('button', 'Continue with 1');
 }
 
 test('at least one genre is required', async () => {
@@ -73,7 +74,7 @@ test('an eleventh genre cannot be selected', async () => {
   await renderOnboarding({routes: {'GET /genres': buildPage(genres)}});
 
   for (const {name} of genres.slice(0, 10)) {
-    await press('checkbox', name);
+    await pressControl('checkbox', name);
   }
 
   expect(screen.getByRole('checkbox', {name: 'Genre 10'})).toBeDisabled();
@@ -118,8 +119,8 @@ test('the device position is sent rounded to two decimals', async () => {
   });
   await reachCityStep();
 
-  await press('button', 'Use my location');
-  await press('button', 'Show me Berlin');
+  await pressControl('button', 'Use my location');
+  await pressControl('button', 'Show me Berlin');
 
   await waitFor(() =>
     expect(api.listRequests('PATCH /me').at(-1)?.body).toEqual({
@@ -135,10 +136,10 @@ test('after a denied permission the city is chosen by name', async () => {
   });
   await reachCityStep();
 
-  await press('button', 'Use my location');
+  await pressControl('button', 'Use my location');
   await screen.findByText('Location is off');
   await fireEvent.press(await screen.findByRole('radio', {name: /Berlin/}));
-  await press('button', 'Show me Berlin');
+  await pressControl('button', 'Show me Berlin');
 
   await waitFor(() =>
     expect(api.listRequests('PATCH /me').at(-1)?.body).toEqual({

@@ -1,5 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import type {RefetchOptions} from '@tanstack/react-query';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useFollowedBrands, useFollowedDjs} from '../../api/following';
@@ -15,6 +16,7 @@ import {
 } from '../../components';
 import {DjRow} from '../../components/follows/DjRow';
 import {FollowButton} from '../../components/follows/FollowButton';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
 import {formatCount, type RootScreenProps} from '../../utils';
 
@@ -57,12 +59,27 @@ export function FollowingScreen({navigation}: RootScreenProps<'Following'>) {
   );
 }
 
+/** Follows made on a screen above this one do not refetch the mounted list. */
+function useRefetchOnFocus({
+  refetch,
+}: {
+  refetch: (options: RefetchOptions) => unknown;
+}) {
+  useFocusEffect(
+    useCallback(() => {
+      refetch({cancelRefetch: false});
+    }, [refetch]),
+  );
+}
+
 function FollowedDjs({onDiscover}: {onDiscover: () => void}) {
   const query = useFollowedDjs();
+  useRefetchOnFocus(query);
   return (
     <PagedList
       query={query}
       items={query.items}
+      ListHeaderComponent={query.data && <OfflineBanner query={query} />}
       keyExtractor={dj => dj.id}
       renderItem={({item: dj}) => <DjRow dj={dj} />}
       empty={
@@ -80,10 +97,12 @@ function FollowedDjs({onDiscover}: {onDiscover: () => void}) {
 function FollowedBrands() {
   const navigation = useNavigation();
   const query = useFollowedBrands();
+  useRefetchOnFocus(query);
   return (
     <PagedList
       query={query}
       items={query.items}
+      ListHeaderComponent={query.data && <OfflineBanner query={query} />}
       keyExtractor={brand => brand.id}
       renderItem={({item: {id, name, logoUrl, followerCount}}) => (
         <ListRow

@@ -12,6 +12,7 @@ import {
   StackHeader,
 } from '../../components';
 import {NotificationSwitches} from '../../components/notifications/NotificationSwitches';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {AccountSection} from './components/AccountSection';
@@ -42,6 +43,7 @@ export function ProfileScreen({navigation}: RootScreenProps<'Profile'>) {
         {me => (
           <>
             <ProfileSummary me={me} />
+            <OfflineBanner query={meQuery} style={styles.banner} />
             <SectionHeader title="Switch role" />
             <StudioCards roles={me.roles} />
             {me.roles.includes('moderator') && (
@@ -65,4 +67,7 @@ export function ProfileScreen({navigation}: RootScreenProps<'Profile'>) {
   );
 }
 
-const styles = StyleSheet.create({moderation: {marginTop: spacing.buttonGap}});
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.lg},
+  moderation: {marginTop: spacing.buttonGap},
+});

@@ -1,20 +1,27 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {
   BERLIN,
+  buildDjSummary,
   buildPage,
   buildUser,
   failToConnect,
   GENRES,
   renderScreen,
 } from '../../../dev/testing';
+import {tokenRejectionEvents} from '../../api/httpClient';
+import {Button} from '../../components';
 import {readStoredSession} from '../../session/storedSession';
+import {useSession} from '../../session/useSession';
+import type {RootScreenProps} from '../../utils';
 import {CalendarFeedScreen} from './CalendarFeedScreen';
 import {CityPickerScreen} from './CityPickerScreen';
 import {EditGenresScreen} from './EditGenresScreen';
 import {EditNameScreen} from './EditNameScreen';
+import {FollowingScreen} from './FollowingScreen';
 import {ProfileScreen} from './ProfileScreen';
+import {RolesScreen} from './RolesScreen';
 
 const LONDON = {...BERLIN, id: 'city-london', name: 'London'};
 const FEED_URL = 'https://api.example.com/calendar/feeds/secret.ics';
@@ -74,6 +81,77 @@ describe('Profile', () => {
     expect(await screen.findByText(/Can’t reach Setlight/)).toBeOnTheScreen();
     expect(await readStoredSession(services.secureStorage)).not.toBeNull();
   });
+
+  test('a deletion completes when a 401 ends the session before its response', async () => {
+    let respond = (_: object) => {};
+    const response = new Promise<object>(resolve => (respond = resolve));
+    function SignedInProfile(props: RootScreenProps<'Profile'>) {
+      return useSession().status === 'signedIn' && <ProfileScreen {...props} />;
+    }
+    await renderScreen(SignedInProfile, {
+      routes: {'DELETE /me': () => response},
+    });
+    await pressButton(/Delete account/);
+    await pressButton('Delete my account');
+
+    await act(() => tokenRejectionEvents.emit());
+    respond({needsManualAppleRevocation: false});
+
+    expect(
+      await screen.findByText('Your account is deleted.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Roles', () => {
+  const user = buildUser({roles: ['fan', 'dj', 'promoter']});
+
+  test('turning a role off keeps the others', async () => {
+    const {api} = await renderScreen(RolesScreen, {
+      user,
+      routes: {'PATCH /me': {...user, roles: ['fan', 'promoter']}},
+    });
+
+    await fireEvent.press(
+      await screen.findByRole('switch', {name: 'DJ', checked: true}),
+    );
+
+    await waitFor(() =>
+      expect(api.listRequests('PATCH /me')).toMatchObject([
+        {body: {roles: ['fan', 'promoter']}},
+      ]),
+    );
+  });
+
+  test('a failed change shows the error and switches back', async () => {
+    await renderScreen(RolesScreen, {
+      user,
+      routes: {'PATCH /me': failToConnect},
+    });
+
+    await fireEvent.press(
+      await screen.findByRole('switch', {name: 'DJ', checked: true}),
+    );
+
+    await screen.findByText(/Can’t reach Setlight/);
+    expect(screen.getByRole('switch', {name: 'DJ'})).toBeChecked();
+  });
+});
+
+test('Following lists a DJ who was followed in Discover', async () => {
+  function DiscoverStub({navigation}: RootScreenProps<'DiscoverDjs'>) {
+    return <Button label="Done" onPress={() => navigation.goBack()} />;
+  }
+  const {api} = await renderScreen(FollowingScreen, {
+    screens: {DiscoverDjs: DiscoverStub},
+    routes: {'GET /follows/djs': buildPage([])},
+  });
+  await pressButton('Discover');
+  api.setRoutes({'GET /follows/djs': buildPage([buildDjSummary()])});
+
+  await pressButton('Done');
+
+  expect(await screen.findByText('Madra Vey')).toBeOnTheScreen();
 });
 
 test('saved genres are sent and close the editor', async () => {

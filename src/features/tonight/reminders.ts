@@ -13,9 +13,15 @@ export const MAX_REMINDER_COUNT = 48;
 export interface Reminder {
   notification: LocalNotification;
   displayAtMs: number;
+  /** When the doors open or the set starts. */
+  startMs: number;
 }
 
-/** Returns the soonest future reminders for doors and for followed DJs' sets. */
+/**
+ * Returns the soonest reminders for doors and for followed DJs' sets. Android
+ * may display one late, so it stays planned from `displayAtMs` to `startMs`.
+ * Its id contains `startMs`, so a moved event never keeps an old reminder.
+ */
 export function planReminders(
   savedEvents: EventCard[],
   followedDjIds: readonly string[],
@@ -24,7 +30,7 @@ export function planReminders(
   const reminders = savedEvents
     .filter(event => event.status === 'published')
     .flatMap(event => planEventReminders(event, followedDjIds))
-    .filter(reminder => reminder.displayAtMs > now.getTime());
+    .filter(reminder => reminder.startMs > now.getTime());
   return sortBy(reminders, 'displayAtMs').slice(0, MAX_REMINDER_COUNT);
 }
 
@@ -44,18 +50,21 @@ function planEventReminders(
     .filter(set => set.isFollowed)
     .map((set): Reminder => ({
       displayAtMs: set.startMs - SET_LEAD_MS,
+      startMs: set.startMs,
       notification: {
-        id: `set/${set.id}`,
+        id: `set/${set.id}/${set.startMs}`,
         channel: 'reminders',
         title: `${set.name} is on at ${formatTime(set.startMs, event.timeZone)}`,
         body: joinDetails(set.room, event.title),
         data,
       },
     }));
+  const doorsMs = getEpochMs(event.startsAt);
   const doorsReminder: Reminder = {
-    displayAtMs: getEpochMs(event.startsAt) - DOORS_LEAD_MS,
+    displayAtMs: doorsMs - DOORS_LEAD_MS,
+    startMs: doorsMs,
     notification: {
-      id: `doors/${event.id}`,
+      id: `doors/${event.id}/${doorsMs}`,
       channel: 'reminders',
       title: `${event.title} opens at ${formatTime(event.startsAt, event.timeZone)}`,
       body: joinDetails(event.venue.name, event.venue.address),

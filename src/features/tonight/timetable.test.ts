@@ -158,9 +158,15 @@ describe('reminders', () => {
   test.each([
     ['is cancelled', {status: 'cancelled' as const}],
     ['has no known start', {isStartTimeKnown: false}],
-    ['opens within the hour', {startsAt: toInstant('20:30')}],
+    ['has opened', {startsAt: toInstant('19:30')}],
   ])('are not planned for an event that %s', (_, overrides) => {
     expect(planReminders([buildEventCard(overrides)], [], now)).toEqual([]);
+  });
+
+  test('stay planned while overdue, so a late alarm is not cancelled', () => {
+    const event = buildEventCard({startsAt: toInstant('20:30')});
+
+    expect(planReminders([event], [], now)).toHaveLength(1);
   });
 
   test('keep the soonest when there are more than the phone holds', () => {

@@ -8,6 +8,7 @@ import {EditGenresScreen} from '../../features/settings/EditGenresScreen';
 import {EditNameScreen} from '../../features/settings/EditNameScreen';
 import {FollowingScreen} from '../../features/settings/FollowingScreen';
 import {ProfileScreen} from '../../features/settings/ProfileScreen';
+import {RolesScreen} from '../../features/settings/RolesScreen';
 import {RootStack} from '../navigators';
 
 declare global {
@@ -20,6 +21,7 @@ declare global {
       EditName: undefined;
       EditGenres: undefined;
       Following: undefined;
+      Roles: undefined;
       CalendarFeed: undefined;
       DiscoverDjs: undefined;
       CityPicker: {isHomeCity?: boolean} | undefined;
@@ -44,6 +46,7 @@ export const accountScreens = (
     <RootStack.Screen name="EditName" component={EditNameScreen} />
     <RootStack.Screen name="EditGenres" component={EditGenresScreen} />
     <RootStack.Screen name="Following" component={FollowingScreen} />
+    <RootStack.Screen name="Roles" component={RolesScreen} />
     <RootStack.Screen name="CalendarFeed" component={CalendarFeedScreen} />
     <RootStack.Screen name="DiscoverDjs" component={DiscoverDjsScreen} />
     <RootStack.Screen

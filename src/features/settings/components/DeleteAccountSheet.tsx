@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {getErrorMessage} from '../../../api/apiError';
 import {useDeleteMe} from '../../../api/me';
 import {ConfirmSheet, ListRow, showToast} from '../../../components';
-import {useSession} from '../../../session/useSession';
 import {spacing} from '../../../theme';
 
 type DeleteAccountSheetProps = {
@@ -17,21 +16,13 @@ export function DeleteAccountSheet({
   hasDjPage,
   onClose,
 }: DeleteAccountSheetProps) {
-  const {eraseAccount} = useSession();
-  const deleteMe = useDeleteMe();
-
-  function deleteAccount() {
-    deleteMe.mutate(undefined, {
-      onSuccess: ({needsManualAppleRevocation}) => {
-        showToast(
-          needsManualAppleRevocation
-            ? 'Your account is deleted. Also remove Setlight under Sign in with Apple in Settings.'
-            : 'Your account is deleted.',
-        );
-        eraseAccount();
-      },
-    });
-  }
+  const deleteMe = useDeleteMe(({needsManualAppleRevocation}) =>
+    showToast(
+      needsManualAppleRevocation
+        ? 'Your account is deleted. Also remove Setlight under Sign in with Apple in Settings.'
+        : 'Your account is deleted.',
+    ),
+  );
 
   return (
     <ConfirmSheet
@@ -43,7 +34,7 @@ export function DeleteAccountSheet({
       isDestructive
       isLoading={deleteMe.isPending}
       error={deleteMe.isError ? getErrorMessage(deleteMe.error) : undefined}
-      onConfirm={deleteAccount}
+      onConfirm={() => deleteMe.mutate()}
       onClose={onClose}>
       <View style={styles.consequences}>
         <ListRow

@@ -7,20 +7,19 @@ import djStudioImage from '../../../assets/images/dj-studio.jpg';
 import promoterStudioImage from '../../../assets/images/promoter-studio.jpg';
 import {AppText, Badge, Scrim, Touchable} from '../../../components';
 import {colors, radii, spacing} from '../../../theme';
+import {ROLE_LABELS} from '../roleLabels';
 
 const STUDIOS = [
   {
     role: 'dj',
     routeName: 'DjStudio',
     title: 'DJ Studio',
-    subtitle: 'Clips, gigs and mixes',
     image: djStudioImage,
   },
   {
     role: 'promoter',
     routeName: 'PromoterStudio',
     title: 'Promoter Studio',
-    subtitle: 'Events and brands',
     image: promoterStudioImage,
   },
 ] as const;
@@ -44,7 +43,7 @@ export function StudioCards({roles}: {roles: Role[]}) {
         <Touchable
           key={studio.role}
           accessibilityLabel={studio.title}
-          accessibilityHint={studio.subtitle}
+          accessibilityHint={ROLE_LABELS[studio.role].subtitle}
           onPress={() => openStudio(studio)}
           style={styles.card}>
           <Image source={studio.image} style={styles.image} />
@@ -54,7 +53,9 @@ export function StudioCards({roles}: {roles: Role[]}) {
           )}
           <View style={styles.text}>
             <AppText variant="buttonMedium">{studio.title}</AppText>
-            <AppText variant="micro">{studio.subtitle}</AppText>
+            <AppText variant="micro">
+              {ROLE_LABELS[studio.role].subtitle}
+            </AppText>
           </View>
         </Touchable>
       ))}
