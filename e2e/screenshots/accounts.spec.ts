@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {createSavedEvent} from '../support/createSavedEvent';
 import {expect, generateEmail, test} from '../support/fixtures';
 import {captureScreen} from '../support/screenshots';
 
@@ -86,6 +87,33 @@ test('profile', async ({page, phone, server}) => {
   await captureWithText(page, 'This can’t be undone', 'delete-account');
 });
 
+test('profile with a long name, offline', async ({page, phone, server}) => {
+  const account = await server.createAccount({roles: ['dj', 'promoter']});
+  await account.api.patch('/me', {
+    displayName: 'Maximiliane Wolfeschlegelsteinhausen-Bergerdorff',
+  });
+  await phone.launch({account});
+  await pressButton(page, 'Profile');
+
+  await page.getByText('Following', {exact: true}).last().click();
+  await captureWithText(page, 'No DJs yet', 'following-empty');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Roles/);
+  await captureWithText(page, 'Always on', 'roles');
+  await phone.setAirplaneMode(true);
+  await page.getByRole('switch', {name: 'DJ', exact: true}).click();
+  await captureWithText(page, 'Can’t reach Setlight', 'roles-error');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Calendar subscription/);
+  await captureWithText(page, 'Subscribe once', 'calendar-offline');
+  await pressButton(page, 'Back');
+
+  await page.getByText(/^Maximiliane/).scrollIntoViewIfNeeded();
+  await captureWithText(page, 'Switch role', 'profile-offline');
+});
+
 test('settings', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('fan')});
   await pressButton(page, 'Profile');
@@ -131,4 +159,21 @@ test('public pages', async ({page, server}) => {
     await page.goto(process.env.E2E_API_URL + path);
     await captureScreen(page, `public-pages/${name}`);
   }
+});
+
+test('unsubscribe page', async ({page, server}) => {
+  const {eventId, fan, promoter} = await createSavedEvent(server, {
+    title: 'Basement Hours: The All Night Anniversary',
+    sets: [{name: 'Runa Eck', startHour: 0}],
+  });
+  await promoter.api.patch(`/events/${eventId}`, {status: 'cancelled'});
+  const {text} = await server.waitForEmail(fan.email, /cancelled/);
+
+  await page.goto(`${process.env.E2E_API_URL}/e/${eventId}`);
+  await captureScreen(page, 'public-pages/event-cancelled');
+  await page.goto(text.split('Unsubscribe: ')[1].trim());
+  await captureScreen(page, 'public-pages/unsubscribe');
+  await pressButton(page, 'Unsubscribe');
+  await expect(page.getByText('You’re unsubscribed')).toBeVisible();
+  await captureScreen(page, 'public-pages/unsubscribed');
 });

@@ -1,8 +1,18 @@
+import type {Page} from '@playwright/test';
+import times from 'lodash/times';
+
 import {expect, test} from '../support/fixtures';
 import {createSavedEvent} from '../support/createSavedEvent';
 import {captureScreen} from '../support/screenshots';
 
 const BELL = {name: /^Notifications/};
+
+function pressReminder(page: Page, eventId: string) {
+  return page.evaluate(
+    data => window.fakeDevice!.notificationPresses.emit(data),
+    {kind: 'reminder', eventId},
+  );
+}
 
 test('inbox and settings', async ({page, phone, server}) => {
   const account = await server.getDemoAccount('fan');
@@ -45,9 +55,9 @@ test('Tonight', async ({page, phone, server}) => {
   const account = await server.getDemoAccount('fan');
   const eventId = await server.getDemoId('events', 'Hollow Frequencies');
   const {startsAt} = await account.api.get(`/events/${eventId}`);
-  const times = {'on-now': 186, 'before-doors': -112};
+  const minutesAfterDoors = {'on-now': 186, 'before-doors': -112};
 
-  for (const [name, minutes] of Object.entries(times)) {
+  for (const [name, minutes] of Object.entries(minutesAfterDoors)) {
     const frozenTime = new Date(Date.parse(startsAt) + minutes * 60_000);
     await phone.launch({
       account,
@@ -99,16 +109,50 @@ test('Tonight with many rooms, and without set times', async ({
     await phone.launch({account, device: {frozenTime}});
     await page.getByRole('tab', {name: 'Saved'}).click();
     await page.getByText('Basement Hours').first().waitFor();
-    await page.evaluate(
-      id =>
-        window.fakeDevice!.notificationPresses.emit({
-          kind: 'reminder',
-          eventId: id,
-        }),
-      eventId,
-    );
+    await pressReminder(page, eventId);
     await phone.setAirplaneMode(name === 'no-set-times');
     await expect(page.getByText('Time to be announced')).toBeVisible();
     await captureScreen(page, `tonight/${name}`);
   }
+});
+
+test('Tonight while loading, after an error, and with 40 DJs', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const eventId = await server.getDemoId('events', 'Hollow Frequencies');
+  const path = `/events/${eventId}`;
+  const event = await account.api.get(path);
+  const getInstant = (minutes: number) =>
+    new Date(Date.parse(event.startsAt) + minutes * 60_000).toISOString();
+  await phone.launch({account, device: {frozenTime: getInstant(50)}});
+  await page.getByText('Follow DJs to fill your feed').waitFor();
+
+  await phone.holdRequests(path);
+  await pressReminder(page, eventId);
+  await captureScreen(page, 'tonight/loading');
+
+  const retryButton = page.getByRole('button', {name: 'Try again'});
+  await expect(retryButton).toBeVisible();
+  await captureScreen(page, 'tonight/unreachable');
+
+  await phone.failRequests(path);
+  await retryButton.click();
+  await expect(page.getByText(/Please try again/)).toBeVisible();
+  await captureScreen(page, 'tonight/error');
+
+  const lineup = times(40, index => ({
+    ...event.lineup[index % event.lineup.length],
+    id: `slot-${index}`,
+    name: index % 3 ? `Guest ${index}` : 'The Extraordinary Midnight Orchestra',
+    room: ['Main Hall', 'Cellar', 'Garden', 'Loft'][index % 4],
+    setStart: getInstant(Math.floor(index / 4) * 40),
+    setEnd: null,
+  }));
+  await phone.stubRequests(path, {...event, lineup});
+  await retryButton.click();
+  await expect(page.getByRole('button', {name: /^Next:/})).toBeVisible();
+  await captureScreen(page, 'tonight/forty-djs');
 });

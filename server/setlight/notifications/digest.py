@@ -70,7 +70,7 @@ async def send_digest_email(context: Context, user_id: UUID, notification_ids: l
         return
     count = len(notifications)
     title = "A new gig for you" if count == 1 else f"{count} new gigs for you"
-    items = [create_email_item(context, row) for row in notifications[:MAX_ITEM_COUNT]]
+    items = [await create_email_item(context, row) for row in notifications[:MAX_ITEM_COUNT]]
     await send_list_email(
         context,
         user_id,

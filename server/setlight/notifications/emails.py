@@ -9,23 +9,34 @@ from setlight.accounts.models import User
 from setlight.core.context import Context
 from setlight.core.mail import send_email
 from setlight.core.templates import render_template
+from setlight.events.models import Event
+from setlight.media.urls import MediaVariant, get_media_url
 from setlight.notifications.inbox import IS_VISIBLE
 from setlight.notifications.models import Notification
 from setlight.notifications.preferences import EmailList, get_or_create_preferences, is_subscribed
+from setlight.notifications.schemas import TextSegment
 
 
 @dataclass(frozen=True)
 class EmailItem:
     text: str
+    segments: list[TextSegment]
     url: str
+    flyer_url: str | None
 
 
-def create_email_item(context: Context, notification: Notification) -> EmailItem:
+async def create_email_item(context: Context, notification: Notification) -> EmailItem:
     """The link is the public page of the notification's event, or else of its DJ."""
     path = f"e/{notification.event_id}" if notification.event_id else f"d/{notification.dj_id}"
+    segments = [TextSegment.model_validate(segment) for segment in notification.segments]
+    flyer_media_id = await context.session.scalar(
+        select(Event.flyer_media_id).where(Event.id == notification.event_id)
+    )
     return EmailItem(
-        text="".join(segment["text"] for segment in notification.segments),
+        text="".join(segment.text for segment in segments),
+        segments=segments,
         url=f"{context.settings.public_base_url}/{path}",
+        flyer_url=get_media_url(context.settings, flyer_media_id, MediaVariant.THUMB),
     )
 
 
@@ -34,7 +45,7 @@ async def send_notification_email(context: Context, notification_id: UUID) -> No
         select(Notification).where(Notification.id == notification_id, IS_VISIBLE)
     )
     if notification is not None:
-        item = create_email_item(context, notification)
+        item = await create_email_item(context, notification)
         await send_list_email(
             context,
             notification.user_id,

@@ -146,6 +146,7 @@ form {
 
 .app-icon {
   width: 72px;
+  border: 1px solid rgb(255 255 255 / 14%);
   border-radius: 18px;
 }
 
@@ -207,6 +208,25 @@ input {
 }
 
 /* Event, DJ and brand pages */
+
+.backdrop {
+  position: absolute;
+  inset: 0 0 auto;
+  z-index: -1;
+  height: 420px;
+  overflow: hidden;
+  background: var(--background);
+  mask-image: linear-gradient(#000 40%, transparent);
+}
+
+.backdrop img {
+  width: 100%;
+  height: 100%;
+  opacity: 0.4;
+  filter: blur(44px);
+  object-fit: cover;
+  transform: scale(1.5);
+}
 
 .profile {
   display: grid;

@@ -54,6 +54,16 @@ async def test_title_is_escaped_in_the_html_part(factory, saved_event, deliver, 
     assert "<b>" not in mailbox.messages[0].get_body(["html"]).get_content()
 
 
+async def test_html_part_shows_the_flyer(factory, saved_event, deliver, mailbox):
+    flyer = await factory.create_media()
+    await factory.update_row(saved_event, flyer_media_id=flyer.id)
+
+    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+
+    [email] = mailbox.messages
+    assert f"/media/{flyer.id}/thumb.jpg" in email.get_body("html").get_content()
+
+
 async def test_failed_delivery_is_retried_without_a_second_notification(
     user, saved_event, deliver, run_pending_tasks, read_inbox, mailbox
 ):

@@ -83,7 +83,7 @@ function SettingsGroups() {
             />
           </ListGroup>
           <AppText variant="caption" color="textSecondary" style={styles.note}>
-            {`Emails go to ${email}, only for what is on above. They are how news reaches you while Setlight is closed.`}
+            {`Emails go to ${email}, so news reaches you while Setlight is closed. They cover only the topics you’ve turned on.`}
           </AppText>
         </>
       ) : null}

@@ -5,20 +5,18 @@ import {StyleSheet, View} from 'react-native';
 
 import {useFollowedBrands, useFollowedDjs} from '../../api/following';
 import {
-  BrandLogo,
   EmptyState,
-  ListRow,
   PagedList,
   RoundButton,
   Screen,
   SegmentedControl,
   StackHeader,
 } from '../../components';
+import {BrandRow} from '../../components/follows/BrandRow';
 import {DjRow} from '../../components/follows/DjRow';
-import {FollowButton} from '../../components/follows/FollowButton';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
-import {formatCount, type RootScreenProps} from '../../utils';
+import type {RootScreenProps} from '../../utils';
 
 const TARGET_OPTIONS = [
   {value: 'dj', label: 'DJs'},
@@ -104,18 +102,7 @@ function FollowedBrands() {
       items={query.items}
       ListHeaderComponent={query.data && <OfflineBanner query={query} />}
       keyExtractor={brand => brand.id}
-      renderItem={({item: {id, name, logoUrl, followerCount}}) => (
-        <ListRow
-          isFlush
-          title={name}
-          subtitle={formatCount(followerCount, 'follower')}
-          leading={<BrandLogo id={id} name={name} url={logoUrl} />}
-          trailing={
-            <FollowButton targetType="brand" targetId={id} name={name} />
-          }
-          onPress={() => navigation.navigate('BrandProfile', {brandId: id})}
-        />
-      )}
+      renderItem={({item: brand}) => <BrandRow brand={brand} />}
       empty={
         <EmptyState
           icon="star-outline"

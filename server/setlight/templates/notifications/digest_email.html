@@ -1,11 +1,11 @@
 {% extends "layouts/email.html" %}
 {% from "layouts/email_parts.html" import link, paragraph %}
+{% from "notifications/email_parts.html" import item_row %}
 {% block title %}{{ title }}{% endblock %}
 {% block preheader %}{{ items[0].text }}{% endblock %}
 {% block content %}
 {% for item in items %}
-{% set line %}{{ item.text }} {{ link("See the night", item.url) }}{% endset %}
-{{ paragraph(line) }}
+{{ item_row(item, "See the night") }}
 {% endfor %}
 {% if omitted_count %}
 {{ paragraph("And " ~ omitted_count ~ " more in the app.") }}

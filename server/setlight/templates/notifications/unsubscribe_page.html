@@ -6,7 +6,7 @@
   <img class="app-icon" src="/static/icon.png" alt="">
   {% if not is_link_valid %}
   <h1>This link doesn’t work</h1>
-  <p>You can turn emails off in the app, under Profile and Notifications.</p>
+  <p>You can turn emails off in the app, under Profile, Reminders and emails.</p>
   {% elif is_subscribed %}
   <h1>Stop these emails?</h1>
   <p>You’ll no longer get {{ list_name }}. Notifications in the app stay as they are.</p>
@@ -15,7 +15,7 @@
   </form>
   {% else %}
   <h1>You’re unsubscribed</h1>
-  <p>We’ve stopped {{ list_name }}. You can change this in the app, under Profile and Notifications.</p>
+  <p>We’ve stopped {{ list_name }}. You can change this in the app, under Profile, Reminders and emails.</p>
   {% endif %}
 </section>
 {% endblock %}

@@ -1,9 +1,10 @@
 {% extends "layouts/email.html" %}
-{% from "layouts/email_parts.html" import button, link, paragraph %}
+{% from "layouts/email_parts.html" import button, link %}
+{% from "notifications/email_parts.html" import item_row %}
 {% block title %}{{ title }}{% endblock %}
 {% block preheader %}{{ item.text }}{% endblock %}
 {% block content %}
-{{ paragraph(item.text) }}
+{{ item_row(item) }}
 {{ button("Open in Setlight", item.url) }}
 {% endblock %}
 {% block footer %}

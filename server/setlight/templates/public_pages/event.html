@@ -1,8 +1,9 @@
 {% extends "public_pages/shared_page.html" %}
-{% from "public_pages/parts.html" import artwork, badge_list, hours, night %}
+{% from "public_pages/parts.html" import artwork, backdrop, badge_list, hours, night %}
 {% set is_cancelled = event.status == "cancelled" %}
 {% block summary %}{{ "Cancelled · " if is_cancelled }}{{ night(event) }} · {{ event.venue.name }}, {{ event.venue.city_name }}{% if event.lineup %} · {{ event.lineup | map(attribute="name") | unique | join(", ") | truncate(140) }}{% endif %}{% endblock %}
 {% block content %}
+{{ backdrop(event.flyer_url) }}
 <article class="profile">
   {{ artwork(event.flyer_url, event.night_date.day, "flyer") }}
   <div class="stack">

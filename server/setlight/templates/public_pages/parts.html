@@ -6,6 +6,12 @@
 {% endif %}
 {% endmacro %}
 
+{% macro backdrop(url) %}
+{% if url %}
+<div class="backdrop"><img src="{{ url }}" alt=""></div>
+{% endif %}
+{% endmacro %}
+
 {% macro badge_list(labels) %}
 {% if labels %}
 <div class="badges">{% for label in labels %}<span>{{ label }}</span>{% endfor %}</div>

@@ -1,8 +1,9 @@
 {# The page of a DJ or a brand. #}
 {% extends "public_pages/shared_page.html" %}
-{% from "public_pages/parts.html" import artwork, badge_list, night %}
+{% from "public_pages/parts.html" import artwork, backdrop, badge_list, night %}
 {% block summary %}{{ json_ld.description | default("Upcoming events of " ~ json_ld.name ~ " on Setlight.") | truncate(200) }}{% endblock %}
 {% block content %}
+{{ backdrop(json_ld.get("image")) }}
 <article class="profile">
   {{ artwork(json_ld.get("image"), json_ld.name[:1], "logo" if json_ld["@type"] == "Organization" else "") }}
   <div class="stack">

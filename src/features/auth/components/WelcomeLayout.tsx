@@ -1,5 +1,11 @@
 import type {ReactNode} from 'react';
-import {Image, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Image,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import collage from '../../../assets/images/welcome-collage.jpg';
@@ -7,10 +13,17 @@ import {AppText, Screen, Scrim, Wordmark} from '../../../components';
 import {spacing} from '../../../theme';
 import {useKeyboardHeight} from '../../../utils';
 
+const WORDMARK_WIDTHS = {full: 280, compact: 146};
+const MAX_WORDMARK_WIDTH_RATIO = 0.72;
+
 /** The collage takes the height that `children` and the keyboard leave. */
 export function WelcomeLayout({children}: {children: ReactNode}) {
   const insets = useSafeAreaInsets();
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const {width} = useWindowDimensions();
+  const wordmarkWidth = isKeyboardOpen
+    ? WORDMARK_WIDTHS.compact
+    : Math.min(WORDMARK_WIDTHS.full, width * MAX_WORDMARK_WIDTH_RATIO);
   const paddingBottom = Math.max(
     isKeyboardOpen ? 0 : insets.bottom + spacing.xs,
     spacing.lg,
@@ -30,7 +43,7 @@ export function WelcomeLayout({children}: {children: ReactNode}) {
           />
         </View>
         <View style={[styles.form, {paddingBottom}]}>
-          <Wordmark width={isKeyboardOpen ? 146 : 280} />
+          <Wordmark width={wordmarkWidth} />
           {!isKeyboardOpen && (
             <View role="heading" accessible style={styles.tagline}>
               <AppText variant="title">Follow the DJs.</AppText>

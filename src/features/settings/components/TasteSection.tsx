@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import type {Me} from '../../../api/generated';
 import {useGenreNames} from '../../../api/genres';
+import {useLibrary} from '../../../api/library';
 import {ListGroup, ListRow, SectionHeader} from '../../../components';
 
 const NAMED_GENRE_COUNT = 2;
@@ -16,6 +17,8 @@ function summarizeGenres(names: string[]): string {
 export function TasteSection({me}: {me: Me}) {
   const navigation = useNavigation();
   const genreNames = useGenreNames(me.genreIds);
+  const {followedDjIds, followedBrandIds} = useLibrary();
+  const followCount = followedDjIds.length + followedBrandIds.length;
   return (
     <>
       <SectionHeader title="Your taste" />
@@ -35,6 +38,7 @@ export function TasteSection({me}: {me: Me}) {
         <ListRow
           icon="account-multiple-outline"
           title="Following"
+          value={followCount > 0 ? String(followCount) : undefined}
           onPress={() => navigation.navigate('Following')}
         />
       </ListGroup>

@@ -15,7 +15,12 @@ import {
   Touchable,
 } from '../../../components';
 import {applyOpacity, colors, spacing} from '../../../theme';
-import {formatDuration, formatTime, joinDetails} from '../../../utils';
+import {
+  formatDuration,
+  formatTime,
+  getInitials,
+  joinDetails,
+} from '../../../utils';
 import {listRemainingSets, type DjSet, type Timetable} from '../timetable';
 
 type NowCardProps = {event: EventCard; timetable: Timetable; nowMs: number};
@@ -42,7 +47,7 @@ export function NowCard({event, timetable, nowMs}: NowCardProps) {
 }
 
 function FeaturedSet({set, event, nowMs}: SetProps) {
-  const [{djId, photoThumbUrl}] = set.slots;
+  const [{djId, name, photoThumbUrl}] = set.slots;
   const isPlaying = set.startMs <= nowMs;
   const timeText = isPlaying
     ? `Until ${formatTime(set.endMs, event.timeZone)} · ${formatDuration(nowMs, set.endMs)} left`
@@ -52,7 +57,14 @@ function FeaturedSet({set, event, nowMs}: SetProps) {
       <View aria-hidden style={styles.photo}>
         <RemoteImage
           url={photoThumbUrl}
-          fallback={<FallbackGradient id={djId} />}
+          fallback={
+            <View style={[StyleSheet.absoluteFill, styles.fallback]}>
+              <FallbackGradient id={djId} />
+              <AppText variant="display" color="white">
+                {getInitials(name)}
+              </AppText>
+            </View>
+          }
         />
         <Gradient
           angle={90}
@@ -118,6 +130,11 @@ const styles = StyleSheet.create({
   card: {padding: 0, overflow: 'hidden'},
   featured: {minHeight: 132, justifyContent: 'center'},
   photo: {position: 'absolute', top: 0, right: 0, bottom: 0, width: '44%'},
+  fallback: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingLeft: spacing.xxl,
+  },
   featuredText: {width: '66%', gap: 2, padding: 14},
   name: {marginTop: spacing.md},
   progress: {width: '84%', marginTop: spacing.md},
