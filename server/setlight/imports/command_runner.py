@@ -55,6 +55,7 @@ async def import_file(
     is_dry_run: bool,
     venue_name: str | None = None,
     city_name: str | None = None,
+    failure_hint: str = "",
 ) -> None:
     """Import with a progress bar and a summary on stderr. A dry run prints to stdout."""
     defaults = LocationDefaults(venue_name, await _find_city(context, city_name))
@@ -75,7 +76,9 @@ async def import_file(
         typer.echo(line)
     typer.echo(_format_summary(report, is_dry_run=is_dry_run), err=True)
     if report.skipped_items and not report.event_count:
-        raise ImportFileError("No event could be imported, for the reasons above.")
+        raise ImportFileError(
+            f"No event could be imported, for the reasons above. {failure_hint}".strip()
+        )
 
 
 async def _find_city(context: Context, name: str | None) -> City | None:

@@ -15,8 +15,8 @@ from setlight.imports.flyers.reading import read_flyer_names
 from setlight.imports.parsers.calendar import RecurrenceWindow
 from setlight.imports.parsers.lineup_csv import parse_lineup_csv
 from setlight.imports.parsers.listing import NoEventDataError, parse_listing
-from setlight.imports.parsers.setlists import parse_setlists, parse_start
-from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_order
+from setlight.imports.parsers.setlists import parse_setlists
+from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_order, parse_start
 from setlight.imports.parsers.types import (
     ImportFileError,
     InvalidItemError,
@@ -30,6 +30,7 @@ from setlight.media.urls import MediaVariant
 app = typer.Typer()
 
 _RECURRENCE_HISTORY = timedelta(days=10 * 365)
+_LOCATION_HINT = "--venue and --city supply a venue or a city that the file leaves out."
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 DryRun = Annotated[
@@ -53,7 +54,14 @@ def import_listing(
         result = parse_listing(file.read_bytes(), window)
         if not (result.events or result.skipped_items or result.is_exhaustive):
             raise NoEventDataError
-        await import_file(context, result, is_dry_run=dry_run, venue_name=venue, city_name=city)
+        await import_file(
+            context,
+            result,
+            is_dry_run=dry_run,
+            venue_name=venue,
+            city_name=city,
+            failure_hint=_LOCATION_HINT,
+        )
 
     run_command(run_import)
 
@@ -83,7 +91,14 @@ def import_setlists(
 
     async def run_import(context: Context) -> None:
         result = parse_setlists(file.read_bytes(), date_order)
-        await import_file(context, result, is_dry_run=dry_run, venue_name=venue, city_name=city)
+        await import_file(
+            context,
+            result,
+            is_dry_run=dry_run,
+            venue_name=venue,
+            city_name=city,
+            failure_hint=_LOCATION_HINT,
+        )
 
     run_command(run_import)
 

@@ -14,6 +14,7 @@ from setlight.core.json_queries import execute_query, serialize_json
 from setlight.core.text import normalize_name
 from setlight.djs.matching import DjMatch, build_dj_match, is_dj_selectable
 from setlight.djs.models import Dj
+from setlight.lineups.layout import normalize_layout
 from setlight.lineups.parser import list_name_candidates, parse_lineup
 from setlight.lineups.schemas import MAX_ROOM_LENGTH, MAX_SLOT_COUNT, MatchedSlot
 
@@ -56,6 +57,7 @@ _SIMILAR_CANDIDATES = _select_candidates(Dj.search_name.bool_op("%")(_REQUESTED_
 
 
 async def match_lineup_text(context: Context, user_id: UUID, text: str) -> list[MatchedSlot]:
+    text = normalize_layout(text)
     known_names = await _load_known_names(context, user_id, list_name_candidates(text))
     slots = parse_lineup(text, lambda name: normalize_name(name) in known_names)
     if len(slots) > MAX_SLOT_COUNT:

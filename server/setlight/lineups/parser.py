@@ -22,11 +22,13 @@ NamePredicate = Callable[[str], bool]
 
 _ITEM_SEPARATOR = re.compile(r"[,;•·|]| /+ |//+ |(?<=[^\W\d]{3})/(?=[^/]{3})")
 _B2B_SEPARATOR = re.compile(
-    r" (?:b[2-4]b|f2f|back[ -](?:to|2)[ -]back)(?: |$)|^b2b | (?:vs\.?|x|×) ", re.IGNORECASE
+    r" (?:b[2-4]b\.?|f2f|back[ -](?:to|2)[ -]back)(?: |$)|^b2b | (?:vs\.?|x|×) ", re.IGNORECASE
 )
 # "Nova & The Comets" is one act, and "Nova live & DJ set" is one artist.
 _GUEST_SEPARATOR = re.compile(
-    r" (?:feat\.?|ft\.?|featuring|w/) | (?:[&+]|and) (?!the |live\b|dj[ -]?set\b)", re.IGNORECASE
+    r" (?:feat\.?|ft\.?|featuring|w/|hosted by) "
+    r"| (?:[&+]|and) (?!the |live\b|dj[ -]?set\b)",
+    re.IGNORECASE,
 )
 _BULLET = re.compile(r"^(?:(?:[-–—*>+&~]+|/+|\d{1,2}[.)]|and|plus) )+", re.IGNORECASE)
 _HOST = re.compile(r"^(.+?) (?:(?:presents?|pres\.?|invites?) ?:?|w/)(?: |$)", re.IGNORECASE)
@@ -34,7 +36,9 @@ _HOST = re.compile(r"^(.+?) (?:(?:presents?|pres\.?|invites?) ?:?|w/)(?: |$)", r
 _LABEL = re.compile(r"^([^\W\d][^:()]*):(?: |$)")
 _ROOM = re.compile(r"(?:room|floor|stage) ?\w{1,3}|.+[ -](?:room|floor|stage)", re.IGNORECASE)
 _GENERIC_LABEL = re.compile(
-    r"line[ -]?up|djs?|artists|music|support|timetable|set times|with|featuring|live", re.IGNORECASE
+    r"line[ -]?up|djs?|artists|music|support|timetable|set times|with|featuring|live"
+    r"|headliners?|(?:special )?guests?|residents?|warm[ -]?up",
+    re.IGNORECASE,
 )
 _BRACKETED = re.compile(r"\([^()]*\)|\[[^\[\]]*\]")
 _MATHEMATICAL_LETTERS = re.compile("[\U0001d400-\U0001d7ff]+")

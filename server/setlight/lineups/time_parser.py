@@ -7,13 +7,13 @@ from datetime import time
 _HOUR = r"(?:[01]?\d|2[0-4])"
 _MINUTE = r"[0-5]\d"
 _SUFFIX = r" ?(?:am|pm|uhr|h)\b"
-_EXPLICIT_TIME = rf"{_HOUR}(?:[:.h]{_MINUTE}(?:{_SUFFIX})?|{_SUFFIX})"
+EXPLICIT_TIME = rf"{_HOUR}(?:[:.h]{_MINUTE}(?:{_SUFFIX})?|{_SUFFIX})"
 # A bare number is a time only in a range: "22-1 Nova" has times, "2 Bad Mice" has none.
-_RANGE_TIME = rf"(?:{_EXPLICIT_TIME}|[0-2]\d{_MINUTE}|{_HOUR})"
-_OPEN_END = r"(?:end|close|late|open end|\?+)"
+_RANGE_TIME = rf"(?:{EXPLICIT_TIME}|[0-2]\d{_MINUTE}|{_HOUR})"
+OPEN_END = r"(?:ende?|fin(?:ish)?|close|late|open end|\?+)"
 _TIMES = (
-    rf"(?:(?P<start>{_RANGE_TIME}) ?(?:[-–—]|to|till?) ?(?:(?P<end>{_RANGE_TIME})|{_OPEN_END})"
-    rf"|(?P<single>{_EXPLICIT_TIME}))"
+    rf"(?:(?P<start>{_RANGE_TIME}) ?(?:[-–—]|to|till?) ?(?:(?P<end>{_RANGE_TIME})|{OPEN_END})"
+    rf"|(?P<single>{EXPLICIT_TIME}))"
 )
 _LEADING_TIMES = re.compile(rf"^[(\[]?{_TIMES}[)\]]?(?:$|[ :|–—-]+(?!\d\d\b))", re.IGNORECASE)
 _TRAILING_TIMES = re.compile(rf"(?: [@|–—-])? [(\[]?{_TIMES}[)\]]?$", re.IGNORECASE)

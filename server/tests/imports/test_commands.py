@@ -63,6 +63,7 @@ async def test_city_option_locates_a_listing(run_command, list_events):
         (["import-listing", b"<p>Friday</p>"], "no event data"),
         (["import-setlists", b"2019-03-16 - Nova"], "It names no venue."),
         (["import-setlists", b"2019-03-16 - Nova", "--city", "Atlantiss"], "no city is called"),
+        (["import-listing", build_calendar(build_entry(LOCATION=None))], "--venue and --city"),
         (["import-flyer", b"text"], "JPEG, PNG, WebP or HEIC"),
     ],
 )

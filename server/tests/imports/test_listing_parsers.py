@@ -84,11 +84,39 @@ def test_page_without_structured_data_names_the_alternatives():
         ("2027-02-05T23:00:00+0200", "2027-02-05T23:00:00+02:00"),
         ("2027-02-05T23:00:00.000Z", "2027-02-05T23:00:00+00:00"),
         ("2027-2-5 23:00", "2027-02-05T23:00:00"),
+        ("2027-2-5T9:00+1:00", "2027-02-05T09:00:00+01:00"),
+        ("2027-02-05T23:00+01:00[Europe/Berlin]", "2027-02-05T23:00:00+01:00"),
+        ("February 5, 2027 11:00 PM", "2027-02-05T23:00:00"),
         ("2027-02-05", "2027-02-05"),
     ],
 )
 def test_start_formats(text, expected):
     assert parse_node(startDate=text).start.isoformat() == expected
+
+
+@pytest.mark.parametrize("door_time", ["23:00", "2027-02-05T23:00:00"])
+def test_door_time_completes_a_date(door_time):
+    event = parse_node(startDate="2027-02-05", doorTime=door_time)
+
+    assert event.start.isoformat() == "2027-02-05T23:00:00"
+
+
+def test_sub_event_inherits_its_venue():
+    page = build_page(build_event_node(subEvent=build_event_node(name="Day 2", location=None)))
+
+    assert [event.venue.name for event in parse_listing(page, WINDOW).events] == ["Kesselwerk"] * 2
+
+
+def test_performer_inside_a_role_is_read():
+    event = parse_node(performer={"@type": "PerformanceRole", "performer": {"name": "Røza"}})
+
+    assert event.sets[0].artists == "Røza"
+
+
+def test_address_inside_the_venue_name_is_split_off():
+    event = parse_node(location={"name": "Tiefbau, Uferstr. 2, Berlin"})
+
+    assert event.venue == ParsedVenue("Tiefbau", "Uferstr. 2, Berlin")
 
 
 def test_false_zero_offset_is_dropped_for_a_site_known_to_write_it():
@@ -111,7 +139,11 @@ def test_placeholders_are_not_names():
 
 @pytest.mark.parametrize(
     "overrides",
-    [{"eventStatus": "https://schema.org/EventCancelled"}, {"name": "[CANCELED] Low Orbit"}],
+    [
+        {"eventStatus": "https://schema.org/EventCancelled"},
+        {"name": "[CANCELED] Low Orbit"},
+        {"name": "CANCELLED Low Orbit"},
+    ],
 )
 def test_cancellation(overrides):
     event = parse_node(**overrides)
@@ -144,6 +176,7 @@ def test_url_shared_by_several_events_identifies_none():
     [
         ("Ufer&amp; // Uferstr. 2, Berlin", ParsedVenue("Ufer&", "Uferstr. 2, Berlin")),
         ("52.5057\\, 13.4392", ParsedVenue(coordinates=(52.5057, 13.4392))),
+        ("Tiefbau (Uferstr. 2\\, Berlin)", ParsedVenue("Tiefbau", "Uferstr. 2, Berlin")),
         ("TBC", ParsedVenue()),
     ],
 )

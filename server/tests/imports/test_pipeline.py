@@ -49,6 +49,7 @@ async def count_rows(context, model):
     ("location", "expected_hour"),
     [
         ({"address": {"addressLocality": "München", "addressCountry": "Deutschland"}}, 22),
+        ({"address": "Uferstr. 2 10179 Berlin"}, 22),
         ({"address": "Chalk Lane, NW1 8EH London, UK"}, 23),
         ({"address": "1 Dock St, Brooklyn, NY 11201"}, 4),
         ({"address": "Somewhere", "geo": {"latitude": "53.484", "longitude": "-2.231"}}, 23),

@@ -34,12 +34,29 @@ def parse_sets(*times):
         CLEAN_TEXT.replace("2019-03-15", "15.03.2019").encode(),
         CLEAN_TEXT.replace("2019-03-15", "3/15/19").replace("23:00", "11:00:00 PM").encode(),
         CLEAN_TEXT.replace("2019-03-15", "Fri 15 March 2019").encode(),
+        CLEAN_TEXT.replace("2019-03-15", "Fr. 15.03.2019").encode(),
+        build_lineup_csv("Säule,2019-03-15,Tiefbau,Berlin,Hall,Røza,23h,0130"),
         build_lineup_csv("Säule,43539,Tiefbau,Berlin,Hall,Røza,43539.958333,43540.0625"),
         build_lineup_csv("Säule,2019-03-15,Tiefbau,Berlin,Hall,Røza,23:00,1:30"),
     ],
 )
 def test_spreadsheet_variant_gives_the_clean_result(content):
     assert parse_lineup_csv(content) == parse_lineup_csv(CLEAN_TEXT.encode())
+
+
+def test_merged_cells_continue_the_event_above():
+    [event] = parse_lineup_csv(build_lineup_csv(ROW, ",,,,,Nova,,", ",,,,,2,,")).events
+
+    assert [(item.artists, item.room) for item in event.sets] == [
+        ("Røza", "Hall"),
+        ("Nova", "Hall"),
+    ]
+
+
+def test_open_end_keeps_the_set():
+    [event] = parse_lineup_csv(build_lineup_csv(ROW.replace("2019-03-16 01:30", "close"))).events
+
+    assert (event.sets[0].start.hour, event.sets[0].end) == (23, None)
 
 
 def test_ambiguous_date_names_its_line_and_the_option():
@@ -91,6 +108,21 @@ def test_setlist_title_gives_one_event(text):
     assert (event.title, event.start) == ("Low Orbit", date(2019, 3, 15))
     assert event.venue == ParsedVenue("Tiefbau", locality="Berlin")
     assert event.sets[0].artists == "Røza"
+
+
+@pytest.mark.parametrize(
+    ("location", "expected_locality"),
+    [
+        ("Tiefbau, Berlin, Germany", "Berlin, Germany"),
+        ("Tiefbau, Brooklyn, NY, USA", "Brooklyn, NY, USA"),
+        ("Low Orbit, Tiefbau, New York", "New York"),
+        ("Low Orbit, Tiefbau, Singapore", "Singapore"),
+    ],
+)
+def test_country_after_the_city_is_not_the_city(location, expected_locality):
+    [event] = parse_setlists(f"2019-03-15 - Nova @ {location}".encode()).events
+
+    assert event.venue == ParsedVenue("Tiefbau", locality=expected_locality)
 
 
 def test_setlist_title_with_a_partial_date_is_skipped():

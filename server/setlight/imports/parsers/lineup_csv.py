@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from collections.abc import Iterable, Iterator, Mapping
 from dataclasses import replace
 from datetime import date, datetime
 from typing import NamedTuple
@@ -24,6 +25,7 @@ from setlight.imports.parsers.types import (
     SkippedItem,
 )
 from setlight.lineups.schemas import MAX_SLOT_COUNT
+from setlight.lineups.time_parser import OPEN_END
 
 _HEADINGS_BY_COLUMN = {
     "Event": ["event", "eventname", "title", "party"],
@@ -38,10 +40,13 @@ _HEADINGS_BY_COLUMN = {
 _COLUMNS_BY_HEADING = {
     heading: column for column, headings in _HEADINGS_BY_COLUMN.items() for heading in headings
 }
-_REQUIRED_COLUMNS = ["Event", "Date", "Venue", "City", "Artist"]
+_EVENT_COLUMNS = ["Event", "Date", "Venue", "City"]
+_REQUIRED_COLUMNS = [*_EVENT_COLUMNS, "Artist"]
 _GROUPING_COLUMNS = {"Event", "Venue", "City", "Room"}
 _DATE_COLUMNS = ["Date", "Set start", "Set end"]
 _MAX_DAYS_FROM_EVENT_DATE = 7
+_OPEN_END = re.compile(OPEN_END, re.IGNORECASE)
+_SHORT_TIME = re.compile(r"midnight|(?P<hour>\d\d??)(?P<minute>\d\d)? ?(?:h|uhr)?", re.IGNORECASE)
 # In an artist's cell, the text after "presents" names their show.
 _SHOW_TITLE = re.compile(r" (?:presents?|pres\.) .*", re.IGNORECASE)
 
@@ -77,7 +82,7 @@ def parse_lineup_csv(content: bytes, date_order: DateOrder | None = None) -> Par
     result = ParseResult()
     spellings = _Spellings()
     sets_by_event: dict[_EventKey, list[ParsedSet]] = defaultdict(list)
-    for row in table.iterate_rows():
+    for row in _fill_merged_cells(table.iterate_rows()):
         try:
             key, parsed_set = _parse_row(spellings.unify_row(row), date_order)
             sets_by_event[key].append(parsed_set)
@@ -108,6 +113,20 @@ def _find_lineup_table(text: str) -> Table:
     return table
 
 
+def _fill_merged_cells(rows: Iterable[Row]) -> Iterator[Row]:
+    """A spreadsheet saves a merged cell in its first row only, and leaves the others empty."""
+    previous_cells: Mapping[str, str] = {}
+    for row in rows:
+        cells = dict(row.cells)
+        is_continuation = not any(cells[column] for column in _EVENT_COLUMNS)
+        # A number alone below the artists is a total.
+        if is_continuation and previous_cells and not cells["Artist"].isdigit():
+            for column in cells.keys() & {*_EVENT_COLUMNS, "Room"}:
+                cells[column] = cells[column] or previous_cells[column]
+        previous_cells = cells
+        yield replace(row, cells=cells)
+
+
 def _parse_row(row: Row, date_order: DateOrder) -> tuple[_EventKey, ParsedSet]:
     if row.has_extra_cells:
         raise InvalidItemError("It has more cells than the header. Quote cells with a separator.")
@@ -129,6 +148,10 @@ def _parse_row(row: Row, date_order: DateOrder) -> tuple[_EventKey, ParsedSet]:
 
 
 def _parse_set_time(text: str, event_day: date, date_order: DateOrder) -> datetime | None:
+    if _OPEN_END.fullmatch(text):
+        return None
+    if short_time := _SHORT_TIME.fullmatch(text):
+        text = f"{short_time['hour'] or 0}:{short_time['minute'] or '00'}"
     day, clock_time = parse_date_cell(clean_name(text) or "", date_order)
     if day and abs((day - event_day).days) > _MAX_DAYS_FROM_EVENT_DATE:
         raise InvalidItemError(f"The set time “{text}” is far from the event’s date, {event_day}.")

@@ -4,10 +4,10 @@ from collections import defaultdict
 from dataclasses import replace
 from datetime import datetime, time, timedelta
 
+from setlight.events.models import MAX_EVENT_DURATION
 from setlight.imports.parsers.types import ParsedSet
 
 _DAY = timedelta(days=1)
-_MAX_EVENT_DURATION = timedelta(hours=24)
 
 # The start and the end of a timed set, with the set itself. A set without an end has no length.
 _TimedSet = tuple[datetime, datetime, ParsedSet]
@@ -39,7 +39,7 @@ def split_sets(dated_sets: list[ParsedSet]) -> list[list[ParsedSet]]:
     remaining_sets = dated_sets
     while remaining_sets:
         first_set, *later_sets = remaining_sets
-        limit = (first_set.start or datetime.max - _DAY) + _MAX_EVENT_DURATION  # noqa: DTZ901
+        limit = (first_set.start or datetime.max - _DAY) + MAX_EVENT_DURATION  # noqa: DTZ901
         parts.append([first_set, *(item for item in later_sets if _ends_by(item, limit))])
         remaining_sets = [item for item in later_sets if not _ends_by(item, limit)]
     return parts

@@ -7,6 +7,7 @@ from urllib.parse import urlsplit
 from dateutil.parser import isoparse
 
 from setlight.imports.fetching.urls import MAX_URL_LENGTH
+from setlight.imports.parsers.spreadsheet_dates import DateOrder, parse_start
 from setlight.imports.parsers.structured_data import (
     Node,
     NodeGraph,
@@ -34,7 +35,9 @@ from setlight.imports.parsers.values import clean_url, parse_coordinates, parse_
 # These sites write the venue's local time with the offset +00:00.
 _FALSE_UTC_HOSTS = {"skiddle.com"}
 _EVENT_TYPE = re.compile(r"(?!Broadcast|Delivery|OnDemand|Publication)\w*Event|Festival")
-_ISO_DATE = re.compile(r"(\d{4})-?(\d{1,2})-?(\d{1,2})(?:[T ]+(\d.*))?")
+_ISO_DATE = re.compile(r"(\d{4})-?(\d{1,2})-?(\d{1,2})(?:[T ]+(\d[^\[]*)(?:\[.+\])?)?")
+_MONTH_NAME = re.compile("jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec", re.IGNORECASE)
+_SINGLE_DIGIT_HOUR = re.compile(r"(?<![\d:])(?=\d:\d\d)")
 
 
 def parse_json_ld_document(text: str, page_url: str | None = None) -> ParseResult:
@@ -63,9 +66,11 @@ def parse_web_page(html: str, page_url: str | None = None) -> ParseResult:
 
 def _parse_graph(graph: NodeGraph, page_url: str | None) -> ParseResult:
     result = ParseResult()
-    # An event inside `Place.event` may leave out its location.
+    # An event inside `Place.event` or `Event.subEvent` may leave out its location.
     hosts_by_event_identity = {
-        id(event): node for node in graph.nodes for event in graph.list_values(node, "event")
+        id(event): node
+        for node in graph.nodes
+        for event in graph.list_values(node, "event") + graph.list_values(node, "subEvent")
     }
     for node in graph.nodes:
         types = graph.list_types(node)
@@ -94,10 +99,13 @@ def _parse_event(graph: NodeGraph, node: Node, host: Node, page_url: str | None)
         raise InvalidItemError(
             f"Its date, “{start_text}”, isn’t one we can read." if start_text else "It has no date."
         )
+    if not isinstance(start, datetime):
+        door_time = graph.get_text(node, "doorTime").rpartition("T")[2]
+        start = _parse_date(f"{start}T{door_time}", site) or start
     status = graph.get_text(node, "eventStatus") or str(node.get("eventStatus"))
     offers = [offer for offer in graph.list_values(node, "offers") if isinstance(offer, dict)]
     performers = graph.list_values(node, "performer") + graph.list_values(node, "performers")
-    names = [clean_name(read_text(performer)) for performer in performers]
+    names = [clean_name(_read_performer(graph, performer)) for performer in performers]
     return ParsedEvent(
         title=title,
         start=start,
@@ -112,6 +120,12 @@ def _parse_event(graph: NodeGraph, node: Node, host: Node, page_url: str | None)
     )
 
 
+def _read_performer(graph: NodeGraph, performer: object) -> str:
+    """A `PerformanceRole` holds the artist in a `performer` property of its own."""
+    role_performer = graph.get_text(performer, "performer") if isinstance(performer, dict) else ""
+    return role_performer or read_text(performer)
+
+
 def _read_url(
     graph: NodeGraph, node: Node, page_url: str | None, fallback_property: str = "url"
 ) -> str | None:
@@ -120,23 +134,34 @@ def _read_url(
 
 
 def _parse_date(text: str, site: str) -> date | datetime | None:
-    """Parse ISO 8601, also with a space for the "T" and without leading zeros in the date."""
+    """Parse ISO 8601, also with a space for the "T" or no leading zeros, or an English date."""
     match = _ISO_DATE.fullmatch(text)
     if match is None:
-        return None
+        return _parse_spelled_date(text)
     try:
         day = date(int(match[1]), int(match[2]), int(match[3]))
         if match[4] is None:
             return day
-        value = isoparse(f"{day}T{match[4].replace(' ', '').replace('UTC', 'Z')}")
+        clock_time = _SINGLE_DIGIT_HOUR.sub("0", match[4].replace(" ", "").replace("UTC", "Z"))
+        value = isoparse(f"{day}T{clock_time}")
     except (ValueError, OverflowError):
         return None
     is_false_utc = site in _FALSE_UTC_HOSTS and value.utcoffset() == timedelta(0)
     return value.replace(tzinfo=None) if is_false_utc else value
 
 
+def _parse_spelled_date(text: str) -> date | datetime | None:
+    """Require the month's name, without which the order of day and month is unknown."""
+    if not _MONTH_NAME.search(text):
+        return None
+    try:
+        return parse_start(text, DateOrder.DAY_FIRST)
+    except InvalidItemError:
+        return None
+
+
 def _parse_location(graph: NodeGraph, event: Node, host: Node) -> ParsedVenue:
-    for location in graph.list_values(event, "location"):
+    for location in graph.list_values(event, "location") or graph.list_values(host, "location"):
         if isinstance(location, str):
             return parse_location_text(location)
         if isinstance(location, dict) and "VirtualLocation" not in graph.list_types(location):
@@ -152,7 +177,7 @@ def _parse_place(graph: NodeGraph, node: Node) -> ParsedVenue:
     has_town_in_street = bool(locality) and f" {locality}" in street.partition(",")[2]
     address = ", ".join(filter(None, [street, "" if has_town_in_street else postal_town]))
     position = graph.get_node(node, "geo") or node
-    return ParsedVenue(
+    venue = ParsedVenue(
         name=clean_name(graph.get_text(node, "name")),
         address=clean_name(address or graph.get_text(node, "address")),
         locality=clean_name(locality),
@@ -160,4 +185,8 @@ def _parse_place(graph: NodeGraph, node: Node) -> ParsedVenue:
         coordinates=parse_coordinates(
             graph.get_text(position, "latitude"), graph.get_text(position, "longitude")
         ),
+        region=clean_name(graph.get_text(postal_address, "addressRegion")),
     )
+    # Some sites put the whole address into the name.
+    has_only_name = venue == ParsedVenue(venue.name)
+    return parse_location_text(venue.name) if venue.name and has_only_name else venue

@@ -1,9 +1,9 @@
 """Parsers for setlist titles ("date - DJ @ venue, city") and cue sheets."""
 
 import re
-from datetime import date, datetime
 
-from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_order, parse_date_cell
+from setlight.imports.parsers.regions import is_region_only
+from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_order, parse_start
 from setlight.imports.parsers.table import find_table
 from setlight.imports.parsers.text import clean_name, clean_text, decode_text
 from setlight.imports.parsers.types import (
@@ -74,10 +74,13 @@ def _read_titles(text: str) -> dict[str, int]:
 
 
 def _parse_title(match: re.Match[str], date_order: DateOrder) -> ParsedEvent:
-    """The location is "venue", "venue, city" or "party, venue, city"."""
+    """The location is "venue", "venue, city" or "party, venue, city", then maybe a country."""
     location = _TRAILING_NOTE.sub("", match["location"] or "")
     parts = [part.strip() for part in location.split(",")]
-    locality = parts.pop() if len(parts) > 1 else ""
+    regions: list[str] = []
+    while len(parts) > 2 and is_region_only(parts[-1]):
+        regions.insert(0, parts.pop())
+    locality = ", ".join([parts.pop(), *regions]) if len(parts) > 1 else ""
     venue_name = parts.pop()
     return ParsedEvent(
         title=", ".join(parts),
@@ -103,10 +106,3 @@ def _parse_cue_sheet(header: str, date_order: DateOrder | None) -> ParsedEvent:
         return ParsedEvent("", parse_start(date_text, date_order), sets=(ParsedSet(artists),))
     except InvalidItemError as error:
         raise ImportFileError(str(error)) from error
-
-
-def parse_start(text: str, date_order: DateOrder) -> date | datetime:
-    day, clock_time = parse_date_cell(text, date_order)
-    if day is None:
-        raise InvalidItemError("It has no date.")
-    return day if clock_time is None else datetime.combine(day, clock_time)

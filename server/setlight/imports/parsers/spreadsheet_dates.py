@@ -19,7 +19,11 @@ _CLOCK_TIME = re.compile(
     r"(?P<offset> ?(?:Z|UTC|[+-]\d\d:?\d\d))?$",
     re.IGNORECASE,
 )
-_WEEKDAY = re.compile(r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? ", re.IGNORECASE)
+_WEEKDAY = re.compile(
+    # A word before a numeric date is its weekday, in any language.
+    r"^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? |[^\W\d]+\.?,? (?=\d+[-/.] ?\d+[-/.] ?\d))",
+    re.IGNORECASE,
+)
 # Two different defaults reveal a component that the text leaves out.
 _DEFAULT_DATES = (datetime(2000, 1, 1), datetime(2004, 3, 3))  # noqa: DTZ001
 
@@ -80,6 +84,13 @@ def parse_date_cell(text: str, order: DateOrder) -> tuple[date | None, time | No
         return day, time(hour, int(clock["minute"] or 0))
     except (ValueError, ArithmeticError) as error:
         raise InvalidItemError(f"“{text}” isn’t a complete date or time.") from error
+
+
+def parse_start(text: str, date_order: DateOrder) -> date | datetime:
+    day, clock_time = parse_date_cell(text, date_order)
+    if day is None:
+        raise InvalidItemError("It has no date.")
+    return day if clock_time is None else datetime.combine(day, clock_time)
 
 
 def _parse_serial_number(day_count: float) -> tuple[date | None, time | None]:

@@ -23,7 +23,9 @@ _PLACEHOLDER = re.compile(
 )
 _CANCELLED = r"(?:cancell?ed|abgesagt|annulée?|cancelad[oa]|annullato|afgelast)"
 _CANCELLATION_MARK = re.compile(
-    rf"[\[(*]+ ?{_CANCELLED}!? ?[\])*]+:?|^{_CANCELLED} ?[-–—:|!/]+| [-–—|/]+ {_CANCELLED}!?$",
+    rf"[\[(*]+ ?{_CANCELLED}!? ?[\])*]+:?|^{_CANCELLED} ?[-–—:|!/]+| [-–—|/]+ {_CANCELLED}!?$"
+    # In capitals, the word is a mark without punctuation too.
+    r"|(?-i:^CANCELL?ED (?=.*[a-z])|(?<=[a-z]) CANCELL?ED$)",
     re.IGNORECASE,
 )
 

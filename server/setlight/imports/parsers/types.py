@@ -27,6 +27,7 @@ class ParsedVenue:
     country: str | None = None
     # (latitude, longitude)
     coordinates: tuple[float, float] | None = None
+    region: str | None = None
 
 
 @dataclass(frozen=True, slots=True)

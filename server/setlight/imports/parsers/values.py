@@ -9,7 +9,8 @@ from setlight.imports.fetching.urls import MAX_URL_LENGTH
 from setlight.imports.parsers.text import clean_name, clean_text
 from setlight.imports.parsers.types import ParsedVenue
 
-_COORDINATE_PAIR = re.compile(r"(-?\d{1,2}\.\d{3,}), ?(-?\d{1,3}\.\d{3,})")
+_COORDINATE_PAIR = re.compile(r"\(?(-?\d{1,2}\.\d{3,}), ?(-?\d{1,3}\.\d{3,})\)?")
+_BRACKETED_ADDRESS = re.compile(r"^([^,(\n]+) \(([^()]+)\)$")
 _NAME_SEPARATOR = re.compile(r",|\n| // | \| | [-–—] ")
 _TRACKING_PARAMETER = re.compile(r"utm_\w+|fbclid|gclid|igshid|mc_[ce]id")
 
@@ -25,10 +26,11 @@ def parse_coordinates(latitude: object, longitude: object) -> tuple[float, float
 
 
 def parse_location_text(text: str) -> ParsedVenue:
-    """Split free text of the form "Venue, street, city". It may hold coordinates too."""
+    """Split free text of the form "Venue, street, city" or "Venue (address)", with any position."""
     pair = _COORDINATE_PAIR.search(text)
     coordinates = parse_coordinates(pair[1], pair[2]) if pair else None
-    name, *address_parts = _NAME_SEPARATOR.split(_COORDINATE_PAIR.sub("", text).strip(" ,()\n"))
+    text = _BRACKETED_ADDRESS.sub(r"\1, \2", _COORDINATE_PAIR.sub("", text).strip(" ,\n"))
+    name, *address_parts = _NAME_SEPARATOR.split(text)
     address = ", ".join(filter(None, map(clean_text, address_parts)))
     is_meeting_link = "://" in name
     return ParsedVenue(

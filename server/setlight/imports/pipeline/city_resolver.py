@@ -2,34 +2,21 @@
 
 import re
 from collections.abc import Sequence
-from functools import cache
 
-from sqlalchemy import select
-
-from setlight.cities.geonames import read_us_states
+from setlight.cities.geonames import read_us_state_codes
 from setlight.cities.models import LARGE_CITY_POPULATION, City
 from setlight.cities.service import find_cities_by_name, find_nearest_city
 from setlight.core.context import Context
+from setlight.core.geography import calculate_distance_km
 from setlight.core.text import normalize_name
+from setlight.imports.parsers.regions import find_country_code, find_state_code, list_country_codes
 from setlight.imports.parsers.types import ParsedVenue
 
 _DOMINANT_POPULATION_RATIO = 4
 _MAX_ADDRESS_PARTS = 5
 _POSTAL_CODE = re.compile(r"\S*\d\S*(?: [A-Z]{2}\b)?")
-# Names that listings use besides the English name and the ISO code.
-_COUNTRY_ALIASES = {
-    "AT": ["osterreich"],
-    "BE": ["belgie", "belgique"],
-    "BR": ["brasil"],
-    "CH": ["schweiz", "suisse"],
-    "DE": ["deutschland", "bundesrepublik deutschland"],
-    "ES": ["espana"],
-    "GB": ["uk", "great britain", "england", "scotland", "wales", "northern ireland"],
-    "IT": ["italia"],
-    "NL": ["netherlands", "the netherlands", "nederland"],
-    "PL": ["polska"],
-    "US": ["usa", "united states of america"],
-}
+_ADDRESS_SEPARATOR = re.compile(r",| - | (?=\d{4,5} [A-Z])")
+_MAX_NAMED_CITY_DISTANCE_KM = 20
 
 
 class CityResolver:
@@ -37,17 +24,25 @@ class CityResolver:
 
     def __init__(self, context: Context) -> None:
         self._context = context
-        self._codes_by_country_name: dict[str, str] = {}
         self._cities_by_name: dict[str, Sequence[City]] = {}
 
     async def list_candidates(self, venue: ParsedVenue) -> list[City]:
         """Return the cities that `venue` can lie in, most populous first."""
-        if venue.coordinates:
-            return [await find_nearest_city(self._context, *venue.coordinates)]
+        named_cities = await self._list_named_cities(venue)
+        if venue.coordinates is None:
+            return named_cities
+        # At the edge of a city, the nearest centre is often that of its neighbour.
+        for city in named_cities:
+            distance_km = calculate_distance_km(*venue.coordinates, city.lat, city.lng)
+            if distance_km <= _MAX_NAMED_CITY_DISTANCE_KM:
+                return [city]
+        return [await find_nearest_city(self._context, *venue.coordinates)]
+
+    async def _list_named_cities(self, venue: ParsedVenue) -> list[City]:
         # The order is from the widest area to the narrowest.
         parts = _split_address(venue.locality) + _split_address(venue.address)
-        country_codes = await self.find_country_codes(venue)
-        names = [part for part in parts if not await self._get_country_codes(part)]
+        country_codes = list_venue_countries(venue)
+        names = [part for part in parts if not list_country_codes(part)]
         # "New York" and "Singapore" are cities too, if no other part names one.
         for name in names + [part for part in parts if len(part) > len("USA")]:
             cities = [
@@ -56,28 +51,9 @@ class CityResolver:
                 if not country_codes or city.country_code in country_codes
             ]
             if cities:
-                return _prefer_primary_name(cities, name)
+                regions = [venue.region or "", *(part for part in parts if part != name)]
+                return _prefer_primary_name(_prefer_state(cities, regions), name)
         return []
-
-    async def find_country_codes(self, venue: ParsedVenue) -> set[str]:
-        """Return the countries that `venue` can lie in; an empty set if it names none."""
-        country_codes = await self._get_country_codes(venue.country or "", includes_states=False)
-        last_parts = _split_address(venue.locality)[:1] + _split_address(venue.address)[:1]
-        for part in last_parts:
-            country_codes = country_codes or await self._get_country_codes(part)
-        return country_codes
-
-    async def _get_country_codes(self, name: str, *, includes_states: bool = True) -> set[str]:
-        if not self._codes_by_country_name:
-            statement = select(City.country, City.country_code).distinct()
-            self._codes_by_country_name = {
-                normalize_name(country_name): code
-                for country, code in await self._context.session.execute(statement)
-                for country_name in [country, code, *_COUNTRY_ALIASES.get(code, [])]
-            }
-        key = normalize_name(name).replace(".", "")
-        codes = {self._codes_by_country_name[key]} if key in self._codes_by_country_name else set()
-        return codes | {"US"} if includes_states and key in _load_us_state_keys() else codes
 
     async def _find_cities(self, name: str) -> Sequence[City]:
         if name not in self._cities_by_name:
@@ -85,11 +61,30 @@ class CityResolver:
         return self._cities_by_name[name]
 
 
+def list_venue_countries(venue: ParsedVenue) -> set[str]:
+    """Return the codes of the countries that `venue` can lie in; none if it names none."""
+    if country_code := find_country_code(venue.country or ""):
+        return {country_code}
+    last_parts = _split_address(venue.locality)[:1] + _split_address(venue.address)[:1]
+    return next(filter(None, map(list_country_codes, last_parts)), set())
+
+
 def choose_dominant_city(cities: Sequence[City]) -> City | None:
     """Return the first of `cities` if it is several times as large as the second."""
     if len(cities) > 1 and cities[0].population < cities[1].population * _DOMINANT_POPULATION_RATIO:
         return None
     return cities[0] if cities else None
+
+
+def _prefer_state(cities: list[City], regions: list[str]) -> list[City]:
+    """Tell Portland, ME from Portland, OR."""
+    state_codes = set(filter(None, map(find_state_code, regions)))
+    if len(cities) == 1 or not state_codes:
+        return cities
+    states_by_position = read_us_state_codes()
+    return [
+        city for city in cities if states_by_position.get((city.lat, city.lng)) in state_codes
+    ] or cities
 
 
 def _prefer_primary_name(cities: list[City], name: str) -> list[City]:
@@ -103,10 +98,5 @@ def _prefer_primary_name(cities: list[City], name: str) -> list[City]:
 
 def _split_address(address: str | None) -> list[str]:
     """Return the parts of `address` without postal codes and house numbers, last part first."""
-    parts = re.split(",| - ", address or "")[::-1][:_MAX_ADDRESS_PARTS]
+    parts = _ADDRESS_SEPARATOR.split(address or "")[::-1][:_MAX_ADDRESS_PARTS]
     return [name for part in parts if (name := " ".join(_POSTAL_CODE.sub("", part).split()))]
-
-
-@cache
-def _load_us_state_keys() -> frozenset[str]:
-    return frozenset(normalize_name(name) for state in read_us_states().items() for name in state)

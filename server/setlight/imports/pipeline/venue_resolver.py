@@ -12,7 +12,11 @@ from setlight.core.context import Context
 from setlight.core.geography import calculate_distance_km
 from setlight.core.text import normalize_name
 from setlight.imports.parsers.types import InvalidItemError, ParsedVenue
-from setlight.imports.pipeline.city_resolver import CityResolver, choose_dominant_city
+from setlight.imports.pipeline.city_resolver import (
+    CityResolver,
+    choose_dominant_city,
+    list_venue_countries,
+)
 from setlight.venues.models import Venue
 
 _MAX_NAME_LENGTH = 120
@@ -79,7 +83,7 @@ class VenueResolver:
 
     async def _list_fallback_cities(self, parsed_venue: ParsedVenue, name: str) -> list[City]:
         """Return where to look for a known venue when the listing names no city."""
-        country_codes = await self._city_resolver.find_country_codes(parsed_venue)
+        country_codes = list_venue_countries(parsed_venue)
         if not country_codes:
             home_city = self._defaults.home_city
             return [home_city] if home_city and not parsed_venue.locality else []
