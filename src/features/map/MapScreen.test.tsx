@@ -117,6 +117,17 @@ test('a pin opens the sheet, which leads to the event', async () => {
   ]);
 });
 
+test('the sheet names the pin’s event when its details do not load', async () => {
+  await renderMap([buildPin({eventId: 'uncached', title: 'Low Tide'})], {
+    'GET /events/uncached': respondWithError(429),
+  });
+
+  await pressButton('Low Tide at Kesselwerk');
+
+  await screen.findByRole('button', {name: /Try again/});
+  expect(screen.getByRole('heading', {name: 'Low Tide'})).toBeOnTheScreen();
+});
+
 test('the pin of a venue with three events lists all three', async () => {
   const events = range(3).map(() => buildEventCard());
   await renderMap([buildPin({eventCount: 3})], {

@@ -71,6 +71,16 @@ function CityMap({city, filter, onFilter}: CityMapProps) {
     onSelect: selectPins,
     onZoom: nextRegion => mapRef.current?.animateToRegion(nextRegion),
   });
+  const recentreButton = (
+    <RoundButton
+      icon="crosshairs-gps"
+      accessibilityLabel="Centre on my location"
+      size={sizes.touchTarget}
+      isDisabled={camera.isLocating}
+      onPress={camera.recentre}
+      style={styles.recentre}
+    />
+  );
 
   return (
     <Screen
@@ -109,16 +119,15 @@ function CityMap({city, filter, onFilter}: CityMapProps) {
         opacities={[0.96, 0.86, 0]}
         locations={[0, 0.55, 1]}
       />
-      <RoundButton
-        icon="crosshairs-gps"
-        accessibilityLabel="Centre on my location"
-        size={sizes.touchTarget}
-        isDisabled={camera.isLocating}
-        onPress={camera.recentre}
-        style={styles.recentre}
-      />
-      {selectedPins.length > 0 && (
-        <PinSheet pins={selectedPins} area={area} onClose={clearSelection} />
+      {selectedPins.length > 0 ? (
+        <PinSheet
+          pins={selectedPins}
+          area={area}
+          mapControls={recentreButton}
+          onClose={clearSelection}
+        />
+      ) : (
+        recentreButton
       )}
     </Screen>
   );

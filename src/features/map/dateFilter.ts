@@ -1,5 +1,5 @@
 import {TZDate} from '@date-fns/tz';
-import {endOfISOWeek} from 'date-fns';
+import {endOfISOWeek} from 'date-fns/endOfISOWeek';
 
 import {
   addNights,

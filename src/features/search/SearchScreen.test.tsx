@@ -154,3 +154,15 @@ describe('a genre', () => {
     expect(await screen.findByTestId('event-row')).toBeOnTheScreen();
   });
 });
+
+test('a recurring event takes one row of the grouped results', async () => {
+  const events = ['Madhouse', 'Madhouse', 'Nomadic'].map(title =>
+    buildEventCard({title}),
+  );
+  await renderSearch({...buildResults(), events});
+
+  await typeText('mad');
+
+  expect(await screen.findByText('Nomadic')).toBeOnTheScreen();
+  expect(screen.getAllByText('Madhouse')).toHaveLength(1);
+});

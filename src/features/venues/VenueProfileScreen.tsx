@@ -10,6 +10,7 @@ import {
   SectionHeader,
   SkeletonRows,
 } from '../../components';
+import {VenueEventRow} from '../../components/events/VenueEventRow';
 import {useDevicePosition} from '../../components/location/useDevicePosition';
 import {ProfileList} from '../../components/profiles/ProfileList';
 import {ProfileLoader} from '../../components/profiles/ProfileLoader';
@@ -27,7 +28,6 @@ import {
   joinDetails,
   type RootScreenProps,
 } from '../../utils';
-import {VenueEventRow} from './components/VenueEventRow';
 
 const MAP_HEIGHT = 300;
 const GRADIENT_HEIGHT = 210;

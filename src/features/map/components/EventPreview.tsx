@@ -2,14 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {useEventDetail} from '../../../api/events';
-import type {EventCard} from '../../../api/generated';
+import type {EventCard, VenuePin} from '../../../api/generated';
 import {useLibrary} from '../../../api/library';
-import {AppText, Button, QueryContent, SkeletonRows} from '../../../components';
+import {AppText, Button} from '../../../components';
 import {EventFlyer} from '../../../components/events/EventFlyer';
 import {
   formatEventHours,
-  formatEventNight,
-  isEventTonight,
+  formatEventStart,
+  getTonightLabel,
 } from '../../../components/events/eventText';
 import {LineupAvatars} from '../../../components/events/LineupAvatars';
 import {SaveButton} from '../../../components/events/SaveButton';
@@ -23,16 +23,14 @@ import {
   joinDetails,
   useNow,
 } from '../../../utils';
+import {PinSummary} from './PinSummary';
 
-export function EventPreview({eventId}: {eventId: string}) {
-  const {query, event} = useEventDetail(eventId);
-  return (
-    <QueryContent
-      query={{data: event, error: query.error, refetch: query.refetch}}
-      isCompact
-      skeleton={<SkeletonRows count={2} artwork="flyer" />}>
-      {card => <EventPreviewContent event={card} />}
-    </QueryContent>
+export function EventPreview({pin}: {pin: VenuePin}) {
+  const {query, event} = useEventDetail(pin.eventId);
+  return event ? (
+    <EventPreviewContent event={event} />
+  ) : (
+    <PinSummary pin={pin} error={query.error} onRetry={query.refetch} />
   );
 }
 
@@ -41,7 +39,7 @@ function EventPreviewContent({event}: {event: EventCard}) {
   const now = useNow();
   const {position} = useDevicePosition();
   const {followedDjIds} = useLibrary();
-  const isTonight = isEventTonight(event, now);
+  const tonightLabel = getTonightLabel(event, now);
   const coordinates = getVenueCoordinates(event.venue);
   const distance =
     position &&
@@ -58,11 +56,10 @@ function EventPreviewContent({event}: {event: EventCard}) {
         <View style={styles.text}>
           <AppText
             variant="overline"
-            color={isTonight ? 'secondaryAccentText' : 'textSecondary'}>
-            {joinDetails(
-              isTonight ? 'Tonight' : formatEventNight(event, now),
-              formatEventHours(event),
-            )}
+            color={tonightLabel ? 'secondaryAccentText' : 'textSecondary'}>
+            {tonightLabel
+              ? joinDetails(tonightLabel, formatEventHours(event))
+              : formatEventStart(event)}
           </AppText>
           <AppText role="heading" variant="title" numberOfLines={2}>
             {event.title}

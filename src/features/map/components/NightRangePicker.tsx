@@ -3,13 +3,14 @@ import {StyleSheet} from 'react-native';
 import DateTimePicker, {type DateType} from 'react-native-ui-datepicker';
 
 import {AppText, Button, Icon} from '../../../components';
-import {colors, radii, typography} from '../../../theme';
+import {colors, radii, sizes, typography} from '../../../theme';
 import {
   formatNightRange,
   MAX_NIGHT_COUNT,
   type NightRange,
 } from '../dateFilter';
 
+const WEEK_ROW_COUNT = 6;
 const ARROWS = {
   IconPrev: <Icon name="chevron-left" size={26} />,
   IconNext: <Icon name="chevron-right" size={26} />,
@@ -46,7 +47,7 @@ export function NightRangePicker({
   return (
     <>
       <AppText variant="caption" color="textSecondary">
-        Tap the first night, then the last. Up to {MAX_NIGHT_COUNT} nights.
+        Tap the first and last, up to {MAX_NIGHT_COUNT} nights.
       </AppText>
       <DateTimePicker
         mode="range"
@@ -68,7 +69,7 @@ export function NightRangePicker({
         disableYearPicker
         firstDayOfWeek={1}
         weekdaysFormat="short"
-        containerHeight={290}
+        containerHeight={WEEK_ROW_COUNT * sizes.touchTarget}
         components={ARROWS}
         styles={pickerStyles}
       />

@@ -9,13 +9,8 @@ import {
   SectionHeader,
   SkeletonRows,
 } from '../../../components';
-import {EventRow} from '../../../components/events/EventRow';
-import {
-  formatEventNight,
-  formatEventTime,
-} from '../../../components/events/eventText';
-import {SyncBadge} from '../../../components/events/SyncBadge';
-import {formatCount, joinDetails, useNow} from '../../../utils';
+import {VenueEventRow} from '../../../components/events/VenueEventRow';
+import {formatCount, joinDetails} from '../../../utils';
 
 type VenueEventsProps = {pin: VenuePin; area: ListVenuePinsParams};
 
@@ -23,7 +18,6 @@ export function VenueEvents({pin, area}: VenueEventsProps) {
   const {venueId, venueName, eventCount} = pin;
   const navigation = useNavigation();
   const query = usePinEvents(area, venueId);
-  const now = useNow();
   return (
     <>
       <SectionHeader
@@ -40,16 +34,7 @@ export function VenueEvents({pin, area}: VenueEventsProps) {
         skeleton={<SkeletonRows count={2} artwork="flyer" />}>
         {() =>
           query.items.map(event => (
-            <EventRow
-              key={event.id}
-              event={event}
-              size="medium"
-              detail={joinDetails(
-                formatEventNight(event, now),
-                formatEventTime(event),
-              )}>
-              <SyncBadge event={event} />
-            </EventRow>
+            <VenueEventRow key={event.id} event={event} size="medium" />
           ))
         }
       </QueryContent>

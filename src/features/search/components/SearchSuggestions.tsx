@@ -1,3 +1,5 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useGenres} from '../../../api/genres';
@@ -19,6 +21,14 @@ export function SearchSuggestions({
   const {recentSearches, clearRecentSearches} = useRecentSearches();
   const suggestionsQuery = useSuggestedDjs({limit: SUGGESTED_DJ_COUNT});
   const {data: genres} = useGenres();
+
+  // A tab stays mounted, so each visit loads the ranking after new follows.
+  const {refetch} = suggestionsQuery;
+  useFocusEffect(
+    useCallback(() => {
+      refetch({cancelRefetch: false});
+    }, [refetch]),
+  );
 
   return (
     <>

@@ -11,8 +11,11 @@ export const GROUP_TITLES = {djs: 'DJs', events: 'Events', brands: 'Brands'};
 /** The groups that are shown as rows. Genres are chips. */
 export type RowGroup = keyof typeof GROUP_TITLES;
 
+/** `text` is the search text that produced the results. */
+export type TextResults = SearchResults & {text: string};
+
 export function createResultRows(
-  results: SearchResults & {text: string},
+  results: TextResults,
   group: RowGroup,
 ): ReactElement[] {
   const highlightName = (name: string) => (

@@ -1,18 +1,19 @@
-import type {EventCard} from '../../../api/generated';
-import {AppText} from '../../../components';
-import {EventRow} from '../../../components/events/EventRow';
-import {
-  formatEventStart,
-  formatTonightStart,
-} from '../../../components/events/eventText';
-import {useNow} from '../../../utils';
+import type {EventCard} from '../../api/generated';
+import {useNow} from '../../utils';
+import {AppText} from '../basics/AppText';
+import {EventRow} from './EventRow';
+import {formatEventStart, formatTonightStart} from './eventText';
+import {SyncBadge} from './SyncBadge';
+
+type VenueEventRowProps = {event: EventCard; size?: 'large' | 'medium'};
 
 /** Shows the start time and the lineup in place of the venue. */
-export function VenueEventRow({event}: {event: EventCard}) {
+export function VenueEventRow({event, size}: VenueEventRowProps) {
   const tonightStart = formatTonightStart(event, useNow());
   return (
     <EventRow
       event={event}
+      size={size}
       detail={
         <AppText
           variant="caption"
@@ -25,6 +26,7 @@ export function VenueEventRow({event}: {event: EventCard}) {
           {event.lineup.map(slot => slot.name).join(', ')}
         </AppText>
       )}
+      <SyncBadge event={event} />
     </EventRow>
   );
 }
