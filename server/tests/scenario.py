@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 from uuid import uuid4
 
@@ -13,10 +14,7 @@ from setlight.tracks.models import Track
 from tests.media_files import encode_image
 from tests.moderation.helpers import insert_claim
 
-
-def get_row_name(placeholder):
-    row_names = {"target_id": "dj", "media_id": "flyer", "flyer_media_id": "flyer"}
-    return row_names.get(placeholder, placeholder.removesuffix("_id"))
+PLACEHOLDER = re.compile(r"\{(\w+)\}")
 
 
 class Scenario:
@@ -41,10 +39,8 @@ class Scenario:
         }
         if name in constants:
             return str(constants[name])
-        return str((await self._get_row(get_row_name(name))).id)
-
-    def has_value(self, name):
-        return hasattr(self, f"_create_{get_row_name(name)}")
+        row_name = {"target_id": "dj", "media_id": "flyer"}.get(name, name.removesuffix("_id"))
+        return str((await self._get_row(row_name)).id)
 
     async def _get_row(self, name):
         if name not in self._rows:
@@ -138,3 +134,14 @@ class Scenario:
         source = BytesIO(encode_image())
         media = await store_media(self._factory.context, self._owner.id, kind, source)
         return await self._factory.insert_row(media)
+
+
+async def fill_placeholders(value, route, scenario):
+    if isinstance(value, dict):
+        return {key: await fill_placeholders(item, route, scenario) for key, item in value.items()}
+    if not isinstance(value, str):
+        return value
+    names = PLACEHOLDER.findall(value)
+    return value.format_map(
+        {name: await scenario.get_value(route.ids.get(name, name)) for name in names}
+    )

@@ -37,6 +37,7 @@ def configure_logging(min_level: int = logging.INFO) -> None:
         structlog.stdlib.ProcessorFormatter(foreign_pre_chain=processors, processor=renderer)
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
     for name in ("uvicorn", "uvicorn.error", "uvicorn.access"):
         # Below WARNING, uvicorn logs whole URLs, some of which contain a token.
         uvicorn_logger = logging.getLogger(name)

@@ -1,11 +1,8 @@
-import re
-
 import pytest
 from fastapi.routing import iter_route_contexts
 
 from tests.authorization.route_table import NON_HTTP_PATHS, ROUTES, Access
-
-PLACEHOLDER = re.compile(r"\{(\w+)\}")
+from tests.scenario import fill_placeholders
 
 # In the order of the calls. An allowed caller comes last, because their request may change rows.
 EXPECTED_OUTCOMES = {
@@ -31,17 +28,6 @@ EXPECTED_OUTCOMES = {
     },
     Access.PUBLIC: dict.fromkeys(["signed_out", "fan", "other_owner", "moderator"], "allowed"),
 }
-
-
-async def fill_placeholders(value, route, scenario):
-    if isinstance(value, dict):
-        return {key: await fill_placeholders(item, route, scenario) for key, item in value.items()}
-    if not isinstance(value, str):
-        return value
-    names = PLACEHOLDER.findall(value)
-    return value.format_map(
-        {name: await scenario.get_value(route.ids.get(name, name)) for name in names}
-    )
 
 
 async def build_request(route, scenario):

@@ -1,6 +1,5 @@
 """One stack serves all tests. Each test creates its own rows and ends the fault that it causes."""
 
-from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -9,6 +8,8 @@ from sqlalchemy import func, select, update
 from dev.dependencies import create_fake_dependencies
 from setlight.accounts.models import Role
 from setlight.core.clock import SystemClock
+from setlight.core.resources import open_resources
+from setlight.core.settings import Settings
 from setlight.core.task_queue import PendingTask
 from tests.event_requests import build_event_body, build_slot_body
 from tests.faults.database_proxy import DatabaseProxy
@@ -31,14 +32,18 @@ async def stack(session_settings, database_proxy, tmp_path_factory):
         yield stack
 
 
-@pytest.fixture
-def resources(session_resources, stack):
-    """The test's own connections, with the stack's media directory and the system clock."""
-    settings = session_resources.settings.model_copy(
-        update={"media_directory": stack.media_directory}
+@pytest.fixture(scope="session")
+async def resources(session_settings, stack):
+    """The tests' own connections to the stack's database, Redis server and media directory."""
+    settings = Settings(
+        database_url=session_settings.database_url,
+        redis_url=stack.environment["REDIS_URL"],
+        redis_prefix=stack.environment["REDIS_PREFIX"],
+        media_directory=stack.media_directory,
     )
     dependencies = create_fake_dependencies(settings, SystemClock())
-    return replace(session_resources, settings=settings, dependencies=dependencies)
+    async with open_resources(settings, dependencies) as resources:
+        yield resources
 
 
 @pytest.fixture

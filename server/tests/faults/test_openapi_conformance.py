@@ -5,13 +5,11 @@ SCHEMATHESIS_EXAMPLE_COUNT raises the number of requests per operation for a lon
 
 import asyncio
 import os
-from uuid import UUID
 
 import pytest
 import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
-from pydantic.alias_generators import to_snake
 from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
@@ -21,8 +19,9 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from setlight.accounts.models import Role
+from tests.authorization.route_table import ROUTES, Access
 from tests.faults.processes import SERVER_DIRECTORY, TIMEOUT_SECONDS
-from tests.scenario import Scenario
+from tests.scenario import PLACEHOLDER, Scenario, fill_placeholders
 
 EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", 6))
 CHECKS = [
@@ -35,6 +34,7 @@ SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
 # Otherwise invalid requests replace the bearer token and never get past authentication.
 SCHEMA.config.generation.update(with_security_parameters=False)
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
+ROUTES_BY_LABEL = {route.method_and_path: route for route in ROUTES}
 
 
 def generate_cases(operation):
@@ -51,33 +51,50 @@ def generate_cases(operation):
     return cases
 
 
-def is_uuid(value):
-    try:
-        return bool(UUID(str(value)))
-    except ValueError:
-        return False
+def mix_values(valid_values, generated_values, index):
+    """Replace one field of a valid request, so that the others pass validation and lookups."""
+    if not isinstance(generated_values, dict) or not generated_values:
+        return valid_values
+    name = sorted(generated_values)[index % len(generated_values)]
+    return (valid_values or {}) | {name: generated_values[name]}
 
 
-async def insert_existing_ids(values, scenario):
-    """Replace random ids, which would only ever reach a 404, with those of the caller's rows."""
-    if not isinstance(values, dict):
-        return
-    for name, value in values.items():
-        if is_uuid(value) and scenario.has_value(to_snake(name)):
-            values[name] = await scenario.get_value(to_snake(name))
+async def build_valid_values(route, scenario):
+    """Return the attributes of a Schemathesis case that `route` accepts."""
+    names = PLACEHOLDER.findall(route.method_and_path)
+    values = {
+        "path_parameters": {name: f"{{{name}}}" for name in names},
+        "query": route.params,
+        "body": {"file": route.file} if route.file else route.json,
+    }
+    filled_values = await fill_placeholders(values, route, scenario)
+    return {name: value for name, value in filled_values.items() if value}
+
+
+async def build_cases(operation, route, scenario):
+    valid_values = await build_valid_values(route, scenario)
+    cases = generate_cases(operation)
+    for index, case in enumerate(cases):
+        # Every third case stays as generated, with its unknown ids.
+        if index % 3 != 0:
+            for name, values in valid_values.items():
+                is_path = name == "path_parameters"
+                setattr(
+                    case,
+                    name,
+                    values if is_path else mix_values(values, getattr(case, name), index),
+                )
+    return [*cases, operation.Case(**valid_values)]
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-async def test_operation_answers_as_documented(stack, factory, operation):
-    user = await factory.create_user(roles=list(Role))
-    headers = {"Authorization": f"Bearer {await factory.create_session(user)}"}
-    scenario = Scenario(factory, user)
+async def test_operation_answers_as_documented(stack, factory, user, operation):
+    route = ROUTES_BY_LABEL[operation.label]
+    is_for_moderators = route.access is Access.MODERATOR
+    caller = await factory.create_user(roles=[Role.MODERATOR]) if is_for_moderators else user
+    headers = {"Authorization": f"Bearer {await factory.create_session(caller)}"}
 
-    for index, case in enumerate(generate_cases(operation)):
-        # Every third request keeps its unknown ids.
-        if index % 3 != 2:
-            for values in (case.path_parameters, case.query, case.body):
-                await insert_existing_ids(values, scenario)
+    for case in await build_cases(operation, route, Scenario(factory, user)):
         await asyncio.to_thread(
             case.call_and_validate,
             f"http://127.0.0.1:{stack.api.port}",
