@@ -263,10 +263,15 @@ input {
 }
 
 @media (max-width: 719px) {
+  /* A `div` is the fallback for a missing image. */
+  .profile > div.artwork,
   .artwork.logo {
     width: 112px;
-    border-radius: 28%;
     font-size: 44px;
+  }
+
+  .artwork.logo {
+    border-radius: 28%;
   }
 }
 

@@ -7,6 +7,7 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import {readStoredSession} from '../../session/storedSession';
 import {SignInCodeScreen} from './SignInCodeScreen';
 import {WelcomeScreen} from './WelcomeScreen';
@@ -26,10 +27,6 @@ function renderCodeScreen(options?: Options) {
     params: {email: EMAIL},
     ...options,
   });
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function requestEmail(email: string) {

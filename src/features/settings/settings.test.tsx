@@ -10,6 +10,7 @@ import {
   GENRES,
   renderScreen,
 } from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import {tokenRejectionEvents} from '../../api/httpClient';
 import {Button} from '../../components';
 import {readStoredSession} from '../../session/storedSession';
@@ -25,10 +26,6 @@ import {RolesScreen} from './RolesScreen';
 
 const LONDON = {...BERLIN, id: 'city-london', name: 'London'};
 const FEED_URL = 'https://api.example.com/calendar/feeds/secret.ics';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 describe('Profile', () => {
   test('opening DJ Studio adds the role', async () => {
