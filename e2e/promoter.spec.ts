@@ -50,6 +50,34 @@ test('acceptance check 7: a promoter’s event reaches the DJ’s profile and a 
   ).toBeVisible();
 });
 
+test('the lineup is read from the flyer and confirmed', async ({
+  page,
+  phone,
+  server,
+}) => {
+  await phone.launch({account: await server.createAccount()});
+  await openPromoterStudio(page);
+  await clickButton(page, 'New event');
+  await page.getByLabel('Title').fill('Basement Hours');
+  await phone.pickFile(
+    page.getByRole('button', {name: 'Choose flyer'}),
+    getDemoFilePath('flyers/madhouse-turns-five.jpg'),
+  );
+  await clickButton(page, 'Next: venue and time');
+  await chooseVenueAndDate(page);
+  await clickButton(page, 'Next: lineup');
+
+  await clickButton(page, 'Paste a lineup');
+  await clickButton(page, 'Read lineup from flyer');
+  await expect(page.getByLabel('Lineup', {exact: true})).toHaveValue(/Madra/);
+  await clickButton(page, 'Find these DJs');
+  await clickButton(page, /^Add \d+ DJs$/);
+
+  await expect(
+    page.getByTestId('slot-row').filter({hasText: 'Madra Vey'}),
+  ).toBeVisible();
+});
+
 test('a weekly night is published with a flyer and a pasted, reordered timetable', async ({
   page,
   phone,

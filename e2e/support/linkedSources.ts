@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 
+import {createDjAccount, openDjStudio} from './djStudio';
 import type {Phone} from './Phone';
 import type {TestServer} from './TestServer';
 
@@ -8,11 +9,9 @@ export async function openNewDjStudio(
   {page, phone, server}: {page: Page; phone: Phone; server: TestServer},
   name: string,
 ) {
-  const account = await server.createAccount({roles: ['dj']});
-  await account.api.post('/me/dj', {name});
+  const account = await createDjAccount(server, name);
   await phone.launch({account});
-  await page.getByRole('button', {name: /^Profile/}).click();
-  await page.getByRole('button', {name: /DJ Studio/}).click();
+  await openDjStudio(page);
   return account;
 }
 

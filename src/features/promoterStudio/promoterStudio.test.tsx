@@ -7,86 +7,31 @@ import {
 } from '@testing-library/react-native';
 
 import {
-  buildDjSummary,
   buildEventCard,
   buildPage,
   failToConnect,
   GENRES,
   renderScreen,
+  respondWithError,
 } from '../../../dev/testing';
 import {createDeferredResponse} from '../../../dev/testing/deferredResponse';
-import type {
-  DjMatch,
-  ManagedEvent,
-  ManagedSlot,
-  MatchedSlot,
-} from '../../api/generated';
+import {
+  buildDjMatch,
+  buildManagedEvent,
+  buildManagedSlot,
+  buildMatchedSlot,
+} from '../../../dev/testing/promoterBuilders';
+import type {ManagedEvent} from '../../api/generated';
 import {BrandEditorScreen} from './BrandEditorScreen';
 import {EventEditorScreen} from './EventEditorScreen';
 import {ManagedEventScreen} from './ManagedEventScreen';
 import {PromoterStudioScreen} from './PromoterStudioScreen';
 
 const VENUE = {...buildEventCard().venue, timeZone: 'Europe/Berlin'};
-const EVENT_ID = 'event-1';
 const ROUTES = {
   'GET /me/brands': buildPage([]),
   'GET /venues': buildPage([VENUE]),
 };
-
-function buildManagedEvent(
-  overrides: Partial<ManagedEvent> = {},
-): ManagedEvent {
-  return {
-    ...buildEventCard({id: EVENT_ID}),
-    saveCount: 0,
-    ticketClickCount: 0,
-    requestCount: 0,
-    venueId: VENUE.id,
-    brandId: null,
-    seriesId: null,
-    flyerMediaId: null,
-    source: 'promoter',
-    description: '',
-    priceText: null,
-    minimumAge: null,
-    slots: [],
-    ...overrides,
-  };
-}
-
-function buildManagedSlot(state: ManagedSlot['state']): ManagedSlot {
-  return {
-    id: 'slot-1',
-    eventId: EVENT_ID,
-    djId: 'dj-kaito',
-    dj: buildDjSummary({id: 'dj-kaito', name: 'Kaito Brandt'}),
-    state,
-    setStart: null,
-    setEnd: null,
-    room: null,
-    b2bGroup: null,
-    isNewPage: false,
-  };
-}
-
-function buildDjMatch(id: string, genreName: string): DjMatch {
-  const dj = buildDjSummary({id, name: 'Nova'});
-  return {...dj, genreNames: [genreName], lastEvent: null};
-}
-
-function buildMatchedSlot(overrides: Partial<MatchedSlot>): MatchedSlot {
-  return {
-    name: 'Nova',
-    startTime: null,
-    endTime: null,
-    room: null,
-    b2bGroup: null,
-    djId: null,
-    candidates: [],
-    hasExactMatch: false,
-    ...overrides,
-  };
-}
 
 async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', {name}));
@@ -111,7 +56,7 @@ function renderSavedEvent(
 ) {
   return renderScreen(Screen, {
     services,
-    params: {eventId: EVENT_ID},
+    params: {eventId: event.id},
     routes: {
       ...ROUTES,
       'GET /me/events/:id': event,
@@ -221,6 +166,35 @@ describe('event editor', () => {
     expect(await services.storage.getAllKeys()).not.toContainEqual(
       expect.stringContaining('eventDraft'),
     );
+  });
+
+  test('a slot that the server refuses is marked in the lineup step', async () => {
+    const event = buildManagedEvent({slots: [buildManagedSlot('confirmed')]});
+    const {api} = await renderSavedEvent(EventEditorScreen, event);
+    api.setRoutes({
+      'PATCH /events/:id': respondWithError(422, {
+        fieldErrors: {'lineup.0.djId': 'No longer available.'},
+      }),
+    });
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', {
+        name: /Kaito Brandt.*No longer available/,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  test('a brand that is no longer owned can be deselected', async () => {
+    const brand = {id: 'brand-1', name: 'Basement Society', logoUrl: null};
+    await renderSavedEvent(EventEditorScreen, buildManagedEvent({brand}));
+
+    await fireEvent.press(
+      await screen.findByRole('checkbox', {name: /Basement Society/}),
+    );
+
+    expect(screen.queryByText('Basement Society')).toBeNull();
   });
 
   test('a pasted lineup is saved with the DJs that were confirmed', async () => {

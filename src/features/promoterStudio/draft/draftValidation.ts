@@ -43,9 +43,15 @@ export type EventBody = Required<Omit<EventCreate, 'status' | 'source'>> & {
   id: string;
 };
 
+/** By step, then by field name. The lineup's errors are by slot key. */
+export type ErrorsByStep = Record<EditorStep, FieldErrors>;
+
+export function findInvalidStep(errors: ErrorsByStep): EditorStep | undefined {
+  return EDITOR_STEPS.find(step => !isEmpty(errors[step]));
+}
+
 export interface DraftValidation {
-  /** By step, then by field name. The lineup's errors are by slot key. */
-  errors: Record<EditorStep, FieldErrors>;
+  errors: ErrorsByStep;
   firstInvalidStep?: EditorStep;
   /** Present when no step has an error. */
   body?: EventBody;
@@ -75,7 +81,7 @@ export function validateDraft(
     lineup: lineup?.errors ?? {},
     review: {},
   };
-  const firstInvalidStep = EDITOR_STEPS.find(step => !isEmpty(errors[step]));
+  const firstInvalidStep = findInvalidStep(errors);
   if (firstInvalidStep || !details.data || !venue || !interval || !lineup) {
     return {errors, firstInvalidStep};
   }

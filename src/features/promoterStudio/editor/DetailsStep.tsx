@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import unionBy from 'lodash/unionBy';
 import {StyleSheet, View} from 'react-native';
 
 import {useOwnedBrands} from '../../../api/brands';
@@ -21,7 +22,12 @@ export function DetailsStep({
   onFlyerChange,
 }: DetailsStepProps) {
   const navigation = useNavigation();
-  const {data: brands = draft.brand ? [draft.brand] : []} = useOwnedBrands();
+  // The draft's brand may have been removed since, and must stay deselectable.
+  const brands = unionBy(
+    useOwnedBrands().data,
+    draft.brand ? [draft.brand] : [],
+    'id',
+  );
   return (
     <>
       <TextField
@@ -38,9 +44,10 @@ export function DetailsStep({
         kind="flyer"
         name={uploadName}
         value={draft.flyer}
+        error={errors.flyer}
         onChange={onFlyerChange}
       />
-      <Field label="Brand">
+      <Field label="Brand" error={errors.brand}>
         <View style={styles.brands}>
           {brands.map(brand => {
             const isSelected = brand.id === draft.brand?.id;

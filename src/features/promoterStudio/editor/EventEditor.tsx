@@ -18,7 +18,9 @@ import {
   alignSetTimes,
   EDITOR_STEPS,
   type EditorStep,
+  type EventDraft,
 } from '../draft/eventDraft';
+import {getServerErrors} from '../draft/serverErrors';
 import {DetailsStep} from './DetailsStep';
 import {EditorFooter} from './EditorFooter';
 import {LineupStep} from './LineupStep';
@@ -55,14 +57,22 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
     EDITOR_STEPS.indexOf(firstInvalidStep ?? 'review'),
   );
   const step = EDITOR_STEPS[stepIndex];
-  const stepErrors = showsErrors || step !== draft.step ? errors[step] : {};
+  const serverErrors = getServerErrors(saving.error, draft.slots)[step];
+  const shownErrors = showsErrors || step !== draft.step ? errors[step] : {};
+  const stepErrors = {...serverErrors, ...shownErrors};
   const isUnpublished = !event || event.status === 'draft';
   const stepProps = {
     draft,
     errors: stepErrors,
-    onChange: (changes: Partial<typeof draft>) =>
-      updateDraft({step, ...changes}),
+    onChange: (changes: Partial<EventDraft>) => changeDraft({step, ...changes}),
   };
+
+  function changeDraft(changes: Partial<EventDraft>) {
+    if (saving.isError) {
+      saving.reset();
+    }
+    updateDraft(changes);
+  }
 
   function openStep(nextStep: EditorStep, withErrors = false) {
     Keyboard.dismiss();
@@ -148,7 +158,11 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
           step={step}
           saveLabel={isUnpublished ? 'Publish' : 'Save changes'}
           hasFieldErrors={!isEmpty(stepErrors)}
-          saveError={saving.error ? getErrorMessage(saving.error) : undefined}
+          saveError={
+            saving.error && isEmpty(serverErrors)
+              ? getErrorMessage(saving.error)
+              : undefined
+          }
           onRetry={() => saveEvent(saving.variables?.isPublishing ?? false)}
           isSaving={saving.isPending}
           onBack={stepIndex > 0 ? openPreviousStep : undefined}
@@ -161,14 +175,14 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
           {...stepProps}
           uploadName={draftName}
           // The upload can finish during a later step, which must stay open.
-          onFlyerChange={flyer => updateDraft({flyer})}
+          onFlyerChange={flyer => changeDraft({flyer})}
         />
       )}
       {step === 'schedule' && <ScheduleStep {...stepProps} />}
       {step === 'lineup' && (
         <LineupStep
           {...stepProps}
-          errors={errors.lineup}
+          errors={{...serverErrors, ...errors.lineup}}
           event={event}
           onPaste={() => setIsPasting(true)}
         />

@@ -6,8 +6,9 @@ import {
   useRepeatEvent,
   useUpdateEvent,
 } from '../../../api/promoterEvents';
-import type {EventBody} from '../draft/draftValidation';
+import {findInvalidStep, type EventBody} from '../draft/draftValidation';
 import type {DraftUpdater, EventDraft} from '../draft/eventDraft';
+import {getServerErrors} from '../draft/serverErrors';
 
 export interface SaveRequest {
   body: EventBody;
@@ -23,7 +24,10 @@ interface SaveEventOptions {
   onSaved: (savedEvent: ManagedEvent, request: SaveRequest) => void;
 }
 
-/** Saves `draft`, then creates its repeats. Every request is safe to retry. */
+/**
+ * Saves `draft`, then creates its repeats. Every request is safe to retry. A
+ * refusal of a field opens that field's step.
+ */
 export function useSaveEvent({
   draft,
   updateDraft,
@@ -55,5 +59,11 @@ export function useSaveEvent({
       return savedEvent;
     },
     onSuccess: onSaved,
+    onError: error => {
+      const step = findInvalidStep(getServerErrors(error, draft.slots));
+      if (step) {
+        updateDraft({step});
+      }
+    },
   });
 }
