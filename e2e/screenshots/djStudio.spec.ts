@@ -98,7 +98,7 @@ test('profile, tracks and mixes', async ({page, phone, server}) => {
     getDemoFilePath('tracks/harbour-fog.m4a'),
   );
   await capture(page, 'add-track', 'harbour-fog.m4a');
-  await getButton(page, 'Close').click();
+  await page.getByRole('button', {name: 'Close', exact: true}).click();
   await getButton(page, 'Back').click();
   await getButton(page, /Mixes/).click();
   await capture(page, 'mixes', /Plays in Setlight|Opens outside/);

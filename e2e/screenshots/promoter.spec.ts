@@ -26,6 +26,12 @@ test('studio and a published event', async ({page, phone, server}) => {
   await clickButton(page, 'Next: venue and time');
   await clickButton(page, 'Next: lineup');
   await captureScreen(page, 'promoter/editor-lineup-requests');
+  await page.getByLabel('Search DJs').fill('Otis');
+  await clickButton(page, /Otis Varrow/);
+  await clickButton(page, 'Close');
+  await clickButton(page, /Finish later/);
+  await phone.setAirplaneMode(true);
+  await captureScreen(page, 'promoter/event-unsaved-offline');
 });
 
 test('a duplicated draft', async ({page, phone, server}) => {
@@ -60,6 +66,27 @@ test('studio states', async ({page, phone, server}) => {
   await phone.setAirplaneMode(true);
   await page.getByRole('tab', {name: 'Past'}).click();
   await captureScreen(page, 'promoter/studio-offline');
+});
+
+test('a long title and 40 DJs', async ({page, phone, server}) => {
+  await phone.launch({account: await server.createAccount()});
+  await openPromoterStudio(page);
+  await clickButton(page, 'New event');
+  await page
+    .getByLabel('Title')
+    .fill('The Extraordinarily Long Midsummer Open-Air Weekender and Friends');
+  await clickButton(page, 'Next: venue and time');
+  await chooseVenueAndDate(page);
+  await clickButton(page, 'Next: lineup');
+  const names = Array.from(
+    {length: 40},
+    (_, index) => `Transcontinental Sound System ${index + 1}`,
+  );
+  await pasteLineup(page, names.join('\n'));
+  await clickButton(page, 'Add 40 DJs');
+  await captureScreen(page, 'promoter/editor-lineup-long');
+  await clickButton(page, 'Next: review');
+  await captureScreen(page, 'promoter/editor-review-long');
 });
 
 test('brand editor', async ({page, phone, server}) => {
