@@ -29,6 +29,7 @@ class Factory:
         self.context = context
         self.session = context.session
         self.now = context.now
+        self._cities_by_name = {}
 
     async def insert_row(self, row):
         self.session.add(row)
@@ -45,7 +46,9 @@ class Factory:
         return await self.session.get(type(row), row.id, populate_existing=True)
 
     async def get_city(self, name="Berlin"):
-        return (await find_cities_by_name(self.context, name))[0]
+        if name not in self._cities_by_name:
+            self._cities_by_name[name] = (await find_cities_by_name(self.context, name))[0]
+        return self._cities_by_name[name]
 
     async def create_user(self, **values):
         defaults = {

@@ -20,7 +20,7 @@ from setlight.djs.models import Dj
 from setlight.moderation.action_log import record_dj_action
 from setlight.moderation.blocks import delete_blocked_follows
 from setlight.moderation.models import ActionKind
-from setlight.notifications.triggers import notify_claim_decided
+from setlight.notifications.triggers import notify_claim_decided, notify_ownership_revoked
 
 _PAGE_TAKEN_REASON = "Another claim on this page was approved."
 _ACCOUNT_HAS_PAGE_REASON = "An account can have one DJ page, and you now have one."
@@ -72,6 +72,8 @@ async def revoke_claim(context: Context, moderator_id: UUID, dj_id: UUID, reason
     )
     if claim is not None:
         _decide_claim(context, claim, ClaimState.REVOKED, reason)
+    else:
+        notify_ownership_revoked(context, dj)
     await release_dj(context, dj)
     await record_dj_action(context, moderator_id, ActionKind.REVOKE_CLAIM, dj, owner_id, reason)
 

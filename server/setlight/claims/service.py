@@ -12,6 +12,7 @@ from setlight.claims.schemas import ClaimCreate
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
+from setlight.core.retries import find_created_row
 from setlight.djs.lookup import get_public_dj
 from setlight.djs.models import Dj
 from setlight.media.models import MediaKind
@@ -34,7 +35,8 @@ async def issue_claim_code(context: Context, user_id: UUID, dj_id: UUID) -> str:
 async def submit_claim(context: Context, user_id: UUID, request: ClaimCreate) -> Claim:
     """Add a pending claim. A repeated `request.id` returns the first claim."""
     claims_of_user = select(Claim).where(Claim.user_id == user_id)
-    if repeated_claim := await context.session.scalar(claims_of_user.filter_by(id=request.id)):
+    repeated_claim = await find_created_row(context, Claim, request.id)
+    if repeated_claim is not None and repeated_claim.user_id == user_id:
         return repeated_claim
     dj = await _get_claimable_dj(context, user_id, request.dj_id)
     if await context.session.scalar(

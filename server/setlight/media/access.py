@@ -4,7 +4,7 @@ import asyncio
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy import Uuid, bindparam, exists, or_, select
 
 from setlight.brands.models import Brand
 from setlight.clips.models import Clip
@@ -20,7 +20,7 @@ from setlight.media.urls import MediaVariant
 from setlight.moderation.visibility import is_clip_live
 from setlight.tracks.models import Track
 
-_MEDIA_ID = bindparam("media_id")
+_MEDIA_ID = bindparam("media_id", type_=Uuid)
 _IS_DJ_REMOVED = Dj.removed_at.is_not(None)
 _HAS_FLYER = Event.flyer_media_id == _MEDIA_ID
 

@@ -28,7 +28,7 @@ _SELECT_EVENTS = (
     .order_by(Event.starts_at, Event.id)
     .limit(MAX_LISTED_EVENT_COUNT)
 )
-_SUBJECT_ID = bindparam("subject_id")
+_SUBJECT_ID = bindparam("subject_id", type_=Uuid)
 _DJ_EVENT_IDS = select(LineupSlot.event_id).where(
     LineupSlot.dj_id == _SUBJECT_ID, is_slot_confirmed(), LineupSlot.event_ends_at > NOW
 )

@@ -1,3 +1,4 @@
+import asyncio
 import re
 from base64 import b64decode
 from datetime import timedelta
@@ -158,3 +159,17 @@ async def test_evidence_is_deleted_30_days_after_the_decision(
         await delete_expired_evidence(context)
 
     assert bool(list_stored_files(settings)) is is_kept
+
+
+async def test_concurrent_retries_return_one_claim(client, dj):
+    claim_id = str(uuid4())
+    body = {
+        "id": claim_id,
+        "djId": str(dj.id),
+        "method": "code",
+        "evidenceUrl": "https://dj.example",
+    }
+
+    responses = await asyncio.gather(*(client.post("/claims", json=body) for _ in range(4)))
+
+    assert [response.json().get("id") for response in responses] == [claim_id] * 4

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from setlight.media.models import MediaKind
@@ -49,6 +51,28 @@ async def test_revocation_releases_the_page(withheld_rows, factory, dj):
 
 
 async def test_revocation_hides_the_content(withheld_rows, client, dj):
+    assert await fetch_content(client, dj) == NO_CONTENT
+
+
+async def test_owner_without_a_claim_is_told(withheld_rows, run_pending_tasks, mailbox):
+    await run_pending_tasks()
+
+    assert [email["Subject"] for email in mailbox.messages] == [
+        "Your claim for Madra Vey was revoked"
+    ]
+
+
+async def test_mix_added_during_a_revocation_does_not_stay(
+    moderator_client, sign_in, client, dj, owner
+):
+    owner_client = await sign_in(owner)
+    mix = {"title": "Winter", "url": "https://example.com/mix"}
+
+    await asyncio.gather(
+        moderator_client.post(f"/moderation/djs/{dj.id}/revoke-claim", json=REASON),
+        *(owner_client.post(f"/djs/{dj.id}/mixes", json=mix) for _ in range(4)),
+    )
+
     assert await fetch_content(client, dj) == NO_CONTENT
 
 
