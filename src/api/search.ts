@@ -4,7 +4,6 @@ import {listEvents, listSuggestedDjs, searchCatalog} from './generated';
 import {queryKeys} from './queryKeys';
 import {usePagedQuery} from './usePagedQuery';
 
-const SEARCH_GC_TIME_MS = 5 * 60 * 1000;
 const MAX_GENRE_DJ_COUNT = 60;
 
 /**
@@ -19,7 +18,8 @@ export function useSearchResults(text: string, limit: number) {
       ...(await searchCatalog({q: text, limit}, {signal})),
     }),
     placeholderData: keepPreviousData,
-    gcTime: SEARCH_GC_TIME_MS,
+    // Otherwise the cache would keep one entry per keystroke.
+    gcTime: 0,
   });
 }
 

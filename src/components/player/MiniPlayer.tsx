@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, sizes, spacing} from '../../theme';
 import {useKeyboardHeight, useStore} from '../../utils';
-import {FadeIn} from '../basics/FadeIn';
 import {RoundButton, type RoundButtonProps} from '../controls/RoundButton';
 import {NowPlaying, PlaybackProgressBar} from './NowPlaying';
 import {
@@ -14,6 +13,7 @@ import {
   seekForward,
   togglePlayback,
 } from './playback';
+import {SpringIn} from './SpringIn';
 
 const SEEK_STEP_SECONDS = 30;
 
@@ -36,41 +36,42 @@ export function MiniPlayer({isAboveFooter}: {isAboveFooter: boolean}) {
   const bottomInset = isAboveFooter || hasTabBar ? 0 : insets.bottom;
 
   return (
-    <FadeIn
-      testID="mini-player"
-      slideDistance={spacing.md}
-      style={[
-        styles.player,
-        {marginBottom: Math.max(bottomInset, spacing.sm)},
-      ]}>
-      <View style={styles.row}>
-        <NowPlaying entry={entry} status={status} />
-        <PlayerButton {...TOGGLE_BUTTONS[status]} onPress={togglePlayback} />
-        {entry.audio?.kind === 'mix' ? (
+    <SpringIn>
+      <View
+        testID="mini-player"
+        style={[
+          styles.player,
+          {marginBottom: Math.max(bottomInset, spacing.sm)},
+        ]}>
+        <View style={styles.row}>
+          <NowPlaying entry={entry} status={status} />
+          <PlayerButton {...TOGGLE_BUTTONS[status]} onPress={togglePlayback} />
+          {entry.audio?.kind === 'mix' ? (
+            <PlayerButton
+              icon="fast-forward-30"
+              accessibilityLabel={`Forward ${SEEK_STEP_SECONDS} seconds`}
+              isDisabled={status === 'failed'}
+              onPress={() => seekForward(SEEK_STEP_SECONDS)}
+            />
+          ) : (
+            <PlayerButton
+              icon="skip-next"
+              accessibilityLabel="Next track"
+              isDisabled={queue.length === 1}
+              onPress={playNext}
+            />
+          )}
           <PlayerButton
-            icon="fast-forward-30"
-            accessibilityLabel={`Forward ${SEEK_STEP_SECONDS} seconds`}
-            isDisabled={status === 'failed'}
-            onPress={() => seekForward(SEEK_STEP_SECONDS)}
+            icon="close"
+            iconSize={21}
+            iconColor="textSecondary"
+            accessibilityLabel="Close player"
+            onPress={closePlayer}
           />
-        ) : (
-          <PlayerButton
-            icon="skip-next"
-            accessibilityLabel="Next track"
-            isDisabled={queue.length === 1}
-            onPress={playNext}
-          />
-        )}
-        <PlayerButton
-          icon="close"
-          iconSize={21}
-          iconColor="textSecondary"
-          accessibilityLabel="Close player"
-          onPress={closePlayer}
-        />
+        </View>
+        <PlaybackProgressBar />
       </View>
-      <PlaybackProgressBar />
-    </FadeIn>
+    </SpringIn>
   );
 }
 

@@ -28,6 +28,14 @@ function renderBrand(overrides: Partial<BrandDetail> = {}) {
   });
 }
 
+test('the subtitle names the kind, the city and the follower count', async () => {
+  await renderBrand();
+
+  expect(
+    await screen.findByText('Party series · Berlin · 12 followers'),
+  ).toBeOnTheScreen();
+});
+
 test('Past replaces the upcoming events', async () => {
   await renderBrand();
   await screen.findByRole('button', {name: /The upcoming event/});

@@ -39,6 +39,7 @@ export function BrandIntro({brand}: {brand: BrandDetail}) {
       <AppText variant="caption" color="textSecondary" style={styles.details}>
         {joinDetails(
           BRAND_KIND_LABELS[brand.kind],
+          brand.cityName,
           followerCount > 0 && formatCount(followerCount, 'follower'),
         )}
       </AppText>
