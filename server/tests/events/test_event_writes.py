@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -86,6 +87,13 @@ async def test_event_of_exactly_24_hours_is_accepted(client, venue):
     event = await post_event(client, venue, end="2027-01-23 23:00")
 
     assert format_berlin_time(event["endsAt"]) == "2027-01-23 23:00"
+
+
+async def test_night_of_the_autumn_clock_change_lasts_an_hour_longer(client, venue):
+    body = await post_event(client, venue, start="2027-10-30 23:00", end="2027-10-31 06:00")
+
+    event = ManagedEvent.model_validate(body)
+    assert event.ends_at - event.starts_at == timedelta(hours=8)
 
 
 async def test_patch_keeps_omitted_fields_and_clears_null_ones(client, venue):

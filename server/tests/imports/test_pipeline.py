@@ -217,6 +217,17 @@ async def test_setlist_joins_the_event_of_its_night(run_import, list_events):
     assert [event.title for event in await list_events()] == ["Weekender"]
 
 
+async def test_setlist_with_a_country_and_no_city_finds_the_known_venue(
+    run_import, list_events, factory
+):
+    venue = await factory.create_venue("Tiefbau")
+
+    await run_import(parse_setlists(b"2019-03-16 - Nova @ Low Orbit, Tiefbau, Germany"))
+
+    [event] = await list_events()
+    assert (event.title, event.venue_id) == ("Low Orbit", venue.id)
+
+
 async def test_defaults_supply_the_venue_and_city(context, list_events, factory):
     defaults = LocationDefaults(venue_name="Tiefbau", city=await factory.get_city("Leipzig"))
     result = parse_setlists("2019-03-16 - Røza".encode())

@@ -42,3 +42,11 @@ async def test_more_than_200_names_are_refused(client):
     response = await client.post("/lineups/parse", json={"text": "Nova, " * 201})
 
     assert "200" in response.json()["fieldErrors"]["text"]
+
+
+async def test_pasted_announcement_gives_only_its_artists(client):
+    text = "FRIDAY 22 JANUARY\n23:00\t01:00\tNova\nTickets: €15"
+
+    [slot] = (await client.post("/lineups/parse", json={"text": text})).json()["slots"]
+
+    assert (slot["name"], slot["startTime"], slot["endTime"]) == ("Nova", "23:00", "01:00")

@@ -1,6 +1,7 @@
 """Parsers for setlist titles ("date - DJ @ venue, city") and cue sheets."""
 
 import re
+from dataclasses import replace
 
 from setlight.imports.parsers.regions import is_region_only
 from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_order, parse_start
@@ -77,17 +78,22 @@ def _parse_title(match: re.Match[str], date_order: DateOrder) -> ParsedEvent:
     """The location is "venue", "venue, city" or "party, venue, city", then maybe a country."""
     location = _TRAILING_NOTE.sub("", match["location"] or "")
     parts = [part.strip() for part in location.split(",")]
-    regions: list[str] = []
-    while len(parts) > 2 and is_region_only(parts[-1]):
-        regions.insert(0, parts.pop())
-    locality = ", ".join([parts.pop(), *regions]) if len(parts) > 1 else ""
-    venue_name = parts.pop()
-    return ParsedEvent(
-        title=", ".join(parts),
-        start=parse_start(match["date"], date_order),
-        venue=ParsedVenue(name=clean_name(venue_name), locality=clean_name(locality)),
-        sets=(ParsedSet(match["artists"]),),
+    region_count = 0
+    while len(parts) - region_count > 2 and is_region_only(parts[-1 - region_count]):
+        region_count += 1
+    event = ParsedEvent(
+        "", parse_start(match["date"], date_order), sets=(ParsedSet(match["artists"]),)
     )
+    # "A, B, Italy" is a venue in the city B, or else a party at the known venue B.
+    alternative = _locate_event(event, parts, 1) if region_count else None
+    return replace(_locate_event(event, parts, region_count + 1), alternative=alternative)
+
+
+def _locate_event(event: ParsedEvent, parts: list[str], locality_part_count: int) -> ParsedEvent:
+    venue_index = max(len(parts) - locality_part_count - 1, 0)
+    locality = ", ".join(parts[venue_index + 1 :])
+    venue = ParsedVenue(name=clean_name(parts[venue_index]), locality=clean_name(locality))
+    return replace(event, title=", ".join(parts[:venue_index]), venue=venue)
 
 
 def _parse_cue_sheet(header: str, date_order: DateOrder | None) -> ParsedEvent:

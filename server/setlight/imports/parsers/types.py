@@ -55,6 +55,8 @@ class ParsedEvent:
     external_id: str | None = None
     # Searched for the name of the DJ who linked the source, and never stored.
     description: str = ""
+    # Another reading of an ambiguous text, used if the venue of this one cannot be resolved.
+    alternative: "ParsedEvent | None" = None
 
     @property
     def label(self) -> str:

@@ -1,5 +1,6 @@
 """Resolves the venue, the times and the lineup of a parsed event."""
 
+from contextlib import suppress
 from zoneinfo import ZoneInfo
 
 from setlight.djs.models import Dj
@@ -17,6 +18,7 @@ from setlight.imports.pipeline.schedule import build_schedule, convert_to_utc
 from setlight.imports.pipeline.venue_resolver import VenueResolver
 from setlight.lineups.parser import ParsedSlot
 from setlight.lineups.schemas import MAX_SLOT_COUNT
+from setlight.venues.models import Venue
 
 _MAX_TITLE_LENGTH = 120
 
@@ -50,7 +52,7 @@ class EventResolver:
             entries = self._include_linking_dj(self._linking_dj, event, entries)
         if sum(len(slots) for _, slots in entries) > MAX_SLOT_COUNT:
             raise InvalidItemError(OVERSIZED_LINEUP_REASON)
-        venue = await self._venue_resolver.resolve_venue(event.venue)
+        event, venue = await self._resolve_location(event)
         zone = ZoneInfo(venue.city.tz)
         title = event.title or f"{event.sets[0].artists if event.sets else 'Night'} at {venue.name}"
         resolved_event = ResolvedEvent(
@@ -65,6 +67,16 @@ class EventResolver:
             reasons = self._append_slots(resolved_event, parsed_set, parsed_slots, zone)
             skipped_items.extend(SkippedItem(event.label, reason) for reason in reasons)
         return resolved_event
+
+    async def _resolve_location(self, event: ParsedEvent) -> tuple[ParsedEvent, Venue]:
+        """Return the reading of `event` whose venue resolves, with that venue."""
+        try:
+            return event, await self._venue_resolver.resolve_venue(event.venue)
+        except InvalidItemError:
+            if event.alternative:
+                with suppress(InvalidItemError):
+                    return await self._resolve_location(event.alternative)
+            raise
 
     def _include_linking_dj(
         self, dj: Dj, event: ParsedEvent, entries: list[_Entry]
