@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, Text, bindparam, func, or_, select, union
+from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, func, or_, select, union
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
-from setlight.core.json_queries import Expression
+from setlight.core.json_queries import Expression, inline_text
 from setlight.core.pagination import ROW_LIMIT
 
 
@@ -38,9 +39,8 @@ class NameSearch:
 
     def select_typo_matches(self, item: Expression) -> Select[Any]:
         is_candidate = or_(*map(self.matches_pattern, ["prefix", "word_prefix", "substring"]))
-        # The concatenation keeps the planner from passing the regular expression to the trigram
-        # index, which answers a long one with a large part of the table.
-        is_match = self.names.concat("").regexp_match(bindparam("regex", type_=Text))
+        words = inline_text(" ").concat(func.replace(self.names, "\n", " "))
+        is_match = words.like(any_(bindparam("variants", type_=ARRAY(Text))))
         return self._select_ids(is_candidate, is_match).with_only_columns(item)
 
     def _select_ids(self, *conditions: ColumnElement[bool]) -> Select[Any]:

@@ -1,7 +1,5 @@
 """Turns a normalized query into the SQL patterns that match names."""
 
-import re
-
 from setlight.core.text import escape_like_pattern
 
 MIN_QUERY_LENGTH = 2
@@ -23,10 +21,10 @@ def build_match_patterns(query: str) -> dict[str, str]:
     }
 
 
-def build_typo_patterns(query: str) -> dict[str, str]:
-    """Return a regular expression for a word that starts with `query` after one edit.
+def build_typo_patterns(query: str) -> dict[str, str | list[str]]:
+    """Return, as `variants`, the LIKE patterns for a word that starts with `query` after one edit.
 
-    One edit leaves the head or the tail of `query` intact. The LIKE patterns for those parts
+    One edit leaves the head or the tail of `query` intact. The patterns for those parts
     let the trigram index select the candidates.
     """
     head_length = max(1, min(len(query) - 1 - _TRIGRAM_LENGTH, (len(query) - 1) // 2))
@@ -37,16 +35,20 @@ def build_typo_patterns(query: str) -> dict[str, str]:
         "line_prefix": f"%\n{head}%",
         "word_prefix": f"% {head}%",
         "substring": f"%{tail}%",
-        "regex": rf"(^|\s)({'|'.join(_list_edits(query))})",
+        "variants": [f"% {edit}%" for edit in dict.fromkeys(_list_edits(query))],
     }
 
 
 def _list_edits(query: str) -> list[str]:
     edits = []
     for index in range(len(query)):
-        before, rest = re.escape(query[:index]), query[index:]
-        wrong_or_extra_character = f"{before}.?{re.escape(rest[1:])}"
-        missing_character = f"{before}.{re.escape(rest)}"
-        swapped_characters = before + re.escape(rest[1:2] + rest[0] + rest[2:])
-        edits += [wrong_or_extra_character, missing_character, swapped_characters]
+        before, current = escape_like_pattern(query[:index]), escape_like_pattern(query[index])
+        after = escape_like_pattern(query[index + 1 :])
+        wrong_character = f"{before}_{after}"
+        extra_character = f"{before}{after}"
+        missing_character = f"{before}_{current}{after}"
+        swapped_characters = before + escape_like_pattern(
+            query[index + 1 : index + 2] + query[index] + query[index + 2 :]
+        )
+        edits += [wrong_character, extra_character, missing_character, swapped_characters]
     return edits

@@ -1,7 +1,7 @@
 """One search over DJs, upcoming events, genres and brands."""
 
 import json
-from collections.abc import Callable
+from collections.abc import Callable, Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -66,22 +66,28 @@ _ITEMS = {
 }
 
 
-def _select_results(select_items: Callable[[NameSearch, Expression], Select[Any]]) -> Select[str]:
+def _select_results(
+    select_items: Callable[[NameSearch, Expression], Select[Any]], groups: Iterable[str]
+) -> Select[str]:
     arrays = {
-        group: func.array(select_items(search, _ITEMS[group]).scalar_subquery())
-        for group, search in _SEARCHES.items()
+        group: func.array(select_items(_SEARCHES[group], _ITEMS[group]).scalar_subquery())
+        for group in groups
     }
     return select(serialize_json(build_json_object(**arrays)))
 
 
-_SELECT_MATCHES = _select_results(NameSearch.select_matches)
-_SELECT_TYPO_MATCHES = _select_results(NameSearch.select_typo_matches)
+_SELECT_MATCHES = _select_results(NameSearch.select_matches, _SEARCHES)
+_SELECT_TYPO_MATCHES = _select_results(NameSearch.select_typo_matches, _SEARCHES)
+_SELECT_DJ_TYPO_MATCHES = _select_results(NameSearch.select_typo_matches, ["djs"])
 
 
 async def search_catalog(context: Context, user_id: UUID, text: str, limit: int) -> RawJsonResponse:
-    """Return at most `limit` items per group. If no DJ matches, empty groups allow one typo."""
+    """Return at most `limit` items per group.
 
-    async def fetch_results(statement: Select[str], parameters: dict[str, str]) -> str:
+    One typo is allowed for DJs if no DJ matches, and for every group if nothing matches.
+    """
+
+    async def fetch_results(statement: Select[str], parameters: Mapping[str, object]) -> str:
         result = await execute_query(
             context, statement, user_id=user_id, row_limit=limit, **parameters
         )
@@ -94,9 +100,9 @@ async def search_catalog(context: Context, user_id: UUID, text: str, limit: int)
     matches = json.loads(body)
     if matches["djs"] or len(query) < patterns.MIN_TYPO_QUERY_LENGTH:
         return RawJsonResponse(body)
-    typo_body = await fetch_results(_SELECT_TYPO_MATCHES, patterns.build_typo_patterns(query))
-    results = {group: matches[group] or items for group, items in json.loads(typo_body).items()}
-    return RawJsonResponse(json.dumps(results))
+    statement = _SELECT_DJ_TYPO_MATCHES if any(matches.values()) else _SELECT_TYPO_MATCHES
+    typo_body = await fetch_results(statement, patterns.build_typo_patterns(query))
+    return RawJsonResponse(json.dumps(matches | json.loads(typo_body)))
 
 
 async def archive_ended_events(context: Context) -> None:
