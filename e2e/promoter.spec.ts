@@ -1,10 +1,11 @@
-import {expect, getDemoFilePath, test} from './support/fixtures';
+import {expect, test} from './support/fixtures';
 import {
   chooseVenueAndDate,
   clickButton,
   openPromoterStudio,
   PASTED_LINEUP,
   pasteLineup,
+  startEventWithFlyer,
 } from './support/promoterSteps';
 
 test('acceptance check 7: a promoter’s event reaches the DJ’s profile and a follower’s For You', async ({
@@ -56,13 +57,7 @@ test('the lineup is read from the flyer and confirmed', async ({
   server,
 }) => {
   await phone.launch({account: await server.createAccount()});
-  await openPromoterStudio(page);
-  await clickButton(page, 'New event');
-  await page.getByLabel('Title').fill('Basement Hours');
-  await phone.pickFile(
-    page.getByRole('button', {name: 'Choose flyer'}),
-    getDemoFilePath('flyers/madhouse-turns-five.jpg'),
-  );
+  await startEventWithFlyer(page, phone, 'madhouse-turns-five');
   await clickButton(page, 'Next: venue and time');
   await chooseVenueAndDate(page);
   await clickButton(page, 'Next: lineup');
@@ -85,14 +80,7 @@ test('a weekly night is published with a flyer and a pasted, reordered timetable
 }) => {
   const promoter = await server.createAccount();
   await phone.launch({account: promoter});
-  await openPromoterStudio(page);
-  await clickButton(page, 'New event');
-  await page.getByLabel('Title').fill('Basement Hours');
-  await phone.pickFile(
-    page.getByRole('button', {name: 'Choose flyer'}),
-    getDemoFilePath('flyers/low-tide.jpg'),
-  );
-  await expect(page.getByLabel('Replace flyer')).toBeVisible();
+  await startEventWithFlyer(page, phone, 'low-tide');
   await clickButton(page, 'Next: venue and time');
   await chooseVenueAndDate(page);
   await clickButton(page, 'Next: lineup');

@@ -1,10 +1,11 @@
-import {expect, getDemoFilePath, test} from '../support/fixtures';
+import {expect, test} from '../support/fixtures';
 import {
   chooseVenueAndDate,
   clickButton,
   openPromoterStudio,
   PASTED_LINEUP,
   pasteLineup,
+  startEventWithFlyer,
 } from '../support/promoterSteps';
 import {captureScreen} from '../support/screenshots';
 
@@ -122,14 +123,7 @@ test('new venue', async ({page, phone, server}) => {
 test('new event', async ({page, phone, server}) => {
   test.slow();
   await phone.launch({account: await server.getDemoAccount('promoter')});
-  await openPromoterStudio(page);
-  await clickButton(page, 'New event');
-  await page.getByLabel('Title').fill('Basement Hours');
-  await phone.pickFile(
-    page.getByRole('button', {name: 'Choose flyer'}),
-    getDemoFilePath('flyers/madhouse-turns-five.jpg'),
-  );
-  await expect(page.getByLabel('Replace flyer')).toBeVisible();
+  await startEventWithFlyer(page, phone, 'madhouse-turns-five');
   await page.getByLabel('Ticket link').fill('https://tickets.example.com/bh');
   await page.getByLabel('Price').fill('€15');
   await captureScreen(page, 'promoter/editor-details');

@@ -1,4 +1,6 @@
 import type {Page} from '@playwright/test';
+import {getDemoFilePath} from './fixtures';
+import type {Phone} from './Phone';
 
 /** Eight DJs, of whom Pia Halden has no page in the demo data. */
 export const PASTED_LINEUP = [
@@ -18,6 +20,22 @@ export function clickButton(page: Page, name: string | RegExp): Promise<void> {
 export async function openPromoterStudio(page: Page): Promise<void> {
   await clickButton(page, 'Profile');
   await clickButton(page, 'Promoter Studio');
+}
+
+/** Opens a new event from a tab, and gives it a title and a demo flyer. */
+export async function startEventWithFlyer(
+  page: Page,
+  phone: Phone,
+  flyerName: string,
+): Promise<void> {
+  await openPromoterStudio(page);
+  await clickButton(page, 'New event');
+  await page.getByLabel('Title').fill('Basement Hours');
+  await phone.pickFile(
+    page.getByRole('button', {name: 'Choose flyer'}),
+    getDemoFilePath(`flyers/${flyerName}.jpg`),
+  );
+  await page.getByLabel('Replace flyer').waitFor();
 }
 
 /** Chooses the last suggested date, which is in the future on every weekday. */

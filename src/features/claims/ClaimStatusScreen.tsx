@@ -19,6 +19,7 @@ import type {RootScreenProps} from '../../utils';
 import {CLAIM_STATES, getClaimSteps} from './claimProgress';
 import {ClaimSkeleton} from './components/ClaimSkeleton';
 import {ClaimTimeline} from './components/ClaimTimeline';
+import {DjName} from './components/DjName';
 import {WithdrawClaimButton} from './components/WithdrawClaimButton';
 
 type ClaimStatusScreenProps = RootScreenProps<'ClaimStatus'>;
@@ -40,7 +41,9 @@ export function ClaimStatusScreen({route, navigation}: ClaimStatusScreenProps) {
         )
       }
       onRefresh={claimQuery.refetch}>
-      {claimQuery.data && <OfflineBanner query={claimQuery} />}
+      {claimQuery.data && (
+        <OfflineBanner query={claimQuery} style={styles.banner} />
+      )}
       <QueryContent query={claimQuery} skeleton={<ClaimSkeleton />}>
         {claim => <ClaimProgress claim={claim} />}
       </QueryContent>
@@ -63,9 +66,7 @@ function ClaimProgress({claim}: {claim: ClaimDetail}) {
           style={styles.avatar}
         />
         <Badge {...badge} style={styles.badge} />
-        <AppText role="heading" variant="display" align="center">
-          {name}
-        </AppText>
+        <DjName name={name} align="center" />
         <AppText color="textSecondary" align="center" aria-live="polite">
           {summary}
         </AppText>
@@ -107,6 +108,7 @@ function NextStepButton({claim: {state, dj}, navigation}: NextStepButtonProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: {marginVertical: spacing.sm},
   summary: {
     alignItems: 'center',
     gap: 6,

@@ -76,7 +76,7 @@ export function ManagedEventScreen({
         skeleton={<SkeletonRows count={4} artwork="flyer" />}>
         {loadedEvent => (
           <>
-            <OfflineBanner query={eventQuery} />
+            <OfflineBanner query={eventQuery} style={styles.banner} />
             <EventOverview event={loadedEvent} />
             <LineupRequests event={loadedEvent} />
             <EventActions event={loadedEvent} />
@@ -162,6 +162,7 @@ function EventOverview({event}: {event: ManagedEvent}) {
 }
 
 const styles = StyleSheet.create({
+  banner: {marginVertical: spacing.sm},
   overview: {gap: spacing.lg, paddingTop: spacing.sm},
   summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.flyerGap},
   text: {flex: 1, gap: 6},

@@ -9,7 +9,6 @@ import {
   FormScreen,
   FormTextField,
   HeaderBackdrop,
-  ScreenTitle,
   showToast,
   StackHeader,
 } from '../../../components';
@@ -26,6 +25,7 @@ import {
   type ClaimFormValues,
 } from '../claimForm';
 import {CodeFields} from './CodeFields';
+import {DjName} from './DjName';
 import {MethodCards} from './MethodCards';
 
 type ClaimFormProps = {
@@ -86,11 +86,10 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
       }>
       <View style={styles.title}>
         <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={60} />
-        <ScreenTitle
-          overline="Claim this page"
-          title={dj.name}
-          style={styles.name}
-        />
+        <View style={styles.name}>
+          <AppText variant="overlineLarge">Claim this page</AppText>
+          <DjName name={dj.name} />
+        </View>
       </View>
       <AppText color="textSecondary">
         Show us that it’s you. Once a moderator agrees, you can edit the page,
@@ -123,5 +122,5 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
 
 const styles = StyleSheet.create({
   title: {flexDirection: 'row', alignItems: 'center', gap: spacing.flyerGap},
-  name: {flex: 1},
+  name: {flex: 1, gap: 2},
 });

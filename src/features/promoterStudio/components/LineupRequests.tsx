@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {getErrorMessage} from '../../../api/apiError';
 import type {ManagedEvent, ManagedSlot} from '../../../api/generated';
@@ -13,8 +13,7 @@ import {
   SectionHeader,
   showToast,
 } from '../../../components';
-
-const MIN_WIDTH_FOR_AVATAR = 360;
+import {useHasRoomForAvatar} from './useHasRoomForAvatar';
 
 /** The DJs' open requests to join `event`. An answer is sent at once. */
 export function LineupRequests({event}: {event: ManagedEvent}) {
@@ -43,8 +42,7 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
   const confirmation = useConfirmLineupSlot();
   const rejection = useRejectLineupSlot();
   const isPending = rejection.isPending || confirmation.isPending;
-  const {width, fontScale} = useWindowDimensions();
-  const hasRoomForAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
+  const hasRoomForAvatar = useHasRoomForAvatar();
   return (
     <ListRow
       leading={

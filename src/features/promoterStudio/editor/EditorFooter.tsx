@@ -38,7 +38,8 @@ export function EditorFooter({
       {saveError && (
         <Banner
           tone="danger"
-          title={saveError}
+          title="That didn’t go through"
+          message={saveError}
           action={{label: 'Retry', onPress: onRetry}}
         />
       )}

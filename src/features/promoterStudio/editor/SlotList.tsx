@@ -8,9 +8,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {AppText, Avatar, Icon, ListGroup, ListRow} from '../../../components';
-import {colors, radii, spacing, type ColorName} from '../../../theme';
+import {colors, radii, sizes, spacing, type ColorName} from '../../../theme';
 import {joinDetails} from '../../../utils';
 import type {FieldErrors} from '../../../utils/fieldErrors';
+import {useHasRoomForAvatar} from '../components/useHasRoomForAvatar';
 import type {DraftSlot} from '../draft/draftSlots';
 import {findClash} from '../draft/setTimes';
 
@@ -26,8 +27,9 @@ type SlotListProps = {
 };
 
 export function SlotList({slots, errors, onOpen, onMove}: SlotListProps) {
+  const dividerInset = useHasRoomForAvatar() ? 96 : sizes.touchTarget;
   return (
-    <ListGroup dividerInset={84}>
+    <ListGroup dividerInset={dividerInset}>
       {slots.map((slot, index) => (
         <SlotRow
           key={slot.key}
@@ -74,6 +76,7 @@ type SlotRowProps = {
 
 function SlotRow({slot, status, onPress, onDrop}: SlotRowProps) {
   const {dj, startTime} = slot;
+  const hasRoomForAvatar = useHasRoomForAvatar();
   const heightRef = useRef(MIN_ROW_HEIGHT);
   const [isDragged, setIsDragged] = useState(false);
   const dragOffset = useSharedValue(0);
@@ -110,12 +113,14 @@ function SlotRow({slot, status, onPress, onDrop}: SlotRowProps) {
       <ListRow
         isFlush
         leading={
-          <Avatar
-            id={dj.id ?? slot.key}
-            name={dj.name}
-            url={dj.photoThumbUrl}
-            size={40}
-          />
+          hasRoomForAvatar && (
+            <Avatar
+              id={dj.id ?? slot.key}
+              name={dj.name}
+              url={dj.photoThumbUrl}
+              size={40}
+            />
+          )
         }
         title={dj.name}
         subtitle={status.text}
@@ -148,7 +153,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceRaised,
   },
-  handle: {width: 32, alignItems: 'center', justifyContent: 'center'},
+  handle: {
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   content: {flex: 1},
   time: {
     justifyContent: 'center',
