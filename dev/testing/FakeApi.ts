@@ -45,7 +45,7 @@ const pendingRequestsAbortion = waitForAbort(pendingRequestsController.signal);
 // A test file that sends no request has no other handler for the rejection.
 pendingRequestsAbortion.catch(() => undefined);
 
-/** Fails every pending request. A pending mutation's timers would keep Jest from exiting. */
+/** Fails every pending request. Their timeouts would delay Jest's exit. */
 export function abortPendingRequests(): void {
   pendingRequestsController.abort();
 }

@@ -1,3 +1,4 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import {
   configureReanimatedLogger,
@@ -12,5 +13,13 @@ configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 // The default of 1 s is too short for a screen's first render on a busy machine.
 configure({asyncUtilTimeout: 10_000});
+
+// The cache's garbage collection timers last minutes and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 afterAll(abortPendingRequests);
