@@ -9,6 +9,7 @@ import type {EventCard} from '../api/generated';
 import {upcomingSavedEventsQuery} from '../api/libraryQueries';
 import {queryKeys} from '../api/queryKeys';
 import {toastStore} from '../components/feedback/toast';
+import {createAccountFiles} from '../offline/accountFiles';
 import {MAX_QUERIES_PER_GROUP} from '../offline/queryPersistence';
 import {getQueuedWrites} from '../offline/writeQueue';
 import type {Account} from './account';
@@ -256,6 +257,22 @@ describe('accounts', () => {
     await getManager().signOut();
 
     expect(device.state.notifications).toEqual([]);
+  });
+
+  test('erasing an account deletes its unsent files', async () => {
+    const app = await startApp();
+    const files = createAccountFiles(
+      app.services.files,
+      app.getAccount().store,
+    );
+    const file = await files.moveToAppStorage({
+      uri: 'file:///clip.mp4',
+      name: 'clip.mp4',
+    });
+
+    await app.getManager().eraseAccount();
+
+    expect(await files.exists(file)).toBe(false);
   });
 
   test('erasing an account leaves nothing in storage', async () => {

@@ -1,6 +1,7 @@
 import {signOut} from '../api/generated';
 import {configureHttpClient, tokenRejectionEvents} from '../api/httpClient';
 import {queryKeys} from '../api/queryKeys';
+import {deleteAccountFiles} from '../offline/accountFiles';
 import {startConnectivityMonitor} from '../offline/connectivity';
 import {erasePersistedQueries} from '../offline/queryPersistence';
 import type {Unsubscribe} from '../services/subscription';
@@ -133,6 +134,7 @@ export function createSessionManager(services: Services): SessionManager {
     eraseAccount: async () => {
       await Promise.all([
         endSession({hasExpired: false}),
+        lastAccount && deleteAccountFiles(services.files, lastAccount.store),
         lastAccount?.store.erase(),
       ]);
     },
