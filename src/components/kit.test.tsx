@@ -1,11 +1,21 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {BackHandler, Platform, Text} from 'react-native';
+import {AccessibilityInfo, BackHandler, Platform, Text} from 'react-native';
 
 import {createTestEnvironment, renderScreen} from '../../dev/testing';
 import {TestSafeArea} from '../../dev/testing/TestSafeArea';
 import {AppProviders} from '../AppProviders';
-import {Avatar, Button, FormScreen, Sheet, showToast, StackHeader} from '.';
+import {
+  Avatar,
+  Button,
+  DateSeparator,
+  Field,
+  FormScreen,
+  SectionHeader,
+  Sheet,
+  showToast,
+  StackHeader,
+} from '.';
 
 function DirtyForm() {
   return (
@@ -57,6 +67,31 @@ test('Android’s back closes an open sheet', async () => {
 
   platform.restore();
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('VoiceOver reads a field’s error', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await render(<Field label="Email" error="Enter your email." />);
+
+  platform.restore();
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Enter your email.', {queue: true});
+});
+
+test('an earlier night that is still running is not labelled Tonight', async () => {
+  await renderScreen(() => (
+    <DateSeparator nightDate="2027-01-14" timeZone="Europe/Berlin" />
+  ));
+
+  expect(screen.getByText(/Still on/)).toBeOnTheScreen();
+});
+
+test('an overline keeps the case of DJs', async () => {
+  await render(<SectionHeader title="Similar DJs" />);
+
+  expect(screen.getByText('DJs')).toHaveStyle({textTransform: 'none'});
 });
 
 test('a toast can be shown from outside React', async () => {

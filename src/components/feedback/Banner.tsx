@@ -11,6 +11,7 @@ import {AppText} from '../basics/AppText';
 import {FadeIn} from '../basics/FadeIn';
 import {Icon, type IconName} from '../basics/Icon';
 import {Button} from '../controls/Button';
+import {useIosAnnouncement} from './useIosAnnouncement';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -39,6 +40,7 @@ export function Banner({
   style,
 }: BannerProps) {
   const {text, tint} = tones[tone];
+  useIosAnnouncement(tone === 'danger' ? title : undefined);
   return (
     <FadeIn
       slideDistance={-12}

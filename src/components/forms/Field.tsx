@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {AppText} from '../basics/AppText';
+import {useIosAnnouncement} from '../feedback/useIosAnnouncement';
 
 export type FieldProps = {
   label: string;
@@ -20,6 +21,7 @@ export function Field({
   style,
   children,
 }: FieldProps & {children: ReactNode}) {
+  useIosAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (

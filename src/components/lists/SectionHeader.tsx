@@ -1,4 +1,11 @@
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import type {ReactNode} from 'react';
+import {
+  StyleSheet,
+  Text,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {spacing} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Divider} from '../basics/Divider';
@@ -14,6 +21,19 @@ type SectionHeaderProps = {
   action?: {label: string; onPress: () => void};
   style?: StyleProp<ViewStyle>;
 };
+
+/** Keeps the case of "DJs", which the overline would render as "DJS". */
+function renderOverlineTitle(title: string): ReactNode {
+  return title.split(/(DJs)/).map((part, index) =>
+    part === 'DJs' ? (
+      <Text key={index} style={styles.originalCase}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
 
 export function SectionHeader({
   title,
@@ -36,7 +56,8 @@ export function SectionHeader({
             {highlight}
           </AppText>
         ) : null}
-        {highlight ? ` · ${title}` : title}
+        {highlight ? ' · ' : null}
+        {isOverline ? renderOverlineTitle(title) : title}
       </AppText>
       {isOverline && <Divider style={styles.filler} />}
       {detail ? (
@@ -60,5 +81,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   overline: {flexShrink: 1},
+  originalCase: {textTransform: 'none'},
   filler: {flex: 1},
 });
