@@ -6,8 +6,6 @@ const IGNORED_MESSAGES = [
   /^WebSocket connection to .* failed/,
   // Reanimated announces the setting in development builds.
   /Reduced motion setting is enabled/,
-  // @gorhom/bottom-sheet does this when the safe area changes under an open sheet.
-  /Reading from `value` during component render/,
   // react-native-web reports these React Native APIs, which are correct on a phone.
   /props\.pointerEvents is deprecated/,
   /style props are deprecated/,
@@ -17,14 +15,27 @@ const IGNORED_MESSAGES = [
   /TouchableWithoutFeedback is deprecated/,
 ];
 
+// A screenshot resizes the viewport. Under an open sheet, the new safe area
+// makes @gorhom/bottom-sheet read a shared value while it renders.
+const IGNORED_SCREENSHOT_MESSAGES = [
+  /Reading from `value` during component render/,
+];
+
 /** Returns a list that collects the page's uncaught exceptions, errors and warnings. */
-export function collectConsoleProblems(page: Page): string[] {
+export function collectConsoleProblems(
+  page: Page,
+  projectName: string,
+): string[] {
+  const ignoredMessages =
+    projectName === 'screenshots'
+      ? [...IGNORED_MESSAGES, ...IGNORED_SCREENSHOT_MESSAGES]
+      : IGNORED_MESSAGES;
   const problems: string[] = [];
   page.on('pageerror', error => problems.push(error.stack ?? error.message));
   page.on('console', message => {
     const isProblem = ['error', 'warning'].includes(message.type());
     const text = message.text();
-    if (isProblem && !IGNORED_MESSAGES.some(pattern => pattern.test(text))) {
+    if (isProblem && !ignoredMessages.some(pattern => pattern.test(text))) {
       problems.push(text);
     }
   });

@@ -14,8 +14,8 @@ export const test = baseTest.extend<Fixtures>({
   // Playwright reads a fixture's dependencies from this destructuring pattern.
   baseURL: ({}, use) => use(process.env.E2E_PREVIEW_URL),
 
-  page: async ({page}, use) => {
-    const problems = collectConsoleProblems(page);
+  page: async ({page}, use, testInfo) => {
+    const problems = collectConsoleProblems(page, testInfo.project.name);
     // The fake device records opened URLs; no test visits them.
     await page.addInitScript(() => {
       window.open = () => null;
