@@ -31,13 +31,18 @@ function restrictImports(files, patterns = []) {
     regex: '^(\\.\\.?/)+(dev|e2e)/',
     message: 'Product code may not import development code.',
   };
+  const wholeLibraries = {
+    regex: '^(date-fns|lodash)$',
+    message:
+      'Metro bundles the whole library. Import the function by its path, such as date-fns/format.',
+  };
   return {
     files,
     ignores: ['**/*.test.{ts,tsx}'],
     rules: {
       'no-restricted-imports': [
         'error',
-        {patterns: [developmentCode, ...patterns]},
+        {patterns: [developmentCode, wholeLibraries, ...patterns]},
       ],
     },
   };
