@@ -78,7 +78,12 @@ export class TestStack {
       MEDIA_DIRECTORY: path.join(this.#directory, 'media'),
       API_PORT: String(apiPort),
       PREVIEW_PORT: String(await findFreePort()),
+      // Overrides a mail server that the developer's shell names.
+      SMTP_HOST: '127.0.0.1',
       SMTP_PORT: String(await findFreePort()),
+      SMTP_SECURITY: 'none',
+      SMTP_USERNAME: undefined,
+      SMTP_PASSWORD: undefined,
       PUBLIC_BASE_URL: `http://127.0.0.1:${apiPort}`,
     };
   }
