@@ -1,5 +1,3 @@
-import {map} from 'lodash';
-
 import {expect, test} from './support/fixtures';
 import {publishEvent} from './support/publishEvent';
 
@@ -11,18 +9,21 @@ test('a follow on a profile shows in the lineup, For You and the suggestions', a
   const title = 'Cellar Rehearsal';
   const {eventId} = await publishEvent(server, {
     title,
-    sets: [{name: 'Imani Strake'}],
+    sets: [{name: 'Kaito Brandt'}],
   });
   const account = await server.createAccount({genreNames: ['Techno']});
-  const listSuggestedNames = async () =>
-    map((await account.api.get('/djs/suggestions')).items, 'name');
-  expect(await listSuggestedNames()).toContain('Imani Strake');
-  await phone.launch({account, link: `setlight://events/${eventId}`});
-  const lineupRow = page.getByRole('button', {name: /^Imani Strake/});
-  const backButton = page.getByRole('button', {name: 'Back'});
+  await phone.launch({account});
+  await page.getByRole('tab', {name: 'Search'}).click();
+  const suggestedRow = page.getByRole('button', {name: /^Kaito Brandt/});
+  await expect(suggestedRow).toBeVisible();
+  await phone.openDeepLink(`setlight://events/${eventId}`);
+  const lineupRow = page
+    .getByTestId('event-detail')
+    .getByRole('button', {name: /^Kaito Brandt/});
+  const backButton = page.getByRole('button', {name: 'Back', exact: true});
 
   await lineupRow.click();
-  await page.getByRole('button', {name: 'Follow Imani Strake'}).click();
+  await page.getByRole('button', {name: 'Follow Kaito Brandt'}).click();
   await backButton.click();
   await expect(lineupRow).toContainText('Following');
 
@@ -30,7 +31,9 @@ test('a follow on a profile shows in the lineup, For You and the suggestions', a
   await page.getByRole('tab', {name: 'Events'}).click();
   await expect(page.getByRole('button', {name: title}).first()).toBeVisible();
 
-  expect(await listSuggestedNames()).not.toContain('Imani Strake');
+  await page.getByRole('tab', {name: 'Search'}).click();
+  await expect(page.getByText('Browse by sound')).toBeVisible();
+  await expect(suggestedRow).toHaveCount(0);
 });
 
 test('a preview plays on above the tab bar until a clip is unmuted', async ({
@@ -47,7 +50,7 @@ test('a preview plays on above the tab bar until a clip is unmuted', async ({
 
   await page.getByRole('button', {name: 'Play all'}).click();
   await expect(miniPlayer).toContainText(/0:0[1-9] \//);
-  await page.getByRole('button', {name: 'Back'}).click();
+  await page.getByRole('button', {name: 'Back', exact: true}).click();
   await expect(miniPlayer.getByRole('button', {name: 'Pause'})).toBeVisible();
 
   await page.getByRole('button', {name: 'Unmute'}).click();
