@@ -26,7 +26,7 @@ _FAN_DJ_NAMES = [
     "Oku Lindqvist",
     "Tamsin Roe",
     "Selva Marr",
-    "Dov Ferrant",
+    "Ines Okoro",
     "Nomad Ilse",
     "Juno Akande",
     "Søren Halvik",

@@ -15,6 +15,9 @@ import {LineupAvatars} from './LineupAvatars';
 import {ReasonLine, type Reason} from './ReasonLine';
 import {SaveButton} from './SaveButton';
 
+const FLYER_WIDTH = 136;
+const NARROW_FLYER_WIDTH = 104;
+
 type FeaturedEventCardProps = {
   event: EventCard;
   reason?: Reason;
@@ -25,7 +28,7 @@ type FeaturedEventCardProps = {
 };
 
 export function useFeaturedFlyerWidth(): number {
-  return useWindowDimensions().width < 360 ? 104 : 136;
+  return useWindowDimensions().width < 360 ? NARROW_FLYER_WIDTH : FLYER_WIDTH;
 }
 
 /** The first event of a list. Includes the gap to the next row. */
@@ -68,7 +71,11 @@ export function FeaturedEventCard({
         ]}>
         {actions ?? (
           <>
-            <LineupAvatars event={event} hasOverflowCount />
+            <LineupAvatars
+              event={event}
+              maxCount={flyerWidth === FLYER_WIDTH ? 3 : 2}
+              hasOverflowCount
+            />
             <SaveButton event={event} appearance="round" variant="overlay" />
           </>
         )}

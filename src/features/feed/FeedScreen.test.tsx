@@ -213,6 +213,17 @@ test('the next poster is prefetched', async () => {
   expect(prefetch).toHaveBeenCalledWith('https://media.example.com/b.jpg');
 });
 
+test('a tap expands a long caption', async () => {
+  const item = buildFeedItem('a');
+  const caption = `${'Nobody went home. '.repeat(6)}The end.`;
+  await renderFeed([{...item, clip: item.clip && {...item.clip, caption}}]);
+  expect(screen.queryByText(/The end/)).toBeNull();
+
+  await fireEvent.press(screen.getByRole('button', {name: caption}));
+
+  expect(screen.getByText(/The end/)).toBeOnTheScreen();
+});
+
 test('a clip names its source event', async () => {
   await renderFeed([buildFeedItem('a')]);
 

@@ -2,7 +2,6 @@ import {useEffect, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import type {FeedClip, FeedItem} from '../../../api/generated';
 import {
-  AppText,
   Button,
   FadeIn,
   FallbackGradient,
@@ -11,6 +10,7 @@ import {
   Video,
 } from '../../../components';
 import {spacing} from '../../../theme';
+import {ClipCaption} from './ClipCaption';
 import {ClipMenu} from './ClipMenu';
 import {ClipProgress} from './ClipProgress';
 import {DjByline} from './DjByline';
@@ -125,9 +125,7 @@ export function ClipPage({
             onPress={toggleMuted}
           />
         </DjByline>
-        {clip.caption ? (
-          <AppText numberOfLines={5}>{clip.caption}</AppText>
-        ) : null}
+        {clip.caption ? <ClipCaption text={clip.caption} /> : null}
         <ClipProgress
           positionSeconds={positionSeconds}
           durationSeconds={clip.durationSec}

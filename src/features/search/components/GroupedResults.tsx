@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import uniqBy from 'lodash/uniqBy';
+import {StyleSheet} from 'react-native';
 
 import {useSearchResults} from '../../../api/search';
 import {EmptyState, QueryContent, SectionHeader} from '../../../components';
+import {spacing} from '../../../theme';
 import {GenreLinks} from './GenreLinks';
 import {
   createResultRows,
@@ -42,7 +44,7 @@ function ResultGroups({results}: {results: TextResults}) {
       <ResultGroup results={results} group="events" />
       {genres.length > 0 && (
         <>
-          <SectionHeader title="Genres" />
+          <SectionHeader title="Genres" style={styles.header} />
           <GenreLinks genres={genres} query={text} />
         </>
       )}
@@ -77,8 +79,13 @@ function ResultGroup({results, group}: ResultGroupProps) {
       <SectionHeader
         title={GROUP_TITLES[group]}
         action={results[group].length > rows.length ? seeAll : undefined}
+        style={styles.header}
       />
       {rows}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {paddingTop: spacing.md, paddingBottom: 6},
+});
