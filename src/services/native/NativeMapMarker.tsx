@@ -1,6 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {Marker} from 'react-native-maps';
+import {Marker, type MapMarker as MarkerHandle} from 'react-native-maps';
 
 import type {MapMarker} from '../map';
 
@@ -12,24 +12,26 @@ const ANCHOR_POINTS = {
   bottom: {x: 0.5, y: 1},
 };
 
-/** Android redraws a tracked marker's bitmap continuously, which is costly. */
-function useIsRedrawing(contentKey: string | undefined): boolean {
-  const [isRedrawing, setIsRedrawing] = useState(true);
-  useEffect(() => {
-    setIsRedrawing(true);
-    const timer = setTimeout(() => setIsRedrawing(false), REDRAW_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [contentKey]);
-  return isRedrawing;
-}
-
 export function NativeMapMarker({marker}: {marker: MapMarker}) {
   const {anchor = 'center'} = marker;
   const [contentHeight, setContentHeight] = useState(0);
-  const isRedrawing = useIsRedrawing(marker.contentKey);
+  const [isRedrawing, setIsRedrawing] = useState(true);
+  const markerRef = useRef<MarkerHandle>(null);
+
+  // Android redraws a tracked marker's bitmap, which is costly. It can stop
+  // after a few frames, so the last redraw is explicit.
+  useEffect(() => {
+    setIsRedrawing(true);
+    const timer = setTimeout(() => {
+      setIsRedrawing(false);
+      markerRef.current?.redraw();
+    }, REDRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [marker.contentKey]);
 
   return (
     <Marker
+      ref={markerRef}
       identifier={marker.id}
       coordinate={marker.coordinates}
       // Google Maps reads `anchor`; Apple Maps reads `centerOffset`.

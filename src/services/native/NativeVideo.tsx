@@ -1,8 +1,9 @@
 import {useImperativeHandle, useMemo, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import Video, {
   ViewType,
   type OnLoadData,
+  type OnProgressData,
   type VideoRef,
 } from 'react-native-video';
 
@@ -28,6 +29,10 @@ export function NativeVideo({
 }: VideoProps) {
   const playerRef = useRef<VideoRef>(null);
   const durationSecondsRef = useRef(0);
+  const lastProgressRef = useRef<{uri: string; positionSeconds: number}>(null);
+  // Android's player requests audio focus only if it starts unmuted, so a
+  // change of `isMuted` replaces it; `handleLoad` restores the position.
+  const playerKey = Platform.OS === 'android' && isMuted ? 'muted' : 'default';
   const source = useMemo(
     () => ({uri, bufferConfig: {cacheSizeMB: ANDROID_CACHE_SIZE_MB}}),
     [uri],
@@ -39,14 +44,26 @@ export function NativeVideo({
 
   function handleLoad({duration}: OnLoadData) {
     durationSecondsRef.current = duration;
+    if (lastProgressRef.current?.uri === uri) {
+      playerRef.current?.seek(lastProgressRef.current.positionSeconds);
+    }
     // Audio has no first frame, so iOS never calls onReadyForDisplay for it.
     if (isAudioOnly) {
       onReady?.();
     }
   }
 
+  function handleProgress({currentTime: positionSeconds}: OnProgressData) {
+    lastProgressRef.current = {uri, positionSeconds};
+    onProgress?.({
+      positionSeconds,
+      durationSeconds: durationSecondsRef.current,
+    });
+  }
+
   return (
     <Video
+      key={playerKey}
       ref={playerRef}
       source={source}
       paused={isPaused}
@@ -61,12 +78,7 @@ export function NativeVideo({
       shutterColor="transparent"
       onLoad={handleLoad}
       onReadyForDisplay={isAudioOnly ? undefined : onReady}
-      onProgress={({currentTime}) =>
-        onProgress?.({
-          positionSeconds: currentTime,
-          durationSeconds: durationSecondsRef.current,
-        })
-      }
+      onProgress={handleProgress}
       onEnd={isRepeating ? undefined : onEnd}
       onAudioBecomingNoisy={onInterrupt}
       onAudioFocusChanged={({hasAudioFocus}) => {

@@ -1,21 +1,37 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {View} from 'react-native';
+import {useImperativeHandle} from 'react';
+import {Platform, View} from 'react-native';
 
 import {NativeGradient} from './NativeGradient';
 import {NativeMap} from './NativeMap';
 import {NativeVideo} from './NativeVideo';
 
+const mockRedraw = jest.fn();
+const mockSeek = jest.fn();
+
+function MockMarker({ref, ...props}) {
+  useImperativeHandle(ref, () => ({redraw: mockRedraw}));
+  return <View {...props} />;
+}
+
+function MockVideo({ref, ...props}) {
+  useImperativeHandle(ref, () => ({seek: mockSeek}));
+  return <View {...props} />;
+}
+
 jest.mock('react-native-linear-gradient', () => 'LinearGradient');
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'MapView',
-  Marker: 'Marker',
+  Marker: MockMarker,
 }));
 jest.mock('react-native-video', () => ({
   __esModule: true,
-  default: 'Video',
+  default: MockVideo,
   ViewType: {TEXTURE: 0},
 }));
+
+afterEach(() => jest.clearAllMocks());
 
 describe('NativeMap', () => {
   const coordinates = {latitude: 52.5, longitude: 13.4};
@@ -67,6 +83,14 @@ describe('NativeMap', () => {
     );
   });
 
+  test('draws a marker’s final bitmap once it has settled', async () => {
+    await render(createMap());
+
+    await act(() => jest.advanceTimersByTime(1000));
+
+    expect(mockRedraw).toHaveBeenCalledTimes(1);
+  });
+
   test('redraws a marker when its contentKey changes', async () => {
     await render(createMap());
     await act(() => jest.advanceTimersByTime(1000));
@@ -94,10 +118,14 @@ describe('NativeMap', () => {
 });
 
 describe('NativeVideo', () => {
-  async function renderPlayer(props) {
-    await render(
-      <NativeVideo testID="player" uri="a.mp4" isPaused={false} {...props} />,
+  function createPlayer(props) {
+    return (
+      <NativeVideo testID="player" uri="a.mp4" isPaused={false} {...props} />
     );
+  }
+
+  async function renderPlayer(props) {
+    await render(createPlayer(props));
     return screen.getByTestId('player');
   }
 
@@ -105,6 +133,28 @@ describe('NativeVideo', () => {
     const player = await renderPlayer({isMuted: true});
 
     expect(player).toHaveProp('disableFocus', true);
+  });
+
+  test('unmuting replaces the player on Android only', async () => {
+    const mutedPlayer = await renderPlayer({isMuted: true});
+
+    await screen.rerender(createPlayer({isMuted: false}));
+
+    const isReplaced = screen.getByTestId('player') !== mutedPlayer;
+    expect(isReplaced).toBe(Platform.OS === 'android');
+  });
+
+  test.each([
+    ['restores the position of the same uri', 'a.mp4', [[12]]],
+    ['starts another uri at its beginning', 'b.mp4', []],
+  ])('a later load %s', async (_, uri, expectedCalls) => {
+    const player = await renderPlayer({isMuted: true});
+    await fireEvent(player, 'progress', {currentTime: 12});
+    await screen.rerender(createPlayer({uri, isMuted: false}));
+
+    await fireEvent(screen.getByTestId('player'), 'load', {duration: 30});
+
+    expect(mockSeek.mock.calls).toEqual(expectedCalls);
   });
 
   test('reports audio as ready once it has loaded', async () => {
