@@ -5,6 +5,8 @@ import {Touchable} from '../basics/Touchable';
 import {SelectionFill} from './SelectionFill';
 
 const SEGMENT_HEIGHT = 32;
+/** A larger label would break inside a word, since segments have equal widths. */
+const MAX_LABEL_FONT_SCALE = 1.4;
 
 export type SingleChoiceProps<Value extends string> = {
   options: readonly {value: Value; label: string}[];
@@ -33,6 +35,7 @@ export function SegmentedControl<Value extends string>({
           <AppText
             variant="buttonSmall"
             align="center"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             color={option.value === value ? 'accentText' : 'textSecondary'}>
             {option.label}
           </AppText>

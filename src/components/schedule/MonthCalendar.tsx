@@ -80,7 +80,11 @@ export function MonthCalendar({
           isDisabled={format(month, 'yyyy-MM-dd') <= minDate}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <AppText variant="heading" aria-live="polite">
+        <AppText
+          variant="heading"
+          align="center"
+          aria-live="polite"
+          style={styles.month}>
           {format(month, 'MMMM yyyy')}
         </AppText>
         <RoundButton
@@ -97,6 +101,8 @@ export function MonthCalendar({
             variant="micro"
             color="textMuted"
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.cell}>
             {format(day, 'EEE')}
           </AppText>
@@ -119,6 +125,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  month: {flex: 1},
   weekdays: {flexDirection: 'row', paddingVertical: spacing.md},
   // Room for six weeks, so that the month buttons stay under the finger.
   weeks: {minHeight: 6 * sizes.touchTarget},
