@@ -1,9 +1,8 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {ErrorBoundary, ToastHost} from './components';
+import {ErrorBoundary, SheetProvider, ToastHost} from './components';
 import {AudioOutput} from './features/player/AudioOutput';
 import {DeepLinkProvider} from './navigation/DeepLinkProvider';
 import {ServicesProvider} from './services/ServicesProvider';
@@ -24,7 +23,7 @@ export function AppProviders({services, children}: AppProvidersProps) {
             <ErrorBoundary
               onError={error => services.crashReporter.recordError(error)}>
               <SessionProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetProvider>{children}</SheetProvider>
                 <AudioOutput />
               </SessionProvider>
             </ErrorBoundary>

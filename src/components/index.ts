@@ -64,3 +64,4 @@ export * from './sheets/ActionSheet';
 export * from './sheets/ConfirmSheet';
 export * from './sheets/DiscardChangesSheet';
 export * from './sheets/Sheet';
+export * from './sheets/SheetProvider';

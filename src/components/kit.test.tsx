@@ -69,6 +69,39 @@ test('Android’s back closes an open sheet', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+describe('with a screen reader', () => {
+  function SheetToggle() {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)}>
+          <Button label="Done" onPress={() => setIsOpen(false)} />
+        </Sheet>
+      </>
+    );
+  }
+
+  async function openSheet() {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+    await renderScreen(SheetToggle);
+    await fireEvent.press(screen.getByRole('button', {name: 'Open'}));
+    return screen.findByRole('button', {name: 'Done'});
+  }
+
+  test('an open sheet hides the screen behind it', async () => {
+    await openSheet();
+
+    expect(screen.queryByRole('button', {name: 'Open'})).toBeNull();
+  });
+
+  test('closing a sheet exposes the screen again', async () => {
+    await fireEvent.press(await openSheet());
+
+    expect(screen.getByRole('button', {name: 'Open'})).toBeOnTheScreen();
+  });
+});
+
 test('VoiceOver reads a field’s error', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'ios');
 

@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, motion, radii, spacing} from '../../theme';
 import {useAndroidBack, useKeyboardHeight} from '../../utils';
 import {AppText} from '../basics/AppText';
+import {useHideBackground} from './SheetProvider';
 
 export type SheetProps = {
   isOpen: boolean;
@@ -54,6 +55,7 @@ export function Sheet({isOpen, onClose, title, message, children}: SheetProps) {
   const keyboardHeight = useKeyboardHeight();
   const navigation = useContext(NavigationContext);
   useAndroidBack(isOpen, onClose);
+  useHideBackground(isOpen);
 
   useEffect(() => {
     if (isOpen && !isPresentedRef.current) {
