@@ -1,6 +1,12 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {AccessibilityInfo, BackHandler, Platform, Text} from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Dimensions,
+  Platform,
+  Text,
+} from 'react-native';
 
 import {createTestEnvironment, renderScreen} from '../../dev/testing';
 import {TestSafeArea} from '../../dev/testing/TestSafeArea';
@@ -100,6 +106,17 @@ describe('with a screen reader', () => {
 
     expect(screen.getByRole('button', {name: 'Open'})).toBeOnTheScreen();
   });
+});
+
+test('at 200% text, a header’s title takes the space between its buttons', async () => {
+  const getDimensions = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 2});
+
+  await renderScreen(() => <StackHeader title="New event" />);
+
+  getDimensions.mockRestore();
+  expect(screen.getByText('New event')).toHaveStyle({flex: 1});
 });
 
 test('VoiceOver reads a field’s error', async () => {

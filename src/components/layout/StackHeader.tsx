@@ -1,9 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {sizes, spacing} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {RoundButton} from '../controls/RoundButton';
+
+/** Above this scale, a trailing label would overlap a centered title. */
+const MAX_CENTERED_TITLE_FONT_SCALE = 1.2;
 
 type StackHeaderProps = {
   title?: string;
@@ -25,7 +28,11 @@ export function StackHeader({
   isOverArtwork = false,
 }: StackHeaderProps) {
   const navigation = useNavigation();
-  const sideStyle = [styles.side, !center && styles.balancedSide];
+  const {fontScale} = useWindowDimensions();
+  const isTitleWide =
+    Boolean(title) && fontScale > MAX_CENTERED_TITLE_FONT_SCALE;
+  const isBalanced = !center && !isTitleWide;
+  const sideStyle = [styles.side, isBalanced && styles.balancedSide];
   return (
     <View style={styles.header}>
       <View style={sideStyle}>
@@ -45,7 +52,7 @@ export function StackHeader({
           role="heading"
           variant="heading"
           numberOfLines={1}
-          style={styles.title}>
+          style={isTitleWide ? styles.wideTitle : styles.title}>
           {title}
         </AppText>
       ) : null}
@@ -76,4 +83,5 @@ const styles = StyleSheet.create({
   trailing: {justifyContent: 'flex-end'},
   center: {flex: 1, pointerEvents: 'box-none'},
   title: {maxWidth: '50%'},
+  wideTitle: {flex: 1},
 });
