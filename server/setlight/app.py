@@ -1,5 +1,6 @@
 """Builds the HTTP API."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -88,6 +89,8 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
             pool_size=_POOL_SIZE,
             max_overflow=0,
         ) as app.state.resources:
+            # A full collection of the objects created at start-up would pause requests.
+            gc.freeze()
             yield
 
     app = FastAPI(

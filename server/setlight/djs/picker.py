@@ -51,8 +51,10 @@ async def list_name_matches(context: Context, user_id: UUID, name: str) -> list[
     parameters: dict[str, object] = {"user_id": user_id, "row_limit": _MAX_MATCH_COUNT}
     parameters |= patterns.build_match_patterns(query)
     items = list((await execute_query(context, _SELECT_MATCHES, **parameters)).scalars())
-    if len(items) < _MAX_MATCH_COUNT and len(query) >= patterns.MIN_TYPO_QUERY_LENGTH:
-        parameters |= patterns.build_typo_patterns(query)
+    # "DJ Nova" is probably the page "Nova".
+    stem = query.removeprefix("dj ")
+    if len(items) < _MAX_MATCH_COUNT and len(stem) >= patterns.MIN_TYPO_QUERY_LENGTH:
+        parameters |= patterns.build_typo_patterns(stem)
         items += (await execute_query(context, _SELECT_TYPO_MATCHES, **parameters)).scalars()
     distinct_items = list(dict.fromkeys(items))[:_MAX_MATCH_COUNT]
     return [DjNameMatch.model_validate_json(item) for item in distinct_items]

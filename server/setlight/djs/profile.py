@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import case, exists, func, select
+from sqlalchemy import case, func, select
 from sqlalchemy.orm import aliased
 
 from setlight.claims.models import Claim, ClaimState
@@ -33,29 +33,38 @@ from setlight.moderation.visibility import (
 
 _other_slot = aliased(LineupSlot)
 
+# These are scalar subqueries rather than joins, so that a page reads the DJ's slots in index order
+# and stops at its limit, whatever the planner estimates.
+_FIRST_SLOT_ID = (
+    select(_other_slot.id)
+    .where(
+        _other_slot.event_id == LineupSlot.event_id,
+        _other_slot.dj_id == LineupSlot.dj_id,
+        is_slot_confirmed(_other_slot),
+    )
+    .order_by(_other_slot.id)
+    .limit(1)
+    .scalar_subquery()
+)
+_IS_EVENT_PUBLIC = (
+    select(is_event_public()).where(Event.id == LineupSlot.event_id).scalar_subquery()
+)
+_EVENT_CARD = select(build_event_card()).where(Event.id == LineupSlot.event_id).scalar_subquery()
+
 # A DJ may play two sets at one event, which is listed once.
-_IS_FIRST_SLOT = ~exists().where(
-    _other_slot.event_id == LineupSlot.event_id,
-    _other_slot.dj_id == LineupSlot.dj_id,
-    is_slot_confirmed(_other_slot),
-    _other_slot.id < LineupSlot.id,
-)
-_EVENTS = (
-    select(Event)
-    .join(LineupSlot, LineupSlot.event_id == Event.id)
-    .where(is_slot_confirmed(), _IS_FIRST_SLOT, is_event_public())
-)
+_LISTED_SLOTS = select(LineupSlot).where(LineupSlot.id == _FIRST_SLOT_ID, _IS_EVENT_PUBLIC)
 _IS_UPCOMING = LineupSlot.event_ends_at > NOW
 _PUBLIC_DJ_ID = select(Dj.id).where(Dj.id == CURRENT_DJ_ID, is_dj_public()).scalar_subquery()
 
-# Sorting by the slot's copy of the end time reads only one page of the DJ's index.
 _SELECT_EVENTS = {
-    period: paginate_by_time(
-        _EVENTS.where(LineupSlot.dj_id == _PUBLIC_DJ_ID, is_in_period),
-        build_event_card(),
-        LineupSlot.event_ends_at,
-        LineupSlot.event_id,
-        descending=period is Period.PAST,
+    period: PreparedQuery(
+        paginate_by_time(
+            _LISTED_SLOTS.where(LineupSlot.dj_id == _PUBLIC_DJ_ID, is_in_period),
+            _EVENT_CARD,
+            LineupSlot.event_ends_at,
+            LineupSlot.event_id,
+            descending=period is Period.PAST,
+        )
     )
     for period, is_in_period in [(Period.UPCOMING, _IS_UPCOMING), (Period.PAST, ~_IS_UPCOMING)]
 }
@@ -74,7 +83,7 @@ _PROFILE = build_dj_summary(
     isOwner=func.coalesce(Dj.claimed_by == USER_ID, False),
     isBlocked=~is_not_blocked(Dj.claimed_by),
     myPendingClaimId=_PENDING_CLAIM_IDS.where(Claim.user_id == USER_ID).scalar_subquery(),
-    upcomingEventCount=_EVENTS.with_only_columns(func.count(), maintain_column_froms=True)
+    upcomingEventCount=_LISTED_SLOTS.with_only_columns(func.count(), maintain_column_froms=True)
     .where(LineupSlot.dj_id == Dj.id, _IS_UPCOMING)
     .scalar_subquery(),
 )

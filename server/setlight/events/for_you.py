@@ -11,6 +11,7 @@ from sqlalchemy import (
     DateTime,
     Integer,
     Select,
+    Subquery,
     Uuid,
     any_,
     bindparam,
@@ -118,6 +119,10 @@ def _build_reason(event: type[Event]) -> Expression:
     return func.coalesce(*reasons)
 
 
+def _get_sort_key(events: Subquery) -> list[Expression]:
+    return [events.c.night_date, -events.c.score, events.c.starts_at, events.c.id]
+
+
 def _select_page() -> Select[*tuple[Any, ...]]:
     cursor_night = bindparam("cursor_night", type_=Date)
     cursor = tuple_(
@@ -126,7 +131,7 @@ def _select_page() -> Select[*tuple[Any, ...]]:
         bindparam("cursor_time", type_=DateTime(timezone=True)),
         bindparam("cursor_id", type_=Uuid),
     )
-    # OFFSET 0 keeps this subquery in night order, so the sort stops after the page's last night.
+    # OFFSET 0 keeps PostgreSQL from copying the score's subqueries into each condition below.
     scored = (
         select(Event, _build_score().label("score"))
         .where(MATCHES_FILTER, Event.night_date >= cursor_night)
@@ -134,15 +139,18 @@ def _select_page() -> Select[*tuple[Any, ...]]:
         .offset(0)
         .subquery("scored")
     )
-    event = aliased(Event, scored)
-    card = build_event_card(event, score=scored.c.score, reason=_build_reason(event))
-    sort_key = (event.night_date, -scored.c.score, event.starts_at, event.id)
-    return (
-        select(serialize_json(card), *sort_key)
-        .where(scored.c.score > 0, tuple_(*sort_key) > cursor)
-        .order_by(*sort_key)
-        .limit(ROW_LIMIT)
+    # WITH TIES completes the page's last night, and no later night is scored.
+    leading = (
+        select(scored)
+        .where(scored.c.score > 0, tuple_(*_get_sort_key(scored)) > cursor)
+        .order_by(scored.c.night_date)
+        .fetch(ROW_LIMIT, with_ties=True)
+        .subquery("leading_nights")
     )
+    event = aliased(Event, leading)
+    card = build_event_card(event, score=leading.c.score, reason=_build_reason(event))
+    sort_key = _get_sort_key(leading)
+    return select(serialize_json(card), *sort_key).order_by(*sort_key).limit(ROW_LIMIT)
 
 
 _SELECT_PAGE = PreparedQuery(_select_page())

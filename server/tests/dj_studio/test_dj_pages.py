@@ -174,6 +174,12 @@ async def test_matches_rank_exact_then_prefix_then_typo(client, factory):
     ]
 
 
+async def test_name_with_a_dj_prefix_matches_the_page_without_it(client, factory):
+    await factory.create_dj("Nova")
+
+    assert [match.name for match in await list_matches(client, "DJ Nova")] == ["Nova"]
+
+
 async def test_wildcards_match_literally(client, dj):
     assert await list_matches(client, "%%") == []
 
