@@ -13,7 +13,7 @@ interface LaunchOptions {
 }
 
 /** A path such as `/events`, matched exactly and without the query, or a pattern for it. */
-type ApiPath = string | RegExp;
+export type ApiPath = string | RegExp;
 /** Removes an interception. */
 type Restore = () => Promise<void>;
 

@@ -30,7 +30,8 @@ export function useMarkers({
   onZoom,
 }: MarkerOptions): MapMarker[] {
   const {width} = useWindowDimensions();
-  const [loadedEventIds, setLoadedEventIds] = useState(new Set<string>());
+  // By event id. A pin that returns to the viewport loads its flyer again.
+  const [loadCounts, setLoadCounts] = useState<Record<string, number>>({});
   const index = useMemo(() => createPinIndex(pins), [pins]);
   const visibleItems = listVisibleItems(index, region, width);
 
@@ -57,7 +58,7 @@ export function useMarkers({
   function createPinMarker(pin: VenuePin): MapMarker {
     const {eventId, eventCount} = pin;
     const isSelected = selectedVenueIds.includes(pin.venueId);
-    const isLoaded = loadedEventIds.has(eventId);
+    const loadCount = loadCounts[eventId] ?? 0;
     const subject =
       eventCount > 1 ? formatCount(eventCount, 'event') : pin.title;
     return {
@@ -67,10 +68,12 @@ export function useMarkers({
         <FlyerPin
           pin={pin}
           isSelected={isSelected}
-          onLoad={() => setLoadedEventIds(ids => new Set(ids).add(eventId))}
+          onLoad={() =>
+            setLoadCounts(counts => ({...counts, [eventId]: loadCount + 1}))
+          }
         />
       ),
-      contentKey: [eventId, eventCount, isSelected, isLoaded].join(),
+      contentKey: [eventId, eventCount, isSelected, loadCount].join(),
       anchor: 'bottom',
       zIndex: isSelected ? 2 : 1,
       accessibilityLabel: `${subject} at ${pin.venueName}`,

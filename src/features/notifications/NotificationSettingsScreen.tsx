@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import {NotificationSwitch} from '../../components/notifications/NotificationSwitch';
 import {PermissionBanner} from '../../components/notifications/PermissionBanner';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {useRemindersSetting} from '../../offline/preferences';
 import {radii, spacing} from '../../theme';
 
@@ -24,6 +25,9 @@ export function NotificationSettingsScreen() {
   return (
     <ScrollScreen header={<StackHeader />} onRefresh={settingsQuery.refetch}>
       <ScreenTitle overline="Settings" title="Notifications" />
+      {settingsQuery.data && (
+        <OfflineBanner query={settingsQuery} style={styles.banner} />
+      )}
       <PermissionBanner
         message="You won’t get reminders on this phone."
         style={styles.banner}

@@ -29,6 +29,7 @@ import {usePersistedState} from '../../offline/usePersistedState';
 import {useServices} from '../../services/ServicesProvider';
 import type {RootScreenProps} from '../../utils';
 import {getFieldErrors} from '../../utils/fieldErrors';
+import {FormSkeleton} from './components/FormSkeleton';
 
 const KIND_OPTIONS = [
   {value: BrandKind.series, label: 'Series'},
@@ -61,7 +62,9 @@ function SavedBrandForm({brandId}: {brandId: string}) {
   }
   return (
     <ScrollScreen header={<StackHeader />}>
-      <QueryContent query={brandQuery}>{() => null}</QueryContent>
+      <QueryContent query={brandQuery} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryContent>
     </ScrollScreen>
   );
 }

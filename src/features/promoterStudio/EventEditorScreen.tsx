@@ -1,6 +1,7 @@
 import {useManagedEvent} from '../../api/promoterEvents';
 import {QueryContent, ScrollScreen, StackHeader} from '../../components';
 import type {RootScreenProps} from '../../utils';
+import {FormSkeleton} from './components/FormSkeleton';
 import {EventEditor} from './editor/EventEditor';
 
 export function EventEditorScreen({route}: RootScreenProps<'EventEditor'>) {
@@ -19,7 +20,9 @@ function SavedEventEditor({eventId}: {eventId: string}) {
   }
   return (
     <ScrollScreen header={<StackHeader title="Edit event" backIcon="close" />}>
-      <QueryContent query={eventQuery}>{() => null}</QueryContent>
+      <QueryContent query={eventQuery} skeleton={<FormSkeleton />}>
+        {() => null}
+      </QueryContent>
     </ScrollScreen>
   );
 }

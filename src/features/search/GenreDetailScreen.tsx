@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import {EventList} from '../../components/events/EventList';
 import {DjRow} from '../../components/follows/DjRow';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {useSelectedCity} from '../../offline/preferences';
 import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
@@ -59,6 +60,7 @@ function GenreDjs({genreId, name}: GenreProps) {
       items={query.data}
       keyExtractor={dj => dj.id}
       renderItem={({item: dj}) => <DjRow dj={dj} />}
+      ListHeaderComponent={query.data && <OfflineBanner query={query} />}
       contentContainerStyle={styles.djs}
       empty={
         <EmptyState
@@ -77,6 +79,9 @@ function GenreEvents({genreId, name, city}: GenreProps & {city: CitySummary}) {
     <EventList
       query={query}
       events={query.items}
+      ListHeaderComponent={
+        query.data && <OfflineBanner query={query} style={styles.banner} />
+      }
       empty={
         <EmptyState
           icon="calendar-blank-outline"
@@ -89,6 +94,7 @@ function GenreEvents({genreId, name, city}: GenreProps & {city: CitySummary}) {
 }
 
 const styles = StyleSheet.create({
+  banner: {marginTop: spacing.md},
   intro: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
   djs: {paddingTop: spacing.md},
 });

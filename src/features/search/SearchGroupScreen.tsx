@@ -1,5 +1,6 @@
 import {useSearchResults} from '../../api/search';
-import {PagedList, Screen, StackHeader} from '../../components';
+import {EmptyState, PagedList, Screen, StackHeader} from '../../components';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import type {RootScreenProps} from '../../utils';
 import {createResultRows, GROUP_TITLES} from './components/resultRows';
 
@@ -17,6 +18,14 @@ export function SearchGroupScreen({route}: RootScreenProps<'SearchGroup'>) {
         items={query.data && createResultRows(query.data, group)}
         keyExtractor={row => String(row.key)}
         renderItem={({item: row}) => row}
+        ListHeaderComponent={query.data && <OfflineBanner query={query} />}
+        empty={
+          <EmptyState
+            icon="magnify"
+            title="No matches"
+            message="These results are no longer listed. Go back and search again."
+          />
+        }
       />
     </Screen>
   );

@@ -17,12 +17,15 @@ import {
   QueryContent,
   ScreenTitle,
   showToast,
-  SkeletonRows,
+  Skeleton,
+  SkeletonGroup,
   StackHeader,
   SwitchRow,
   useOpenUrl,
 } from '../../components';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {useServices} from '../../services/ServicesProvider';
+import {radii} from '../../theme';
 
 export function CalendarFeedScreen() {
   const feedQuery = useCalendarFeed();
@@ -39,12 +42,17 @@ export function CalendarFeedScreen() {
         title="Calendar"
         subtitle="Subscribe once and your saved events appear in your calendar. Changes and cancellations follow when it refreshes."
       />
+      {feedQuery.data && <OfflineBanner query={feedQuery} />}
       {setFeedEnabled.isError && (
         <Banner tone="danger" title={getErrorMessage(setFeedEnabled.error)} />
       )}
       <QueryContent
         query={feedQuery}
-        skeleton={<SkeletonRows count={1} />}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton height={52} radius={radii.card} />
+          </SkeletonGroup>
+        }
         isCompact>
         {({url}) => (
           <>

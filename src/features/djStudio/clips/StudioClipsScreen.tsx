@@ -9,6 +9,7 @@ import {
   Screen,
   StackHeader,
 } from '../../../components';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
 import type {RootScreenProps} from '../../../utils';
 import {CLIP_COLUMN_COUNT, OwnClipRow, OwnClipRowSkeleton} from './OwnClipRow';
@@ -47,7 +48,14 @@ export function StudioClipsScreen({
             <OwnClipRow clips={item} onPress={openActions} />
           </View>
         )}
-        ListHeaderComponent={<UnsentClipCard djId={djId} />}
+        ListHeaderComponent={
+          <>
+            {clipsQuery.data && (
+              <OfflineBanner query={clipsQuery} style={styles.banner} />
+            )}
+            <UnsentClipCard djId={djId} />
+          </>
+        }
         skeleton={<OwnClipRowSkeleton />}
         empty={
           <EmptyState
@@ -65,6 +73,7 @@ export function StudioClipsScreen({
 }
 
 const styles = StyleSheet.create({
+  banner: {marginBottom: spacing.md},
   content: {paddingTop: spacing.sm},
   row: {paddingBottom: spacing.lg},
 });

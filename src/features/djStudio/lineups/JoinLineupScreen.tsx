@@ -22,6 +22,7 @@ import {
 import {CitySearch} from '../../../components/cities/CitySearch';
 import {EventRow} from '../../../components/events/EventRow';
 import {formatEventStart} from '../../../components/events/eventText';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {useSelectedCity} from '../../../offline/preferences';
 import {spacing} from '../../../theme';
 import {useDebouncedValue, type RootScreenProps} from '../../../utils';
@@ -134,6 +135,11 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
         renderItem={({item}) => (
           <EventRow event={item} size="small" trailing={renderAction(item)} />
         )}
+        ListHeaderComponent={
+          eventsQuery.data && (
+            <OfflineBanner query={eventsQuery} style={styles.banner} />
+          )
+        }
         skeleton={<SkeletonRows artwork="flyer" artworkWidth={48} />}
         empty={
           <EmptyState
@@ -173,6 +179,7 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: {marginBottom: spacing.md},
   filters: {
     gap: spacing.buttonGap,
     paddingHorizontal: spacing.gutter,

@@ -9,6 +9,7 @@ import {
   SkeletonRows,
   StackHeader,
 } from '../../../components';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
 import type {RootScreenProps} from '../../../utils';
 import {SlotRow} from './SlotRow';
@@ -42,6 +43,11 @@ export function StudioLineupsScreen({
         items={slotsQuery.items}
         keyExtractor={slot => slot.id}
         renderItem={({item}) => <SlotRow slot={item} onPress={openActions} />}
+        ListHeaderComponent={
+          slotsQuery.data && (
+            <OfflineBanner query={slotsQuery} style={styles.banner} />
+          )
+        }
         skeleton={<SkeletonRows artwork="flyer" artworkWidth={48} />}
         empty={
           <EmptyState
@@ -59,5 +65,6 @@ export function StudioLineupsScreen({
 }
 
 const styles = StyleSheet.create({
+  banner: {marginBottom: spacing.md},
   content: {paddingTop: spacing.sm},
 });

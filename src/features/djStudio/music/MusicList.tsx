@@ -13,6 +13,7 @@ import {
   StickyFooter,
   type EmptyStateProps,
 } from '../../../components';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
 
 type MusicListProps<Item> = {
@@ -51,6 +52,7 @@ export function MusicList<Item>({
       }
       onRefresh={query.refetch}
       contentStyle={styles.content}>
+      {query.data && <OfflineBanner query={query} />}
       {children}
       <QueryContent query={query}>
         {items =>

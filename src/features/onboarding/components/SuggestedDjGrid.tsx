@@ -10,6 +10,7 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '../../../components';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {radii, spacing} from '../../../theme';
 import {DJ_TILE_ASPECT_RATIO, DjTile} from './DjTile';
 
@@ -42,7 +43,10 @@ export function SuggestedDjGrid({
       keyExtractor={dj => dj.id}
       renderItem={renderCell}
       ListHeaderComponent={
-        <ScreenTitle title={title} subtitle={subtitle} style={styles.title} />
+        <View style={styles.header}>
+          <ScreenTitle title={title} subtitle={subtitle} />
+          {query.data && <OfflineBanner query={query} />}
+        </View>
       }
       skeleton={<GridSkeleton />}
       empty={
@@ -74,7 +78,11 @@ function GridSkeleton() {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.gutter - CELL_PADDING},
-  title: {paddingHorizontal: CELL_PADDING, marginBottom: spacing.md},
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: CELL_PADDING,
+    marginBottom: spacing.md,
+  },
   cell: {padding: CELL_PADDING},
   skeleton: {flexDirection: 'row', flexWrap: 'wrap'},
   skeletonCell: {width: '50%'},
