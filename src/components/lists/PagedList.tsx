@@ -26,6 +26,8 @@ export type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> & {
   /** Shown until the first page arrives. */
   skeleton?: ReactElement;
   empty?: ReactElement;
+  /** For a list whose header leaves little room for the error state. */
+  isCompact?: boolean;
 };
 
 /** A FlashList with the screen gutter and every state of its query. */
@@ -34,6 +36,7 @@ export function PagedList<Item>({
   items,
   skeleton,
   empty,
+  isCompact,
   contentContainerStyle,
   ListFooterComponent,
   ...listProps
@@ -49,7 +52,7 @@ export function PagedList<Item>({
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={skeleton}>
+        <QueryContent query={query} skeleton={skeleton} isCompact={isCompact}>
           {() => empty}
         </QueryContent>
       }

@@ -6,6 +6,7 @@ import {
   StackHeader,
   useBottomPadding,
 } from '../../components';
+import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 
 /** The uncropped flyer. iOS zooms it with a pinch. */
@@ -30,6 +31,7 @@ export function FlyerScreen({route}: RootScreenProps<'Flyer'>) {
               tone="warning"
               title="The flyer didn’t load"
               message="Check your connection and open it again."
+              style={styles.failure}
             />
           }
         />
@@ -40,4 +42,5 @@ export function FlyerScreen({route}: RootScreenProps<'Flyer'>) {
 
 const styles = StyleSheet.create({
   content: {flex: 1},
+  failure: {paddingHorizontal: spacing.gutter},
 });

@@ -53,6 +53,7 @@ export function LinkedSourcesScreen({
             <SourceList sources={sources} />
           ) : (
             <EmptyState
+              isCompact
               icon="link-variant"
               title="Never type a gig twice"
               message="Link the page or calendar where your dates already are."

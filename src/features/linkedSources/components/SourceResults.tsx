@@ -67,6 +67,7 @@ export function SourceResults({source, header, onRefresh}: SourceResultsProps) {
           />
         )
       }
+      isCompact
       skeleton={<SkeletonRows artwork="flyer" />}
       empty={renderEmptyState()}
       ListHeaderComponent={

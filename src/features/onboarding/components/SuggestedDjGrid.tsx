@@ -48,6 +48,7 @@ export function SuggestedDjGrid({
           {query.data && <OfflineBanner query={query} />}
         </View>
       }
+      isCompact
       skeleton={<GridSkeleton />}
       empty={
         <EmptyState
