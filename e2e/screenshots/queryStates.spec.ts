@@ -24,6 +24,25 @@ const MODERATOR_QUEUE = ['Profile', /Moderator queue/];
 
 const SCREENS_BY_ACCOUNT: Record<DemoAccountName, ScreenRow[]> = {
   fan: [
+    {name: 'feed', apiPath: '/feed', emptyText: 'Follow DJs to fill your feed'},
+    {
+      name: 'events',
+      apiPath: '/events',
+      tabName: 'Events',
+      emptyText: 'No events listed yet',
+    },
+    {
+      name: 'saved',
+      apiPath: '/saved',
+      tabName: 'Saved',
+      emptyText: 'No nights lined up',
+    },
+    {
+      name: 'inbox',
+      apiPath: '/notifications',
+      buttonNames: [/^Notifications/],
+      emptyText: 'Nothing yet',
+    },
     {name: 'launch', apiPath: '/me', hasOfflineBanner: false},
     {name: 'dj', apiPath: /^\/djs\/[\da-f-]{36}$/, link: ['djs', 'Madra Vey']},
     {
@@ -115,6 +134,12 @@ const SCREENS_BY_ACCOUNT: Record<DemoAccountName, ScreenRow[]> = {
     },
   ],
   promoter: [
+    {
+      name: 'promoter-studio',
+      apiPath: '/me/events',
+      buttonNames: PROMOTER_STUDIO,
+      emptyText: 'Nothing coming up',
+    },
     {
       name: 'managed-event',
       apiPath: /^\/me\/events\/[^/]+$/,
