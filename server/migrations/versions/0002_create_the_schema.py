@@ -445,6 +445,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "brand",
@@ -491,6 +492,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "dj",
@@ -563,6 +565,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_index(
         "ix_dj_search_text_trigram",
@@ -571,6 +574,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.create_table(
         "brand_follow",
@@ -862,6 +866,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
         postgresql_where=sa.text("NOT is_archived"),
     )
     op.create_index(
@@ -1139,6 +1144,7 @@ def downgrade() -> None:
         table_name="event",
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
         postgresql_where=sa.text("NOT is_archived"),
     )
     op.drop_index(
@@ -1190,12 +1196,14 @@ def downgrade() -> None:
         table_name="dj",
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(
         "ix_dj_search_name_trigram",
         table_name="dj",
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index("ix_dj_search_name", table_name="dj")
     op.drop_index("ix_dj_search_aliases", table_name="dj", postgresql_using="gin")
@@ -1223,6 +1231,7 @@ def downgrade() -> None:
         table_name="brand",
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(
         "ix_brand_rank",
@@ -1237,6 +1246,7 @@ def downgrade() -> None:
         table_name="venue",
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
     )
     op.drop_index(op.f("ix_venue_created_by"), table_name="venue")
     op.drop_index(op.f("ix_venue_city_id"), table_name="venue")

@@ -76,6 +76,8 @@ def define_trigram_index(table_name: str, column_name: str, **index_options: Any
         column_name,
         postgresql_using="gin",
         postgresql_ops={column_name: "gin_trgm_ops"},
+        # Every search would scan the pending list, which grows with each write until a vacuum.
+        postgresql_with={"fastupdate": "off"},
         **index_options,
     )
 
