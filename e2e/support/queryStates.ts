@@ -3,8 +3,9 @@ import {expect, type Page} from '@playwright/test';
 import {getButton} from './navigation';
 import type {ApiPath, Phone} from './Phone';
 import {captureScreen} from './screenshots';
+import type {DemoAccountName, TestServer} from './TestServer';
 
-export interface QueryScreen {
+interface QueryScreen {
   /** The prefix of the files in `screenshots/states/`. */
   name: string;
   /** The request that the screen cannot render without. */
@@ -12,6 +13,24 @@ export interface QueryScreen {
   /** False for a form or a search, which reports being offline on its next request. */
   hasOfflineBanner?: boolean;
 }
+
+/** A screen and the steps that lead to it from the app's launch. */
+export interface RoutedScreen extends QueryScreen {
+  /** The demo item whose deep link launches the app. */
+  link?: ['djs' | 'brands' | 'events', string];
+  tabName?: string;
+  /** The buttons that lead to the screen, in order. */
+  buttonNames?: (string | RegExp)[];
+  /** The text that the screen shows for `EMPTY_PAGE`. */
+  emptyText?: string;
+}
+
+export const EMPTY_PAGE = {items: [], nextCursor: null, totalCount: 0};
+
+/** For `test.use`. Without the skeleton's animation, the layout is stable after a few frames. */
+export const REDUCED_MOTION = {
+  contextOptions: {reducedMotion: 'reduce'},
+} as const;
 
 /** Waits for `text` on the top screen, then writes `screenshots/states/NAME`. */
 export async function captureState(page: Page, name: string, text: string) {
@@ -54,5 +73,34 @@ export async function captureQueryStates(
   if (hasOfflineBanner) {
     await phone.setAirplaneMode(true);
     await captureState(page, `${name}-offline`, 'You’re offline');
+  }
+}
+
+/** Captures the states of `captureQueryStates` as a demo account, and `empty` if the screen has `emptyText`. */
+export async function captureRoutedScreen(
+  {page, phone, server}: {page: Page; phone: Phone; server: TestServer},
+  accountName: DemoAccountName,
+  screen: RoutedScreen,
+) {
+  const {name, apiPath, link, tabName, buttonNames = [], emptyText} = screen;
+
+  async function openScreen() {
+    await phone.launch({
+      account: await server.getDemoAccount(accountName),
+      link: link && `setlight://${link[0]}/${await server.getDemoId(...link)}`,
+    });
+    if (tabName) {
+      await page.getByRole('tab', {name: tabName}).click();
+    }
+    for (const buttonName of buttonNames) {
+      await getButton(page, buttonName).click();
+    }
+  }
+
+  await captureQueryStates({page, phone}, screen, openScreen);
+  if (emptyText) {
+    await phone.stubRequests(apiPath, EMPTY_PAGE);
+    await openScreen();
+    await captureState(page, `${name}-empty`, emptyText);
   }
 }

@@ -1,0 +1,53 @@
+import {test} from '../../support/fixtures';
+import {getButton, openFromProfile} from '../../support/navigation';
+import {
+  captureRoutedScreen,
+  captureState,
+  REDUCED_MOTION,
+  type RoutedScreen,
+} from '../../support/queryStates';
+
+const PROMOTER_STUDIO = ['Profile', /Promoter Studio/];
+
+const SCREENS: RoutedScreen[] = [
+  {
+    name: 'promoter-studio',
+    apiPath: '/me/events',
+    buttonNames: PROMOTER_STUDIO,
+    emptyText: 'Nothing coming up',
+  },
+  {
+    name: 'managed-event',
+    apiPath: /^\/me\/events\/[^/]+$/,
+    buttonNames: [...PROMOTER_STUDIO, /1 request/],
+  },
+  {
+    name: 'brand-editor',
+    apiPath: /^\/brands\/[^/]+$/,
+    buttonNames: [...PROMOTER_STUDIO, /Madhouse Nights.*Party series/],
+    hasOfflineBanner: false,
+  },
+];
+
+test.use(REDUCED_MOTION);
+
+for (const screen of SCREENS) {
+  test(screen.name, ({page, phone, server}) =>
+    captureRoutedScreen({page, phone, server}, 'promoter', screen),
+  );
+}
+
+test('new-brand', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('promoter')});
+  await openFromProfile(page, 'Promoter Studio');
+  await getButton(page, 'New brand').click();
+  await getButton(page, 'Create brand').click();
+  await captureState(page, 'new-brand-invalid', 'Give the brand a name.');
+
+  await page
+    .getByLabel('Name', {exact: true})
+    .fill('Gesellschaft für Unterirdische Klangforschung');
+  await phone.setAirplaneMode(true);
+  await getButton(page, 'Create brand').click();
+  await captureState(page, 'new-brand-offline', 'Can’t reach Setlight');
+});
