@@ -17,6 +17,8 @@ export interface StoredNotification extends LocalNotification {
 /** JSON-serializable, so that the preview can keep it across a reload. */
 export interface DeviceState {
   isAirplaneMode: boolean;
+  /** The system's text size, as a multiplier. Only the preview applies it. */
+  fontScale: number;
   /** An ISO 8601 time at which the clock is frozen, or null for real time. */
   frozenTime: string | null;
   /** The result of the location prompt. */
@@ -42,6 +44,7 @@ export const APP_SETTINGS_URL = 'app-settings:';
 
 const DEFAULT_STATE: DeviceState = {
   isAirplaneMode: false,
+  fontScale: 1,
   frozenTime: null,
   locationPermission: 'granted',
   position: {latitude: 52.5015, longitude: 13.4192},

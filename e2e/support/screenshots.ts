@@ -1,8 +1,20 @@
 import type {Page} from '@playwright/test';
 
-const VIEWPORTS = [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
+interface Display {
+  fileSuffix: string;
+  viewport: {width: number; height: number};
+  fontScale: number;
+}
+
+const DEFAULT_DISPLAY: Display = {
+  fileSuffix: '390',
+  viewport: {width: 390, height: 844},
+  fontScale: 1,
+};
+const DISPLAYS: Display[] = [
+  DEFAULT_DISPLAY,
+  {fileSuffix: '320', viewport: {width: 320, height: 568}, fontScale: 1},
+  {...DEFAULT_DISPLAY, fileSuffix: 'large-text', fontScale: 2},
 ];
 const STABLE_FRAME_COUNT = 10;
 const MAX_FRAME_COUNT = 60;
@@ -33,16 +45,28 @@ function waitForImages(page: Page): Promise<unknown> {
   );
 }
 
-/** Writes `screenshots/NAME-390.png` and `screenshots/NAME-320.png`. `name` may contain a directory. */
+async function applyDisplay(page: Page, {viewport, fontScale}: Display) {
+  await page.setViewportSize(viewport);
+  await page.evaluate(state => window.fakeDevice?.update(state), {fontScale});
+  await waitForStableLayout(page);
+}
+
+/**
+ * Writes `NAME-390.png`, `NAME-320.png` and `NAME-large-text.png` to
+ * `screenshots/`. `name` may contain a directory.
+ */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   // A control under the pointer would show its hover state.
   await page.mouse.move(0, 0);
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await waitForStableLayout(page);
+  // The server's web pages and emails have no device, and so no font scale.
+  const isApp = await page.evaluate(() => window.fakeDevice !== undefined);
+  const displays = DISPLAYS.filter(({fontScale}) => isApp || fontScale === 1);
+  for (const display of displays) {
+    await applyDisplay(page, display);
     await waitForImages(page);
-    await page.screenshot({path: `screenshots/${name}-${viewport.width}.png`});
+    await page.screenshot({
+      path: `screenshots/${name}-${display.fileSuffix}.png`,
+    });
   }
-  await page.setViewportSize(VIEWPORTS[0]);
-  await waitForStableLayout(page);
+  await applyDisplay(page, DEFAULT_DISPLAY);
 }

@@ -1,8 +1,12 @@
 import type {FakeDevice} from '../../fakes/FakeDevice';
 
 export function DeviceSettings({device}: {device: FakeDevice}) {
-  const {isAirplaneMode, locationPermission, notificationPermission} =
-    device.state;
+  const {
+    isAirplaneMode,
+    fontScale,
+    locationPermission,
+    notificationPermission,
+  } = device.state;
   return (
     <section>
       <h2>Device</h2>
@@ -10,6 +14,11 @@ export function DeviceSettings({device}: {device: FakeDevice}) {
         label="Airplane mode"
         isOn={isAirplaneMode}
         onChange={isOn => device.update({isAirplaneMode: isOn})}
+      />
+      <Toggle
+        label="200% text"
+        isOn={fontScale > 1}
+        onChange={isOn => device.update({fontScale: isOn ? 2 : 1})}
       />
       <Toggle
         label="Allow location"

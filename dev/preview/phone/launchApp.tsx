@@ -16,6 +16,7 @@ import {BrowserGradient} from './BrowserGradient';
 import {BrowserMap} from './BrowserMap';
 import {BrowserVideo} from './BrowserVideo';
 import {browserFiles} from './files';
+import {emulateFontScale} from './fontScale';
 import './phone.css';
 import {browserDocumentPicker, browserMediaPicker} from './pickers';
 import {createBrowserStorage} from './storage';
@@ -69,6 +70,7 @@ export async function launchApp(): Promise<ReactElement> {
 
   const device = restoreDevice();
   enforceAirplaneMode(device);
+  emulateFontScale(device);
   window.fakeDevice = device;
   return <App services={createServices(device, parameters.get('link'))} />;
 }

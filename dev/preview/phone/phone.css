@@ -34,6 +34,12 @@ textarea {
   outline: none;
 }
 
+/* fontScale.ts sets the attribute and the variables. */
+[data-font-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
 /* react-native-web snaps to a scroll view's direct children, and FlashList has only one. */
 [data-testid='feed-page'] {
   scroll-snap-align: start;
