@@ -1,19 +1,16 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {NavigatorScreenParams} from '@react-navigation/native';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import {EventsScreen} from '../features/events/EventsScreen';
 import {FeedScreen} from '../features/feed/FeedScreen';
+import {MapScreen} from '../features/map/MapScreen';
 import {SavedScreen} from '../features/saved/SavedScreen';
-import {Tab, type TabParamList} from './navigators';
-import {discoveryTabs} from './screens/discoveryScreens';
+import {SearchScreen} from '../features/search/SearchScreen';
+import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
 
-declare global {
-  namespace ReactNavigation {
-    interface RootParamList {
-      Tabs: NavigatorScreenParams<TabParamList> | undefined;
-    }
-  }
-}
+const Tab = createBottomTabNavigator<TabParamList>();
 
 function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
@@ -24,7 +21,8 @@ export function MainTabs() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Feed" component={FeedScreen} />
       <Tab.Screen name="Events" component={EventsScreen} />
-      {discoveryTabs}
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
     </Tab.Navigator>
   );

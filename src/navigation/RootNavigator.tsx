@@ -6,45 +6,14 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {colors} from '../theme';
 import {BackgroundSync} from './BackgroundSync';
 import {usePendingLinks} from './DeepLinkProvider';
-import {MainTabs} from './MainTabs';
-import {RootStack} from './navigators';
-import {
-  accountScreens,
-  onboardingScreens,
-  signedOutScreens,
-} from './screens/accountsScreens';
-import {discoveryScreens} from './screens/discoveryScreens';
-import {djStudioScreens} from './screens/djStudioScreens';
-import {eventsScreens} from './screens/eventsScreens';
-import {importsScreens} from './screens/importsScreens';
-import {moderationScreens} from './screens/moderationScreens';
-import {notificationsScreens} from './screens/notificationsScreens';
-import {profilesScreens} from './screens/profilesScreens';
-import {promoterScreens} from './screens/promoterScreens';
+import {getScreenAnimation} from './screenAnimations';
+import {SCREEN_GROUPS, Stack} from './screens';
 
-const SCREEN_GROUPS = {
-  signedOut: signedOutScreens,
-  onboarding: onboardingScreens,
-  main: (
-    <>
-      <RootStack.Screen name="Tabs" component={MainTabs} />
-      {eventsScreens}
-      {profilesScreens}
-      {discoveryScreens}
-      {notificationsScreens}
-      {accountScreens}
-      {djStudioScreens}
-      {importsScreens}
-      {promoterScreens}
-      {moderationScreens}
-    </>
-  ),
-};
-
-export type ScreenGroup = keyof typeof SCREEN_GROUPS;
+type ScreenGroup = keyof typeof SCREEN_GROUPS;
 
 const NAVIGATION_THEME = {
   ...DarkTheme,
@@ -61,6 +30,7 @@ export function RootNavigator({group}: {group: ScreenGroup}) {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const {links, removeLink} = usePendingLinks();
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     if (!isReady) {
@@ -86,9 +56,13 @@ export function RootNavigator({group}: {group: ScreenGroup}) {
       ref={navigationRef}
       theme={NAVIGATION_THEME}
       onReady={() => setIsReady(true)}>
-      <RootStack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenOptions={({route}) => ({
+          headerShown: false,
+          animation: getScreenAnimation(route.name, isMotionReduced),
+        })}>
         {SCREEN_GROUPS[group]}
-      </RootStack.Navigator>
+      </Stack.Navigator>
       {group === 'main' && isReady && <BackgroundSync />}
     </NavigationContainer>
   );

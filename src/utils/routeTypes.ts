@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-/** Each file in navigation/screens/ adds its routes to `RootParamList`. */
+/** The routes that navigation/routes.ts declares, for the layers below it. */
 export type RootStackParamList = {
   [
     Name in keyof ReactNavigation.RootParamList
