@@ -3,11 +3,17 @@ import {colors, radii, tones, type Tone} from '../../theme';
 import {Icon, type IconName} from '../basics/Icon';
 import {FallbackGradient} from './FallbackGradient';
 
+const HEIGHT = 144;
+
+type IconArtworkProps = {icon: IconName; tone: Tone; scale: number};
+
 /** The artwork of an empty state: a fan of blank flyers with an icon. */
-export function IconArtwork({icon, tone}: {icon: IconName; tone: Tone}) {
+export function IconArtwork({icon, tone, scale}: IconArtworkProps) {
   const {text, tint} = tones[tone];
   return (
-    <View aria-hidden style={styles.fan}>
+    <View
+      aria-hidden
+      style={[styles.fan, {height: HEIGHT * scale, transform: [{scale}]}]}>
       <View style={[styles.flyer, styles.leftFlyer]}>
         <FallbackGradient id="1" />
       </View>
@@ -22,7 +28,7 @@ export function IconArtwork({icon, tone}: {icon: IconName; tone: Tone}) {
 }
 
 const styles = StyleSheet.create({
-  fan: {width: 240, height: 144, alignItems: 'center'},
+  fan: {width: 240, alignItems: 'center', justifyContent: 'center'},
   flyer: {
     position: 'absolute',
     alignItems: 'center',

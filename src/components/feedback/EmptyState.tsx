@@ -26,6 +26,9 @@ export type EmptyStateProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** Below this many points at 100% text, the full size would hide the button. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
 export function EmptyState({
   title,
   message,
@@ -36,11 +39,16 @@ export function EmptyState({
   isCompact = false,
   style,
 }: EmptyStateProps) {
-  const isShortScreen = useWindowDimensions().height < 700;
+  const {height, fontScale} = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_FULL_SIZE_HEIGHT;
+  const isFullSize = !isCompact && !isShortScreen;
+  const titleVariant = isShortScreen ? 'title' : 'display';
   return (
     <View
       style={[
-        isCompact ? styles.compact : styles.full,
+        styles.container,
+        isCompact ? styles.compact : styles.centered,
+        isFullSize && styles.fullSize,
         isShortScreen && styles.shortScreen,
         style,
       ]}>
@@ -48,11 +56,11 @@ export function EmptyState({
         (isCompact ? (
           <IconTile icon={icon} tone={tone} size={48} />
         ) : (
-          <IconArtwork icon={icon} tone={tone} />
+          <IconArtwork icon={icon} tone={tone} scale={isFullSize ? 1 : 0.6} />
         ))}
       <AppText
         role="heading"
-        variant={isCompact ? 'heading' : 'display'}
+        variant={isCompact ? 'heading' : titleVariant}
         align="center"
         style={styles.title}>
         {title}
@@ -66,7 +74,7 @@ export function EmptyState({
         <Button
           {...action}
           variant={isCompact ? 'neutral' : 'primary'}
-          size={isCompact ? 'medium' : 'large'}
+          size={isFullSize ? 'large' : 'medium'}
           style={[styles.action, !isCompact && styles.wideAction]}
         />
       )}
@@ -75,18 +83,10 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  full: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    paddingVertical: 40,
-  },
-  compact: {
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.xxl,
-  },
+  container: {alignItems: 'center', gap: spacing.xs},
+  compact: {paddingVertical: spacing.xxl},
+  centered: {flexGrow: 1, justifyContent: 'center'},
+  fullSize: {gap: spacing.md, paddingVertical: 40},
   shortScreen: {paddingVertical: spacing.md},
   title: {maxWidth: 320, marginTop: spacing.md},
   message: {maxWidth: 300},
