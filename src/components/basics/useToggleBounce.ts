@@ -7,8 +7,10 @@ import {
 } from 'react-native-reanimated';
 import {motion} from '../../theme';
 
+const PEAK_SCALE = 1.2;
+
 /** The scale animation of Save and Follow. Call `startBounce` on press. */
-export function useToggleBounce(peakScale = 1.2) {
+export function useToggleBounce() {
   const scale = useSharedValue(1);
   const bounceStyle = useAnimatedStyle(() => ({
     transform: [{scale: scale.get()}],
@@ -17,7 +19,7 @@ export function useToggleBounce(peakScale = 1.2) {
   function startBounce() {
     scale.set(
       withSequence(
-        withTiming(peakScale, motion.press),
+        withTiming(PEAK_SCALE, motion.press),
         withSpring(1, motion.toggleSpring),
       ),
     );

@@ -1,4 +1,6 @@
+import type {ComponentProps} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import Animated from 'react-native-reanimated';
 import {
   colors,
   getHitSlop,
@@ -77,6 +79,8 @@ export type ButtonProps = Omit<TouchableProps, 'disabled'> & {
   trailingIcon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Animates the icons and the label inside the button's frame. */
+  contentStyle?: ComponentProps<typeof Animated.View>['style'];
 };
 
 /** `children` are rendered before the label. */
@@ -89,6 +93,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   style,
+  contentStyle,
   children,
   ...touchableProps
 }: ButtonProps) {
@@ -114,36 +119,47 @@ export function Button({
         },
         style,
       ]}>
-      {children}
-      {isLoading && <ActivityIndicator color={colors[palette.text]} />}
-      {icon && !isLoading && (
-        <Icon name={icon} size={iconSize} color={palette.text} />
-      )}
-      <AppText
-        variant={text}
-        color={palette.text}
-        align="center"
-        style={styles.label}>
-        {label}
-      </AppText>
-      {trailingIcon && (
-        <Icon name={trailingIcon} size={iconSize - 3} color={palette.text} />
-      )}
+      <Animated.View
+        style={[
+          styles.content,
+          size === 'small' && styles.smallContent,
+          contentStyle,
+        ]}>
+        {children}
+        {isLoading && <ActivityIndicator color={colors[palette.text]} />}
+        {icon && !isLoading && (
+          <Icon name={icon} size={iconSize} color={palette.text} />
+        )}
+        <AppText
+          variant={text}
+          color={palette.text}
+          align="center"
+          style={styles.label}>
+          {label}
+        </AppText>
+        {trailingIcon && (
+          <Icon name={trailingIcon} size={iconSize - 3} color={palette.text} />
+        )}
+      </Animated.View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderWidth: 1,
   },
-  small: {gap: 5, paddingHorizontal: 14},
+  small: {paddingHorizontal: 14},
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  smallContent: {gap: 5},
   primaryPressed: {
     backgroundColor: colors.accentFillPressed,
     borderColor: colors.accentFillPressed,

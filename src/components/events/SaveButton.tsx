@@ -24,9 +24,7 @@ export function SaveButton({
   style,
 }: SaveButtonProps) {
   const {isActive: isSaved, toggle} = useSaveState(event);
-  const {bounceStyle, startBounce} = useToggleBounce(
-    appearance === 'button' ? 1.06 : 1.2,
-  );
+  const {bounceStyle, startBounce} = useToggleBounce();
   const buttonProps = {
     icon: isSaved ? 'bookmark' : 'bookmark-outline',
     variant: isSaved ? 'tinted' : variant,
@@ -38,15 +36,19 @@ export function SaveButton({
     },
   } as const;
 
+  if (appearance === 'button') {
+    return (
+      <Button
+        {...buttonProps}
+        label={isSaved ? 'Saved' : 'Save'}
+        size={size}
+        style={style}
+        contentStyle={bounceStyle}
+      />
+    );
+  }
   return (
     <Animated.View style={[style, bounceStyle]}>
-      {appearance === 'button' && (
-        <Button
-          {...buttonProps}
-          label={isSaved ? 'Saved' : 'Save'}
-          size={size}
-        />
-      )}
       {appearance === 'round' && <RoundButton {...buttonProps} />}
       {appearance === 'icon' && (
         <RoundButton
