@@ -4,13 +4,13 @@ Rows are locked in the order account, DJ, claims, so that concurrent decisions d
 """
 
 from collections.abc import Iterable
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import or_, select
 
 from setlight.accounts.models import Role, User
 from setlight.accounts.service import grant_role
-from setlight.claims.models import Claim, ClaimState
+from setlight.claims.models import Claim, ClaimMethod, ClaimState
 from setlight.claims.service import ensure_claim_pending
 from setlight.claims.withheld_content import release_dj, restore_withheld_content
 from setlight.core.context import Context
@@ -20,7 +20,7 @@ from setlight.djs.models import Dj
 from setlight.moderation.action_log import record_dj_action
 from setlight.moderation.blocks import delete_blocked_follows
 from setlight.moderation.models import ActionKind
-from setlight.notifications.triggers import notify_claim_decided, notify_ownership_revoked
+from setlight.notifications.triggers import notify_claim_decided
 
 _PAGE_TAKEN_REASON = "Another claim on this page was approved."
 _ACCOUNT_HAS_PAGE_REASON = "An account can have one DJ page, and you now have one."
@@ -56,10 +56,7 @@ async def reject_claim(context: Context, moderator_id: UUID, claim_id: UUID, rea
 
 
 async def revoke_claim(context: Context, moderator_id: UUID, dj_id: UUID, reason: str) -> None:
-    """Revert the page to unclaimed and withhold its owner's content.
-
-    A page that its owner created has no claim row, and is released in the same way.
-    """
+    """Revert the page to unclaimed and withhold its owner's content."""
     dj = await context.session.scalar(select(Dj).where(Dj.id == CURRENT_DJ_ID), {"dj_id": dj_id})
     if dj is None:
         raise NotFoundError("DJ")
@@ -67,13 +64,8 @@ async def revoke_claim(context: Context, moderator_id: UUID, dj_id: UUID, reason
     if owner_id is None or not await _lock_ownership(context, owner_id, dj.id):
         raise ConflictError("This page is already unclaimed.")
     _ensure_other_claimant(moderator_id, owner_id)
-    claim = await context.session.scalar(
-        select(Claim).filter_by(dj_id=dj.id, state=ClaimState.APPROVED)
-    )
-    if claim is not None:
-        _decide_claim(context, claim, ClaimState.REVOKED, reason)
-    else:
-        notify_ownership_revoked(context, dj)
+    claim = await _get_or_create_approved_claim(context, owner_id, dj.id)
+    _decide_claim(context, claim, ClaimState.REVOKED, reason)
     await release_dj(context, dj)
     await record_dj_action(context, moderator_id, ActionKind.REVOKE_CLAIM, dj, owner_id, reason)
 
@@ -89,6 +81,16 @@ async def _lock_ownership(context: Context, owner_id: UUID, dj_id: UUID) -> bool
     await context.session.get(User, owner_id, with_for_update={"key_share": True})
     dj = await context.session.get(Dj, dj_id, with_for_update=True, populate_existing=True)
     return dj is not None and dj.claimed_by == owner_id
+
+
+async def _get_or_create_approved_claim(context: Context, owner_id: UUID, dj_id: UUID) -> Claim:
+    """The creator of a page has no claim, and needs one to read the reason of a revocation."""
+    values = {"dj_id": dj_id, "user_id": owner_id, "state": ClaimState.APPROVED}
+    claim = await context.session.scalar(select(Claim).filter_by(**values))
+    if claim is None:
+        claim = Claim(id=uuid4(), method=ClaimMethod.CREATED, created_at=context.now, **values)
+        context.session.add(claim)
+    return claim
 
 
 async def _get_decidable_claim(

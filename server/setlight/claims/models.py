@@ -11,6 +11,8 @@ from setlight.core.database import Base, PrimaryKey, define_foreign_key
 class ClaimMethod(StrEnum):
     CODE = "code"
     EVIDENCE = "evidence"
+    # The owner created the page. Such a claim is stored only to record its revocation.
+    CREATED = "created"
 
 
 class ClaimState(StrEnum):

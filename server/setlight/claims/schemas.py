@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID, uuid4
 
 from pydantic import Field
@@ -21,7 +22,7 @@ class ClaimCreate(ApiModel):
 
     id: UUID = Field(default_factory=uuid4)
     dj_id: UUID
-    method: ClaimMethod
+    method: Literal[ClaimMethod.CODE, ClaimMethod.EVIDENCE]
     evidence_url: HttpsUrl | None = None
     evidence_media_id: UUID | None = None
     note: str = Field(default="", max_length=500)

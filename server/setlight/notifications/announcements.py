@@ -107,18 +107,6 @@ async def announce_claim_decision(context: Context, claim_id: UUID) -> None:
     await deliver_notification(context, content, User.id == claim.user_id)
 
 
-async def announce_revocation(
-    context: Context, dj_id: UUID, user_id: UUID, change_id: UUID
-) -> None:
-    dj = await context.session.get(Dj, dj_id)
-    if dj is not None:
-        values = {"name": dj.name, "state": ClaimState.REVOKED}
-        content = compose_content(
-            Kind.CLAIM_REJECTED, f"revocation:{change_id}", values, dj_id=dj.id
-        )
-        await deliver_notification(context, content, User.id == user_id)
-
-
 async def announce_clip_result(context: Context, clip_id: UUID, change_id: UUID) -> None:
     clip = await context.session.get(Clip, clip_id)
     if clip is None or clip.status not in _CLIP_KINDS:

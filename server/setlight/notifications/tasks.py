@@ -8,7 +8,6 @@ TASKS: list[Task | PeriodicTask] = [
     Task("announce_event_change", announcements.announce_event_change),
     Task("announce_slot_change", announcements.announce_slot_change),
     Task("announce_claim_decision", announcements.announce_claim_decision),
-    Task("announce_revocation", announcements.announce_revocation),
     Task("announce_clip_result", announcements.announce_clip_result),
     Task("announce_source_sync", announcements.announce_source_sync),
     Task("deliver_notification_batch", fan_out.deliver_batch),

@@ -10,7 +10,6 @@ from uuid import uuid4
 from setlight.claims.models import Claim
 from setlight.clips.models import Clip
 from setlight.core.context import Context
-from setlight.djs.models import Dj
 from setlight.events.models import Event, LineupSlot
 from setlight.imports.models import LinkedSource
 from setlight.notifications.changes import EventChange, SlotChange
@@ -38,13 +37,6 @@ def notify_slot_changed(context: Context, slot: LineupSlot, change: SlotChange) 
 def notify_claim_decided(context: Context, claim: Claim) -> None:
     """Tell the claimant that `claim` was approved, rejected or revoked."""
     context.task_queue.enqueue("announce_claim_decision", claim_id=claim.id)
-
-
-def notify_ownership_revoked(context: Context, dj: Dj) -> None:
-    """Tell the current owner of `dj`, who created the page and therefore has no claim."""
-    context.task_queue.enqueue(
-        "announce_revocation", dj_id=dj.id, user_id=dj.claimed_by, change_id=uuid4()
-    )
 
 
 def notify_clip_processed(context: Context, clip: Clip) -> None:

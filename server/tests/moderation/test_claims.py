@@ -60,6 +60,7 @@ async def test_claim_is_pending_with_the_issued_code(client, dj):
     [
         ({"evidenceUrl": None}, "evidenceUrl"),
         ({"evidenceUrl": "http://social.example.com/selva"}, "evidenceUrl"),
+        ({"method": "created"}, "method"),
         ({"method": "evidence"}, "evidenceMediaId"),
         ({"method": "evidence", "evidenceMediaId": str(uuid4())}, "evidenceMediaId"),
     ],

@@ -2,10 +2,13 @@ import asyncio
 
 import pytest
 
+from setlight.claims.schemas import ClaimDetail
 from setlight.media.models import MediaKind
 from setlight.mixes.models import Mix
+from setlight.notifications.schemas import InboxItem
 from setlight.tracks.models import Track
 from tests.moderation.helpers import REASON, insert_claim, post_merge
+from tests.responses import fetch_items, fetch_model
 
 POSTED_CONTENT = {"bio": "Resident.", "clips": 1, "previews": 1, "mixes": 1}
 NO_CONTENT = {"bio": "", "clips": 0, "previews": 0, "mixes": 0}
@@ -60,6 +63,19 @@ async def test_owner_without_a_claim_is_told(withheld_rows, run_pending_tasks, m
     assert [email["Subject"] for email in mailbox.messages] == [
         "Your claim for Madra Vey was revoked"
     ]
+
+
+async def test_notification_leads_the_creator_to_the_reason(
+    withheld_rows, run_pending_tasks, sign_in, owner
+):
+    await run_pending_tasks()
+    client = await sign_in(owner)
+    [notification] = await fetch_items(client, "/notifications", InboxItem)
+
+    claim = await fetch_model(client, f"/claims/{notification.claim_id}", ClaimDetail)
+
+    assert (claim.method, claim.state) == ("created", "revoked")
+    assert claim.decision_reason == REASON["reason"]
 
 
 async def test_mix_added_during_a_revocation_does_not_stay(
