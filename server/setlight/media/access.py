@@ -1,7 +1,5 @@
 """Decides which stored files anyone may download."""
 
-import asyncio
-from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import Uuid, bindparam, exists, or_, select
@@ -9,14 +7,11 @@ from sqlalchemy import Uuid, bindparam, exists, or_, select
 from setlight.brands.models import Brand
 from setlight.clips.models import Clip
 from setlight.core.context import Context
-from setlight.core.errors import NotFoundError
 from setlight.core.json_queries import fetch_rows
 from setlight.core.prepared_queries import PreparedQuery
 from setlight.djs.models import Dj
 from setlight.events.models import Event
-from setlight.media import storage
 from setlight.media.models import Media
-from setlight.media.urls import MediaVariant
 from setlight.moderation.visibility import is_clip_live
 from setlight.tracks.models import Track
 
@@ -37,10 +32,6 @@ _IS_HIDDEN = or_(
 _SELECT_PUBLIC_MEDIA = PreparedQuery(select(Media.id).where(Media.id == _MEDIA_ID, ~_IS_HIDDEN))
 
 
-async def get_public_file_path(context: Context, media_id: UUID, variant: MediaVariant) -> Path:
-    """Raise 404 for a missing file, evidence, a clip that is not live, and removed content."""
-    path = storage.get_public_directory(context.settings, media_id) / variant
-    is_public = bool(await fetch_rows(context, _SELECT_PUBLIC_MEDIA, media_id=media_id))
-    if not is_public or not await asyncio.to_thread(path.is_file):
-        raise NotFoundError("file")
-    return path
+async def is_media_public(context: Context, media_id: UUID) -> bool:
+    """False for an unknown id, a clip that is not live, and the files of removed content."""
+    return bool(await fetch_rows(context, _SELECT_PUBLIC_MEDIA, media_id=media_id))

@@ -5,11 +5,13 @@ from fastapi.responses import FileResponse
 
 from setlight.accounts.authentication import CurrentUserId
 from setlight.core.context import RequestContext
+from setlight.core.errors import NotFoundError
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.media import service
-from setlight.media.access import get_public_file_path
+from setlight.media.access import is_media_public
 from setlight.media.models import MediaKind
 from setlight.media.multipart import OPENAPI_REQUEST_BODY, open_uploaded_file
+from setlight.media.responses import create_file_response
 from setlight.media.schemas import UploadedMedia
 from setlight.media.urls import MediaVariant, get_media_url
 
@@ -22,16 +24,7 @@ _PRIMARY_VARIANTS = {
     MediaKind.CLIP: MediaVariant.VIDEO,
     MediaKind.TRACK: MediaVariant.AUDIO,
 }
-_CONTENT_TYPES = {
-    MediaVariant.FULL: "image/jpeg",
-    MediaVariant.THUMB: "image/jpeg",
-    MediaVariant.VIDEO: "video/mp4",
-    MediaVariant.AUDIO: "audio/mp4",
-}
-_FILE_HEADERS = {
-    "Cache-Control": "public, max-age=31536000, immutable",
-    "X-Content-Type-Options": "nosniff",
-}
+_CACHE_CONTROL = "public, max-age=31536000, immutable"
 _FILE_PATH = "/media/{media_id:uuid}/{variant}"
 
 router = APIRouter(tags=["media"])
@@ -62,5 +55,6 @@ async def upload_media(
 async def get_media_file(
     context: RequestContext, media_id: UUID, variant: MediaVariant
 ) -> FileResponse:
-    path = await get_public_file_path(context, media_id, variant)
-    return FileResponse(path, media_type=_CONTENT_TYPES[variant], headers=_FILE_HEADERS)
+    if not await is_media_public(context, media_id):
+        raise NotFoundError("file")
+    return await create_file_response(context.settings, media_id, variant, _CACHE_CONTROL)

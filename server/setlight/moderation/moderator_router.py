@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Response
 
-from setlight.accounts.authentication import CurrentUserId, get_current_moderator
+from setlight.accounts.authentication import BearerToken, CurrentUserId, get_current_moderator
 from setlight.claims import decisions
 from setlight.core.context import RequestContext
 from setlight.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
@@ -115,9 +115,12 @@ async def dismiss_duplicate(
     await service.dismiss_duplicate(context, moderator_id, pair_id)
 
 
-@router.get(_CONTENT_PATH, response_model=ContentReview)
-async def get_content_review(context: RequestContext, content: PathContent) -> Response:
-    return await reviews.fetch_content_review(context, content)
+@router.get(_CONTENT_PATH)
+async def get_content_review(
+    context: RequestContext, moderator_id: CurrentUserId, token: BearerToken, content: PathContent
+) -> ContentReview:
+    """The media addresses also show removed content. They last up to two hours."""
+    return await reviews.fetch_content_review(context, moderator_id, token, content)
 
 
 @router.post(f"{_CONTENT_PATH}/dismiss-reports", status_code=204)

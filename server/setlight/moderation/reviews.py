@@ -2,9 +2,10 @@
 
 import asyncio
 from base64 import b64encode
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import and_, case, func, select
+from sqlalchemy import and_, func, select
 from sqlalchemy.orm import aliased
 
 from setlight.accounts.models import User
@@ -18,6 +19,7 @@ from setlight.core.json_queries import (
     RawJsonResponse,
     aggregate_json_array,
     build_json_object,
+    execute_query,
     fetch_json_object,
     serialize_json,
 )
@@ -29,7 +31,9 @@ from setlight.media.models import Media
 from setlight.media.service import get_media_path
 from setlight.media.urls import MediaVariant, build_media_url
 from setlight.moderation.content import CONTENT, Content
+from setlight.moderation.media_links import sign_media_url
 from setlight.moderation.models import DuplicatePair, ModerationAction, Report
+from setlight.moderation.schemas import ContentReview
 from setlight.moderation.visibility import is_event_public, is_slot_confirmed
 
 _LATEST_REPORT_COUNT = 20
@@ -62,11 +66,6 @@ def _build_claim_review() -> Expression:
     )
 
 
-def _build_content_url(media_id: Expression, variant: MediaVariant) -> Expression:
-    """NULL for removed content, whose files are not served."""
-    return build_media_url(case((~CONTENT.c.is_removed, media_id)), variant)
-
-
 def _build_content_review() -> Expression:
     is_open_report = and_(Report.target_id == CONTENT.c.target_id, Report.resolved_at.is_(None))
     latest = (
@@ -85,8 +84,8 @@ def _build_content_review() -> Expression:
         targetId=CONTENT.c.target_id,
         name=CONTENT.c.name,
         text=CONTENT.c.text,
-        imageUrl=_build_content_url(CONTENT.c.image_media_id, MediaVariant.FULL),
-        videoUrl=_build_content_url(CONTENT.c.video_media_id, MediaVariant.VIDEO),
+        imageUrl=build_media_url(CONTENT.c.image_media_id, MediaVariant.FULL),
+        videoUrl=build_media_url(CONTENT.c.video_media_id, MediaVariant.VIDEO),
         isRemoved=CONTENT.c.is_removed,
         owner=_select_account(CONTENT.c.owner_id),
         reportCount=select(func.count()).where(is_open_report).scalar_subquery(),
@@ -155,11 +154,22 @@ async def read_evidence_data_url(context: Context, claim_id: UUID) -> str:
     return f"data:image/jpeg;base64,{b64encode(await asyncio.to_thread(path.read_bytes)).decode()}"
 
 
-async def fetch_content_review(context: Context, content: Content) -> RawJsonResponse:
-    statement = select(serialize_json(CONTENT_REVIEW)).where(
-        CONTENT.c.target_type == content.target_type, CONTENT.c.target_id == content.target_id
-    )
-    return await fetch_json_object(context, statement, content.target_type)
+async def fetch_content_review(
+    context: Context, moderator_id: UUID, session_token: str, content: Content
+) -> ContentReview:
+    """Unlike the queue's, these media addresses are signed, so they also show removed content."""
+    statement = select(
+        serialize_json(CONTENT_REVIEW), CONTENT.c.image_media_id, CONTENT.c.video_media_id
+    ).where(CONTENT.c.target_type == content.target_type, CONTENT.c.target_id == content.target_id)
+    row = (await execute_query(context, statement)).first()
+    if row is None:
+        raise NotFoundError(content.target_type)
+    review_json, image_media_id, video_media_id = row
+    sign_url = partial(sign_media_url, context, moderator_id, session_token)
+    review = ContentReview.model_validate_json(review_json)
+    review.image_url = sign_url(image_media_id, MediaVariant.FULL)
+    review.video_url = sign_url(video_media_id, MediaVariant.VIDEO)
+    return review
 
 
 async def fetch_action_page(context: Context, cursor: str | None, limit: int) -> RawJsonResponse:

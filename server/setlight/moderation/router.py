@@ -1,15 +1,21 @@
-"""Reports and blocks, which every account can use."""
+"""The routes that do not need a moderator's bearer token."""
 
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Query, Response
+from fastapi.responses import FileResponse
 
 from setlight.accounts.authentication import CurrentUserId
 from setlight.core.context import RequestContext
+from setlight.core.errors import NotFoundError
 from setlight.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from setlight.core.schemas import Page
+from setlight.media.responses import create_file_response
+from setlight.media.urls import MediaVariant
 from setlight.moderation import blocks, reports
 from setlight.moderation.content import get_public_content
+from setlight.moderation.media_links import MediaSignature, is_signature_valid
 from setlight.moderation.models import ReportTargetType
 from setlight.moderation.moderator_router import router as moderator_router
 from setlight.moderation.schemas import BlockedAccount, ContentReference, ReportCreate
@@ -56,3 +62,15 @@ async def unblock_owner(
 @router.delete("/blocks/{block_id:uuid}", status_code=204)
 async def delete_block(context: RequestContext, user_id: CurrentUserId, block_id: UUID) -> None:
     await blocks.delete_block(context, user_id, block_id)
+
+
+@router.get("/moderation/media/{media_id:uuid}/{variant}", include_in_schema=False)
+async def get_signed_media_file(
+    context: RequestContext,
+    media_id: UUID,
+    variant: MediaVariant,
+    signature: Annotated[MediaSignature, Query()],
+) -> FileResponse:
+    if not await is_signature_valid(context, media_id, signature):
+        raise NotFoundError("file")
+    return await create_file_response(context.settings, media_id, variant, "no-store")

@@ -67,6 +67,7 @@ ROUTES = [
     Route(PUBLIC, "GET /.well-known/apple-app-site-association"),
     Route(PUBLIC, "GET /.well-known/assetlinks.json"),
     Route(PUBLIC, "GET /calendar/events/{event_id}.ics"),
+    Route(PUBLIC, "GET /moderation/media/{media_id}/{variant}"),
     Route(PUBLIC, "GET /delete-account"),
     Route(PUBLIC, "POST /delete-account"),
     Route(PUBLIC, "POST /delete-account/confirm"),
