@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 import structlog
 from limits import RateLimitItemPerHour
+from limits.aio.strategies import RateLimiter
 from redis.exceptions import RedisError
 
 from setlight.core.context import Context
@@ -25,20 +26,24 @@ class RateLimit:
 async def enforce_rate_limit(context: Context, limit: RateLimit, key: object) -> None:
     """Count one use by `key` (an account id or an address) and raise 429 past `limit`.
 
-    Requests are allowed during a Redis outage, which must not stop sign-in or publishing.
+    During a Redis outage each process counts in its own memory, so that the limits still hold
+    and sign-in and publishing still work.
     """
-    if context.resources.redis_breaker.is_open:
-        return
-    limiter = context.resources.rate_limiter
+    resources = context.resources
+    if not resources.redis_breaker.is_open:
+        try:
+            return await _count_use(resources.rate_limiter, limit, str(key))
+        except RedisError as error:
+            resources.redis_breaker.record_failure()
+            logger.warning("rate_limit_unavailable", error=str(error))
+    return await _count_use(resources.fallback_rate_limiter, limit, str(key))
+
+
+async def _count_use(limiter: RateLimiter, limit: RateLimit, key: str) -> None:
     item = RateLimitItemPerHour(limit.max_per_hour)
-    try:
-        if await limiter.hit(item, limit.plural_name, str(key)):
-            return
-        window = await limiter.get_window_stats(item, limit.plural_name, str(key))
-    except RedisError as error:
-        context.resources.redis_breaker.record_failure()
-        logger.warning("rate_limit_unavailable", error=str(error))
+    if await limiter.hit(item, limit.plural_name, key):
         return
+    window = await limiter.get_window_stats(item, limit.plural_name, key)
     raise ApiError(
         429,
         "rate_limited",

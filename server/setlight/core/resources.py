@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Any
 
-from limits.aio.storage import RedisStorage
+from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
 from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -30,6 +30,7 @@ class Resources:
     redis: Redis
     redis_breaker: CircuitBreaker
     rate_limiter: FixedWindowRateLimiter
+    fallback_rate_limiter: FixedWindowRateLimiter
     task_publisher: TaskPublisher
 
 
@@ -66,6 +67,7 @@ async def open_resources(
             redis=redis,
             redis_breaker=redis_breaker,
             rate_limiter=FixedWindowRateLimiter(rate_limit_storage),
+            fallback_rate_limiter=FixedWindowRateLimiter(MemoryStorage()),
             task_publisher=TaskPublisher(celery, redis_breaker),
         )
     finally:

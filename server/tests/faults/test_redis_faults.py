@@ -1,12 +1,13 @@
 import pytest
 
+from setlight.accounts.email_verification import EMAILS_PER_RECIPIENT
 from setlight.notifications.models import Notification
 from tests.faults.processes import wait_until
 
 
 @pytest.fixture(autouse=True)
 async def wait_for_recovery(anonymous_client):
-    """The API skips rate limits for a moment after an outage, which must not affect other tests."""
+    """The API avoids Redis for a moment after an outage, which must not affect other tests."""
     yield
 
     async def is_redis_available():
@@ -34,6 +35,24 @@ async def test_clip_uploaded_without_redis_goes_live(
     await wait_for_tasks()
 
     assert await list_clip_statuses() == ["live"]
+
+
+async def test_sign_in_works_without_redis(stack, anonymous_client, user):
+    async with stack.stop_redis():
+        await anonymous_client.post("/auth/email", json={"email": user.email})
+        body = {"email": user.email, "code": stack.mailbox.get_last_code()}
+        response = await anonymous_client.post("/auth/code", json=body)
+
+    assert response.json()["user"]["id"] == str(user.id)
+
+
+async def test_sign_in_emails_stay_rate_limited_without_redis(stack, anonymous_client, user):
+    async with stack.stop_redis():
+        for _ in range(EMAILS_PER_RECIPIENT.max_per_hour + 1):
+            response = await anonymous_client.post("/auth/email", json={"email": user.email})
+
+    assert response.status_code == 429
+    assert len(stack.list_emails(user.email)) == EMAILS_PER_RECIPIENT.max_per_hour
 
 
 async def test_health_check_reports_a_stalled_redis(stack, anonymous_client):
