@@ -1,6 +1,6 @@
 """The rows of the city picker."""
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select, union
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, true, union
 
 from setlight.cities.models import LARGE_CITY_POPULATION, City, CityName
 from setlight.core.context import Context
@@ -23,7 +23,8 @@ _MAX_CITY_COUNT = 20
 _UPCOMING_EVENTS = select(Event).where(
     Event.city_id == City.id, is_event_listed(), is_event_upcoming()
 )
-_EVENT_COUNT = _UPCOMING_EVENTS.with_only_columns(func.count()).scalar_subquery()
+_UPCOMING_TOTALS = _UPCOMING_EVENTS.with_only_columns(func.count().label("event_count")).lateral()
+_EVENT_COUNT = _UPCOMING_TOTALS.c.event_count
 _NEXT_FLYER_ID = (
     _UPCOMING_EVENTS.with_only_columns(Event.flyer_media_id)
     .where(Event.flyer_media_id.is_not(None))
@@ -46,6 +47,7 @@ def _select_listings(condition: ColumnElement[bool], *leading_rank: Expression) 
     )
     return (
         select(serialize_json(listing))
+        .join_from(City, _UPCOMING_TOTALS, true())
         .where(condition)
         .order_by(*leading_rank, _EVENT_COUNT.desc(), City.population.desc())
         .limit(ROW_LIMIT)

@@ -44,7 +44,15 @@ class Event(Base):
         ),
         UniqueConstraint("id", "ends_at"),
         # No index on `starts_at` alone covers all events: the planner would prefer it to these two.
-        Index("ix_event_city_start", "city_id", "starts_at", "id", postgresql_where=_IS_PUBLISHED),
+        Index(
+            "ix_event_city_start",
+            "city_id",
+            "starts_at",
+            "id",
+            # With these, the city picker counts upcoming events without reading their rows.
+            postgresql_include=["ends_at", "removed_at"],
+            postgresql_where=_IS_PUBLISHED,
+        ),
         Index("ix_event_city_night", "city_id", "night_date", postgresql_where=_IS_PUBLISHED),
         Index("ix_event_unarchived_start", "starts_at", "id", postgresql_where=_IS_NOT_ARCHIVED),
         define_trigram_index("event", "search_name", postgresql_where=_IS_NOT_ARCHIVED),
