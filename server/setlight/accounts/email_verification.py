@@ -11,7 +11,7 @@ from setlight.core.context import Context
 from setlight.core.errors import ApiError, ServiceUnavailableError
 from setlight.core.mail import MailDeliveryError, send_email
 from setlight.core.rate_limits import RateLimit, enforce_rate_limit
-from setlight.core.templates import render_template
+from setlight.core.templates import render_email
 from setlight.core.tokens import generate_token, hash_token
 
 LIFETIME_MINUTES = 15
@@ -51,11 +51,8 @@ async def send_verification_email(
     context: Context, email: str, subject: str, template_stem: str, **values: object
 ) -> None:
     """Send the `.txt` and `.html` templates of `template_stem`, or raise 503."""
-    text, html = (
-        render_template(
-            context.settings, template_stem + suffix, lifetime_minutes=LIFETIME_MINUTES, **values
-        )
-        for suffix in (".txt", ".html")
+    text, html = render_email(
+        context.settings, template_stem, lifetime_minutes=LIFETIME_MINUTES, **values
     )
     try:
         await send_email(context.settings, email, subject, text, html)

@@ -4,8 +4,9 @@ import asyncio
 from collections.abc import Mapping
 from email.message import EmailMessage
 from email.policy import SMTP
-from email.utils import formatdate, make_msgid, parseaddr
+from email.utils import formatdate, parseaddr
 from urllib.parse import urlsplit
+from uuid import UUID, uuid4
 
 import aiosmtplib
 
@@ -30,8 +31,12 @@ async def send_email(
     text: str,
     html: str,
     headers: Mapping[str, str] | None = None,
+    message_id: UUID | None = None,
 ) -> None:
-    """Send one multipart message to `to`, or raise `MailDeliveryError`."""
+    """Send one multipart message to `to`, or raise `MailDeliveryError`.
+
+    A task passes the same `message_id` in every attempt, so that a mailbox can discard a repeat.
+    """
     message = EmailMessage()
     message.set_content(text, cte="quoted-printable")
     message.add_alternative(html, subtype="html", cte="quoted-printable")
@@ -40,7 +45,10 @@ async def send_email(
     # A subject can contain users' text, and a header value cannot contain a line break.
     message["Subject"] = " ".join(subject.split())
     message["Date"] = formatdate(usegmt=True)
-    message["Message-ID"] = make_msgid(domain=urlsplit(settings.public_base_url).hostname)
+    host_name = urlsplit(settings.public_base_url).hostname
+    message["Message-ID"] = f"<{message_id or uuid4()}@{host_name}>"
+        f"<{message_id or uuid4()}@{urlsplit(settings.public_base_url).hostname}>"
+    )
     for name, value in (headers or {}).items():
         message[name] = value
 

@@ -21,13 +21,11 @@ _environment = Environment(
 )
 
 
-def render_template(settings: Settings, template_name: str, /, **values: object) -> str:
-    """Render `template_name` with `values`, `base_url` and `support_email`.
-
-    Values are escaped in `.html` templates and left unchanged in `.txt` templates.
-    """
-    return _environment.get_template(template_name).render(
-        base_url=settings.public_base_url, support_email=settings.support_email, **values
+def render_email(settings: Settings, template_stem: str, /, **values: object) -> tuple[str, str]:
+    """Return the rendered `.txt` and `.html` templates of `template_stem`."""
+    return (
+        _render_template(settings, f"{template_stem}.txt", **values),
+        _render_template(settings, f"{template_stem}.html", **values),
     )
 
 
@@ -35,5 +33,12 @@ def render_page(
     settings: Settings, template_name: str, /, status_code: int = 200, **values: object
 ) -> HTMLResponse:
     """Return the rendered `template_name` as an HTML response with `PAGE_HEADERS`."""
-    html = render_template(settings, template_name, **values)
+    html = _render_template(settings, template_name, **values)
     return HTMLResponse(html, status_code, PAGE_HEADERS)
+
+
+def _render_template(settings: Settings, template_name: str, /, **values: object) -> str:
+    """Values are escaped in `.html` templates and left unchanged in `.txt` templates."""
+    return _environment.get_template(template_name).render(
+        base_url=settings.public_base_url, support_email=settings.support_email, **values
+    )

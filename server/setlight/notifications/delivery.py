@@ -14,6 +14,7 @@ from setlight.core.context import Context
 from setlight.notifications.models import Notification
 from setlight.notifications.models import NotificationKind as Kind
 from setlight.notifications.models import NotificationPreferences as Preferences
+from setlight.notifications.preferences import create_missing_preferences
 from setlight.notifications.push_gateway import PushMessage, PushNotification, Topic
 from setlight.notifications.wording import NotificationContent
 
@@ -84,7 +85,9 @@ async def deliver_notification(
     for user_id, notification_id in notification_ids.items():
         notification = _build_push_notification(notification_id, content)
         messages[user_id] = PushMessage(topic=policy.topic, notification=notification)
-        if policy.is_emailed:
+    if policy.is_emailed:
+        await create_missing_preferences(context, notification_ids)
+        for notification_id in notification_ids.values():
             context.task_queue.enqueue("send_notification_email", notification_id=notification_id)
     # A lost push loses nothing: the app refetches whenever its socket reconnects.
     context.run_after_commit(lambda: context.dependencies.push_gateway.send_batch(messages))

@@ -14,7 +14,7 @@ from setlight.moderation.visibility import is_event_listed
 from setlight.notifications.emails import create_email_item, send_list_email
 from setlight.notifications.inbox import IS_VISIBLE
 from setlight.notifications.models import Notification
-from setlight.notifications.preferences import EmailList
+from setlight.notifications.preferences import EmailList, create_missing_preferences
 
 # Local time in the user's home city.
 DIGEST_TIME = timedelta(hours=10)
@@ -45,6 +45,7 @@ async def enqueue_due_digests(context: Context) -> None:
     notification_ids = defaultdict(list)
     for user_id, notification_id in rows:
         notification_ids[user_id].append(notification_id)
+    await create_missing_preferences(context, notification_ids)
     for user_id, ids in notification_ids.items():
         context.task_queue.enqueue("send_digest_email", user_id=user_id, notification_ids=ids)
     if len(user_ids) == USER_BATCH_SIZE:
@@ -75,6 +76,8 @@ async def send_digest_email(context: Context, user_id: UUID, notification_ids: l
         context,
         user_id,
         EmailList.DIGEST,
+        # A notification is in one digest, and has no email of its own.
+        message_id=notification_ids[0],
         subject=title,
         title=title,
         items=items,

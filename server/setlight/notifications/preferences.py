@@ -1,5 +1,6 @@
 """Each user's notification and email switches."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
@@ -31,10 +32,17 @@ async def update_settings(
 
 
 async def get_or_create_preferences(context: Context, user_id: UUID) -> NotificationPreferences:
-    await context.session.execute(
-        insert(NotificationPreferences).values(user_id=user_id).on_conflict_do_nothing()
-    )
+    await create_missing_preferences(context, [user_id])
     return await context.session.get_one(NotificationPreferences, user_id)
+
+
+async def create_missing_preferences(context: Context, user_ids: Iterable[UUID]) -> None:
+    """Store unsubscribe tokens ahead of the email tasks, which can send and then roll back."""
+    # Concurrent tasks lock rows in the same order and cannot deadlock.
+    if rows := [{"user_id": user_id} for user_id in sorted(user_ids)]:
+        await context.session.execute(
+            insert(NotificationPreferences).on_conflict_do_nothing(), rows
+        )
 
 
 async def find_preferences_by_token(context: Context, token: str) -> NotificationPreferences | None:

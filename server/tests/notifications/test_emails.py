@@ -79,6 +79,45 @@ async def test_failed_delivery_is_retried_without_a_second_notification(
     assert len(await read_inbox(user)) == 1
 
 
+@pytest.mark.parametrize("header_name", ["Message-ID", "List-Unsubscribe"])
+async def test_repeated_update_keeps_its_header(
+    saved_event, deliver, run_pending_tasks, mailbox, header_name
+):
+    mailbox.reply = "451 Try again later"
+    with pytest.raises(MailDeliveryError):
+        await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    mailbox.reply = "250 OK"
+
+    await run_pending_tasks()
+
+    first_email, second_email = mailbox.messages
+    assert first_email[header_name] == second_email[header_name]
+
+
+@pytest.mark.parametrize("header_name", ["Message-ID", "List-Unsubscribe"])
+async def test_repeated_digest_keeps_its_header(
+    announced_events, send_digests, run_pending_tasks, mailbox, header_name
+):
+    mailbox.reply = "451 Try again later"
+    with pytest.raises(MailDeliveryError):
+        await send_digests(DIGEST_TIME)
+    mailbox.reply = "250 OK"
+
+    await run_pending_tasks()
+
+    first_email, second_email = mailbox.messages
+    assert first_email[header_name] == second_email[header_name]
+
+
+async def test_each_recipient_gets_another_message_id(factory, saved_event, deliver, mailbox):
+    await factory.create_save(await factory.create_user(), saved_event)
+
+    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+
+    first_email, second_email = mailbox.messages
+    assert first_email["Message-ID"] != second_email["Message-ID"]
+
+
 async def test_opening_the_unsubscribe_link_changes_nothing(
     anonymous_client, client, unsubscribe_url
 ):
