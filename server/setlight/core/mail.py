@@ -47,8 +47,6 @@ async def send_email(
     message["Date"] = formatdate(usegmt=True)
     host_name = urlsplit(settings.public_base_url).hostname
     message["Message-ID"] = f"<{message_id or uuid4()}@{host_name}>"
-        f"<{message_id or uuid4()}@{urlsplit(settings.public_base_url).hostname}>"
-    )
     for name, value in (headers or {}).items():
         message[name] = value
 
