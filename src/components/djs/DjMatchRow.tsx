@@ -10,7 +10,7 @@ export const DJ_MATCH_DIVIDER_INSET = 70;
 
 const SHOWN_GENRE_COUNT = 2;
 
-/** The genres and the last event, which tell two DJs with one name apart. */
+/** The genres and the last event, which distinguish DJs with the same name. */
 export function describeDjMatch({genreNames, lastEvent}: DjMatch): string {
   const lines = [
     genreNames.slice(0, SHOWN_GENRE_COUNT).join(', '),
@@ -24,7 +24,10 @@ export function describeDjMatch({genreNames, lastEvent}: DjMatch): string {
   return lines.filter(Boolean).join('\n');
 }
 
-type DjMatchRowProps = Partial<ListRowProps> & {dj: DjMatch};
+type DjMatchRowProps = Pick<
+  ListRowProps,
+  'onPress' | 'accessory' | 'trailing'
+> & {dj: DjMatch};
 
 export function DjMatchRow({dj, ...rowProps}: DjMatchRowProps) {
   return (

@@ -10,6 +10,7 @@ import {IconTile} from '../basics/IconTile';
 import {Button} from '../controls/Button';
 import {Skeleton, SkeletonGroup} from '../feedback/Skeleton';
 import {showToast} from '../feedback/toast';
+import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {ListGroup} from '../lists/ListGroup';
 import {ListRow} from '../lists/ListRow';
 import {getSourceName, getSourceStatus} from './sourceStatus';
@@ -44,6 +45,7 @@ function SourceRow({source}: {source: LinkedSource}) {
   const sync = useSyncSource(source.id);
   const {icon, tone, summary} = getSourceStatus(source, useNow());
   const name = getSourceName(source);
+  const isNarrow = useIsNarrowLayout();
   const canRetry =
     tone === 'danger' && source.url !== null && !source.isUnsupported;
 
@@ -60,7 +62,8 @@ function SourceRow({source}: {source: LinkedSource}) {
       subtitleColor={tones[tone].text}
       leading={<IconTile icon={icon} tone={tone} size={ICON_SIZE} />}
       trailing={
-        canRetry && (
+        canRetry &&
+        !isNarrow && (
           <Button
             label="Retry"
             accessibilityLabel={`Retry ${name}`}

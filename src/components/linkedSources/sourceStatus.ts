@@ -9,7 +9,7 @@ import {
 import {formatUrl} from '../../utils/urls';
 import type {IconName} from '../basics/Icon';
 
-export interface SourceStatus {
+interface SourceStatus {
   icon: IconName;
   tone: Tone;
   summary: string;

@@ -25,6 +25,7 @@ import {toLocalDate, type LocalDate} from '../../utils/wallClock';
 import {AppText} from '../basics/AppText';
 import {Chip} from '../controls/Chip';
 import {Field} from '../forms/Field';
+import {EqualColumns} from '../layout/EqualColumns';
 import {ListGroup} from '../lists/ListGroup';
 import {ListRow} from '../lists/ListRow';
 import {Sheet} from '../sheets/Sheet';
@@ -91,22 +92,20 @@ export function ScheduleFields({
           ))}
         </View>
       </Field>
-      <View style={styles.times}>
+      <EqualColumns>
         <TimeField
           label="Starts"
           value={value.startTime}
           error={errors.startTime}
           onChange={startTime => onChange({...value, startTime})}
-          style={styles.time}
         />
         <TimeField
           label="Ends"
           value={value.endTime}
           error={errors.endTime}
           onChange={endTime => onChange({...value, endTime})}
-          style={styles.time}
         />
-      </View>
+      </EqualColumns>
       {interval && (
         <AppText variant="caption" color="textSecondary">
           {describeInterval(interval, timeZone, cityName)}
@@ -156,6 +155,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: spacing.xs,
   },
-  times: {flexDirection: 'row', gap: spacing.buttonGap},
-  time: {flex: 1},
 });

@@ -55,7 +55,8 @@ export function ImageUploadField({
     onChangeRef.current = onChange;
   }, [onChange]);
 
-  const sendImage = () => upload.submit(media => onChangeRef.current(media));
+  const sendImage = () =>
+    upload.submitFile(media => onChangeRef.current(media));
 
   async function chooseImage() {
     if (await upload.selectFile(() => mediaPicker.pickImage())) {

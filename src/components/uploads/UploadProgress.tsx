@@ -27,7 +27,7 @@ export function UploadProgress({upload}: {upload: FileUpload}) {
           label="Cancel"
           accessibilityLabel="Cancel upload"
           isDisabled={phase === 'finishing'}
-          onPress={upload.cancel}
+          onPress={upload.cancelTransfer}
         />
       </View>
       <ProgressBar progress={progress} accessibilityLabel="Upload progress" />

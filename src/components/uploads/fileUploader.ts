@@ -17,7 +17,7 @@ export interface PendingUpload {
   media: UploadedMedia | null;
 }
 
-export interface Transfer {
+interface Transfer {
   phase: 'idle' | 'preparing' | 'compressing' | 'uploading' | 'finishing';
   /** The completed fraction of the phase, from 0 to 1. */
   progress: number;
@@ -35,6 +35,12 @@ const IDLE_TRANSFER: Transfer = {
 
 /** A retry cannot succeed with this file. `message` is written for the user. */
 export class UnusableFileError extends Error {}
+
+/** Phones can stop the encoder in the background, so a retry can succeed. */
+class CompressionError extends Error {
+  message =
+    'We couldn’t compress this video. Keep Setlight open while you retry, or choose another.';
+}
 
 export type FileUploader = ReturnType<typeof createFileUploader>;
 
@@ -57,11 +63,19 @@ export function createFileUploader(
     transferStore.setState({...IDLE_TRANSFER, phase, progress});
   }
 
+  function reportError(error: unknown) {
+    if (error instanceof Error) {
+      crashReporter.recordError(error);
+    }
+  }
+
   function setError(error: unknown, canRetry: boolean) {
     const isExpected =
-      error instanceof UnusableFileError || error instanceof ApiError;
-    if (!isExpected && error instanceof Error) {
-      crashReporter.recordError(error);
+      error instanceof UnusableFileError ||
+      error instanceof CompressionError ||
+      error instanceof ApiError;
+    if (!isExpected) {
+      reportError(error);
     }
     transferStore.setState({
       ...IDLE_TRANSFER,
@@ -130,8 +144,11 @@ export function createFileUploader(
       if (signal.aborted) {
         throw error;
       }
-      // The server transcodes formats that the device's encoder rejects.
-      crashReporter.recordError(error as Error);
+      reportError(error);
+      // The server transcodes an original that is within the size limit.
+      if (getFileSizeError(kind, video.sizeBytes)) {
+        throw new CompressionError();
+      }
     }
     await storePending({file, needsCompression: false, media: null});
     return file;
@@ -180,7 +197,7 @@ export function createFileUploader(
    * Uploads the kept file unless the server has it, then passes the result to
    * `attachMedia`. The file is deleted only once that has succeeded.
    */
-  async function submit(
+  async function submitFile(
     attachMedia: (media: UploadedMedia) => unknown,
   ): Promise<boolean> {
     const pending = getPending();
@@ -211,15 +228,29 @@ export function createFileUploader(
   }
 
   /** Stops the compression or the upload and keeps the file. */
-  function cancel() {
+  function cancelTransfer() {
     abortController.abort();
   }
 
   async function discardFile() {
-    cancel();
+    cancelTransfer();
     await storePending(undefined);
     setPhase('idle');
   }
 
-  return {transferStore, selectFile, submit, cancel, discardFile};
+  /** Clears an error that concerns the file, and keeps one of the transfer. */
+  function clearFileError() {
+    if (!isBusy() && !transferStore.getState().canRetry) {
+      setPhase('idle');
+    }
+  }
+
+  return {
+    transferStore,
+    selectFile,
+    submitFile,
+    cancelTransfer,
+    discardFile,
+    clearFileError,
+  };
 }

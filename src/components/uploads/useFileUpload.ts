@@ -43,5 +43,7 @@ export function useFileUpload(kind: MediaKind, name: string) {
     /** The file that has been chosen and not yet submitted. */
     file: pending?.file ?? null,
     isBusy: transfer.phase !== 'idle',
+    /** Why the last file was rejected. A retry cannot resolve this error. */
+    fileError: transfer.canRetry ? null : transfer.errorMessage,
   };
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 
 import {getErrorMessage} from '../../api/apiError';
@@ -14,6 +14,7 @@ import {Button} from '../controls/Button';
 import {Banner} from '../feedback/Banner';
 import {Field} from '../forms/Field';
 import {TextField} from '../forms/TextField';
+import {EqualColumns} from '../layout/EqualColumns';
 import {ListGroup} from '../lists/ListGroup';
 import {ListRow} from '../lists/ListRow';
 import {Sheet} from '../sheets/Sheet';
@@ -147,7 +148,7 @@ export function NewVenueForm({
       {requestError && (
         <Banner tone="danger" title={getErrorMessage(requestError)} />
       )}
-      <View style={styles.buttons}>
+      <EqualColumns>
         <Button
           label="Cancel"
           variant="neutral"
@@ -162,7 +163,7 @@ export function NewVenueForm({
           onPress={submitVenue}
           style={styles.submitButton}
         />
-      </View>
+      </EqualColumns>
       <Sheet
         title="City"
         isOpen={isCitySheetOpen}
@@ -183,6 +184,5 @@ export function NewVenueForm({
 
 const styles = StyleSheet.create({
   form: {gap: spacing.lg, padding: spacing.md},
-  buttons: {flexDirection: 'row', gap: spacing.buttonGap},
-  submitButton: {flex: 1},
+  submitButton: {paddingHorizontal: spacing.sm},
 });

@@ -58,7 +58,7 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
   function renderVenues(venues: VenueDetail[]) {
     if (venues.length === 0) {
       return (
-        <AppText color="textSecondary" style={styles.spaced}>
+        <AppText color="textSecondary" style={styles.results}>
           {query
             ? `No venue called “${query}” yet.`
             : 'Search by name, or add the venue.'}
@@ -66,7 +66,7 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
       );
     }
     return (
-      <ListGroup dividerInset={VENUE_ROW_DIVIDER_INSET} style={styles.spaced}>
+      <ListGroup dividerInset={VENUE_ROW_DIVIDER_INSET} style={styles.results}>
         {(query ? venues : venues.slice(0, SUGGESTION_COUNT)).map(venue => (
           <VenueRow
             key={venue.id}
@@ -137,6 +137,6 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  spaced: {marginTop: spacing.xs},
+  results: {marginTop: spacing.xs},
   addButton: {alignSelf: 'flex-start', marginVertical: spacing.sm},
 });

@@ -20,7 +20,7 @@ export function DeletionSheet({
   onClose,
   ...sheetProps
 }: DeletionSheetProps) {
-  function close() {
+  function closeSheet() {
     mutation.reset();
     onClose();
   }
@@ -33,9 +33,9 @@ export function DeletionSheet({
       isLoading={mutation.isPending}
       error={mutation.error ? getErrorMessage(mutation.error) : undefined}
       onConfirm={() =>
-        targetId && mutation.mutate(targetId, {onSuccess: close})
+        targetId && mutation.mutate(targetId, {onSuccess: closeSheet})
       }
-      onClose={close}
+      onClose={closeSheet}
     />
   );
 }

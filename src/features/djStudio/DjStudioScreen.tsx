@@ -11,6 +11,7 @@ import {
   StackHeader,
 } from '../../components';
 import {radii, spacing} from '../../theme';
+import {OwnClipRowSkeleton} from './clips/OwnClipRow';
 import {StudioHome} from './home/StudioHome';
 import {DjSetup} from './setup/DjSetup';
 
@@ -51,16 +52,7 @@ function StudioSkeleton() {
         <Skeleton height={44} radius={14} style={styles.cell} />
       </View>
       <Skeleton width="30%" height={22} />
-      <View style={styles.row}>
-        {[0, 1, 2].map(index => (
-          <Skeleton
-            key={index}
-            height={146}
-            radius={radii.tile}
-            style={styles.cell}
-          />
-        ))}
-      </View>
+      <OwnClipRowSkeleton />
       <Skeleton width="45%" height={22} />
       <Skeleton height={124} radius={radii.card} />
     </SkeletonGroup>

@@ -39,7 +39,7 @@ export function DraftFormScreen({
           isDisabled={hasUnsentImage}
           isLoading={editor.isSubmitting}
           errorMessage={editor.errorMessage}
-          onPress={editor.submit}
+          onPress={editor.submitForm}
         />
       }>
       {children}

@@ -10,7 +10,7 @@ type FileChooserProps = {
   onPress: () => void;
 };
 
-/** The empty slot of a form's file, which opens the picker. */
+/** Opens the picker of a form that has no file yet. */
 export function FileChooser({
   icon,
   label,

@@ -25,14 +25,14 @@ export function useDraftForm<Values extends FieldValues, Output>(
   const {form, hasDraft, discardDraft} = usePersistedForm(options);
   const [isSaved, setIsSaved] = useState(false);
 
-  // The discard question must be unmounted before the screen is removed.
+  // `usePreventRemove` must see the discarded draft before the screen is removed.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
     }
   }, [isSaved, navigation]);
 
-  const submit = form.handleSubmit(async output => {
+  const submitForm = form.handleSubmit(async output => {
     try {
       await options.save(output);
       discardDraft();
@@ -45,7 +45,7 @@ export function useDraftForm<Values extends FieldValues, Output>(
 
   return {
     form,
-    submit: () => submit(),
+    submitForm: () => submitForm(),
     isSubmitting: form.formState.isSubmitting,
     errorMessage: form.formState.errors.root?.server?.message,
     hasUnsavedChanges: hasDraft,

@@ -6,6 +6,7 @@ import {
   useLinkedSources,
   useRemoveSource,
   useSetOwnSchedule,
+  useSyncSource,
   type LinkedSource,
 } from '../../api/imports';
 import {
@@ -25,7 +26,7 @@ import {OwnScheduleSwitch} from './components/OwnScheduleSwitch';
 import {SourceResults} from './components/SourceResults';
 import {SourceStatusCard} from './components/SourceStatusCard';
 
-const TITLE = 'Linked source';
+const TITLE = 'Source';
 
 export function LinkedSourceDetailScreen({
   route,
@@ -54,6 +55,10 @@ export function LinkedSourceDetailScreen({
   );
 }
 
+function showError(error: unknown) {
+  showToast(getErrorMessage(error), {tone: 'danger'});
+}
+
 type SourceDetailProps = {
   source: LinkedSource;
   query: ReturnType<typeof useLinkedSources>;
@@ -62,17 +67,12 @@ type SourceDetailProps = {
 function SourceDetail({source, query}: SourceDetailProps) {
   const navigation = useNavigation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const sync = useSyncSource(source.id);
   const setOwnSchedule = useSetOwnSchedule(source.id);
   const removal = useRemoveSource(source, () => {
     showToast('Source removed');
     navigation.goBack();
   });
-
-  function changeOwnSchedule(isOwnSchedule: boolean) {
-    setOwnSchedule.mutate(isOwnSchedule, {
-      onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
-    });
-  }
 
   return (
     <Screen
@@ -80,11 +80,21 @@ function SourceDetail({source, query}: SourceDetailProps) {
         <StackHeader
           title={TITLE}
           trailing={
-            <RoundButton
-              icon="trash-can-outline"
-              accessibilityLabel="Remove source"
-              onPress={() => setIsConfirmingRemoval(true)}
-            />
+            <>
+              {source.url !== null && (
+                <RoundButton
+                  icon="sync"
+                  accessibilityLabel="Sync now"
+                  isDisabled={source.isSyncing || sync.isPending}
+                  onPress={() => sync.mutate(undefined, {onError: showError})}
+                />
+              )}
+              <RoundButton
+                icon="trash-can-outline"
+                accessibilityLabel="Remove source"
+                onPress={() => setIsConfirmingRemoval(true)}
+              />
+            </>
           }
         />
       }>
@@ -102,7 +112,9 @@ function SourceDetail({source, query}: SourceDetailProps) {
                     ? setOwnSchedule.variables
                     : source.isOwnSchedule
                 }
-                onValueChange={changeOwnSchedule}
+                onValueChange={value =>
+                  setOwnSchedule.mutate(value, {onError: showError})
+                }
               />
             )}
           </>

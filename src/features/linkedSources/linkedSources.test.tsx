@@ -61,6 +61,7 @@ function renderDetail(source: LinkedSource) {
       'GET /linked-sources/:id/events': buildPage([
         buildEventCard({title: 'Low Orbit'}),
       ]),
+      'POST /linked-sources/:id/sync': {...source, isSyncing: true},
       'DELETE /linked-sources/:id': null,
     },
   });
@@ -92,11 +93,16 @@ async function submitFile(pickedFile: typeof CALENDAR_FILE) {
 }
 
 describe('list', () => {
-  test('a row shows the link without its query, the last sync and the gigs', async () => {
+  test('a row shows the URL without its query', async () => {
     await renderList([buildSource()]);
 
     expect(await screen.findByText('giglist.example/madravey')).toBeVisible();
-    expect(screen.getByText('Synced 8 min ago · 4 gigs')).toBeVisible();
+  });
+
+  test('a row shows the last sync and the event count', async () => {
+    await renderList([buildSource()]);
+
+    expect(await screen.findByText('Synced 8 min ago · 4 gigs')).toBeVisible();
   });
 
   test('Retry syncs a failing source', async () => {
@@ -181,19 +187,29 @@ describe('form', () => {
 });
 
 describe('detail', () => {
-  test('it lists the gigs found', async () => {
+  test('the imported events are listed', async () => {
     await renderDetail(buildSource());
 
     expect(await screen.findByText('Low Orbit')).toBeVisible();
   });
 
-  test('a source without gigs opens on the reasons', async () => {
+  test('Sync now requests a sync', async () => {
+    const {api} = await renderDetail(buildSource());
+
+    await pressButton('Sync now');
+
+    await waitFor(() =>
+      expect(api.listRequests('POST /linked-sources/:id/sync')).toHaveLength(1),
+    );
+  });
+
+  test('a source without events opens on the skipped items', async () => {
     await renderDetail(buildSource({eventCount: 0}));
 
     expect(await screen.findByText('It names no venue.')).toBeVisible();
   });
 
-  test('a refusing site leads to the file upload', async () => {
+  test('an unsupported site links to the file upload', async () => {
     const {navigations} = await renderDetail(
       buildSource({state: 'failing', isUnsupported: true}),
     );

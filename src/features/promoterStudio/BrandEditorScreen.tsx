@@ -11,6 +11,7 @@ import {
 } from '../../api/generated';
 import {
   Button,
+  ConfirmSheet,
   Field,
   FormScreen,
   QueryContent,
@@ -79,6 +80,7 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
   const logoUpload = useFileUpload('logo', draftName);
   const saving = useSaveBrand(finishEditing);
   const [showsErrors, setShowsErrors] = useState(false);
+  const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
 
   const draft: BrandDraft = storedDraft ?? {
     id: brand?.id ?? newBrandId,
@@ -92,10 +94,12 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
   };
   const validation = brandSchema.safeParse(draft);
   const errors = showsErrors ? getFieldErrors(validation.error) : {};
+  const submitLabel = brand ? 'Save changes' : 'Create brand';
   const updateDraft = (changes: Partial<BrandDraft>) =>
     setStoredDraft(stored => ({...(stored ?? draft), ...changes}));
 
   function discardAndClose() {
+    setIsDiscardSheetOpen(false);
     clearStoredDraft();
     logoUpload.discardFile();
     // A save can finish after the user has left.
@@ -124,7 +128,13 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
 
   function renderHeaderAction() {
     if (storedDraft) {
-      return <TextButton label="Discard" onPress={discardAndClose} />;
+      return (
+        <TextButton
+          label="Discard"
+          color="dangerText"
+          onPress={() => setIsDiscardSheetOpen(true)}
+        />
+      );
     }
     return (
       brand && (
@@ -145,7 +155,7 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
       header={<StackHeader trailing={renderHeaderAction()} />}
       footer={
         <SubmitFooter
-          label={brand ? 'Save changes' : 'Create brand'}
+          label={logoUpload.file ? 'Waiting for your logo' : submitLabel}
           errorMessage={saving.error && getErrorMessage(saving.error)}
           isDisabled={logoUpload.file !== null}
           isLoading={saving.isPending}
@@ -185,6 +195,16 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
         maxLength={1000}
         multiline
         onChangeText={description => updateDraft({description})}
+      />
+      <ConfirmSheet
+        isOpen={isDiscardSheetOpen}
+        title={brand ? 'Discard your changes?' : 'Discard this brand?'}
+        message="This can’t be undone."
+        confirmLabel={brand ? 'Discard changes' : 'Discard brand'}
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={discardAndClose}
+        onClose={() => setIsDiscardSheetOpen(false)}
       />
     </FormScreen>
   );

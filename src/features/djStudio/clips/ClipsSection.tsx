@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 
 import {useOwnClips} from '../../../api/clips';
 import {
@@ -8,8 +9,9 @@ import {
   QueryContent,
   SectionHeader,
 } from '../../../components';
+import {spacing} from '../../../theme';
+import {UnsentFileBanner} from '../UnsentFileBanner';
 import {CLIP_COLUMN_COUNT, OwnClipRow, OwnClipRowSkeleton} from './OwnClipRow';
-import {UnsentClipCard} from './UnsentClipCard';
 import {useClipActions} from './useClipActions';
 
 export function ClipsSection({djId}: {djId: string}) {
@@ -29,7 +31,7 @@ export function ClipsSection({djId}: {djId: string}) {
         variant="title"
         action={latestClips.length > 0 ? seeAllAction : undefined}
       />
-      <UnsentClipCard djId={djId} />
+      <UnsentFileBanner kind="clip" djId={djId} style={styles.banner} />
       <QueryContent
         query={clipsQuery}
         isCompact
@@ -53,3 +55,7 @@ export function ClipsSection({djId}: {djId: string}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginBottom: spacing.md},
+});

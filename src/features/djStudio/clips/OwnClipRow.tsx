@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -34,10 +35,10 @@ function useTileWidth(): number {
   return (rowWidth - gapWidth) / CLIP_COLUMN_COUNT;
 }
 
-type ClipRowProps = {clips: OwnClip[]; onPress: (clip: OwnClip) => void};
+type OwnClipRowProps = {clips: OwnClip[]; onPress: (clip: OwnClip) => void};
 
 /** One row of the grid of a DJ's own clips. */
-export function OwnClipRow({clips, onPress}: ClipRowProps) {
+export function OwnClipRow({clips, onPress}: OwnClipRowProps) {
   const width = useTileWidth();
   return (
     <View style={styles.row}>
@@ -95,7 +96,7 @@ export function OwnClipRowSkeleton() {
   const width = useTileWidth();
   return (
     <SkeletonGroup style={styles.row}>
-      {[0, 1, 2].map(index => (
+      {times(CLIP_COLUMN_COUNT, index => (
         <View key={index} style={styles.skeletonTile}>
           <Skeleton width={width} height={width / 0.75} radius={radii.tile} />
           <Skeleton width="70%" height={12} />

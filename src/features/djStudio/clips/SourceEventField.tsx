@@ -37,7 +37,7 @@ export function SourceEventField({
 }: SourceEventFieldProps) {
   const now = useNow();
   const eventsQuery = usePlayedEvents(djId);
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
 
   function getRowProps(event: EventCard) {
     return {
@@ -61,7 +61,7 @@ export function SourceEventField({
         accessory={<RadioMark isSelected={isSelected} />}
         onPress={() => {
           onChange(event);
-          setOpen(false);
+          setIsOpen(false);
         }}
       />
     );
@@ -98,14 +98,14 @@ export function SourceEventField({
           isDisabled={isDisabled}
           onPress={() => {
             Keyboard.dismiss();
-            setOpen(true);
+            setIsOpen(true);
           }}
         />
       </ListGroup>
       <Sheet
         isOpen={isOpen}
         title="Your past gigs"
-        onClose={() => setOpen(false)}>
+        onClose={() => setIsOpen(false)}>
         <QueryContent
           query={eventsQuery}
           isCompact

@@ -12,8 +12,8 @@ import {
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
 import type {RootScreenProps} from '../../../utils';
+import {UnsentFileBanner} from '../UnsentFileBanner';
 import {CLIP_COLUMN_COUNT, OwnClipRow, OwnClipRowSkeleton} from './OwnClipRow';
-import {UnsentClipCard} from './UnsentClipCard';
 import {useClipActions} from './useClipActions';
 
 export function StudioClipsScreen({
@@ -53,7 +53,7 @@ export function StudioClipsScreen({
             {clipsQuery.data && (
               <OfflineBanner query={clipsQuery} style={styles.banner} />
             )}
-            <UnsentClipCard djId={djId} />
+            <UnsentFileBanner kind="clip" djId={djId} style={styles.banner} />
           </>
         }
         skeleton={<OwnClipRowSkeleton />}

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {
   buildEventCard,
@@ -9,6 +9,7 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../../dev/testing';
+import {createDeferredResponse} from '../../../../dev/testing/deferredResponse';
 import {pressButton} from '../../../../dev/testing/interactions';
 import {PostClipScreen} from './PostClipScreen';
 import {StudioClipsScreen} from './StudioClipsScreen';
@@ -149,6 +150,24 @@ describe('posting a clip', () => {
     await waitFor(() => expect(listUploadedNames(api)).toEqual(['set.mov']));
   });
 
+  test('an oversized video is kept for a retry when compression fails', async () => {
+    const compress = jest
+      .fn(createCompressor().compress)
+      .mockRejectedValueOnce(new Error('interrupted'));
+    const {api} = await renderForm({
+      services: {
+        videoCompressor: {compress},
+        crashReporter: {recordError: jest.fn()},
+      },
+    });
+    await chooseAndPost();
+    await screen.findByText(/couldn’t compress this video/);
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(listUploadedNames(api)).toEqual(['small.mp4']));
+  });
+
   test('cancelling keeps the video and creates no clip', async () => {
     const {api} = await renderForm({routes: {'POST /media': neverRespond}});
     await chooseAndPost();
@@ -191,7 +210,7 @@ describe('posting a clip', () => {
     expect(listUploadedNames(api)).toHaveLength(1);
   });
 
-  test('a retry uploads again when the server has lost the upload', async () => {
+  test('a retry uploads again when the server has deleted the upload', async () => {
     const refusal = respondWithError(422, {fieldErrors: {mediaId: 'Gone.'}});
     const {api} = await renderForm({routes: {'POST /clips': refusal}});
     await chooseAndPost();
@@ -201,7 +220,7 @@ describe('posting a clip', () => {
     await waitFor(() => expect(listUploadedNames(api)).toHaveLength(2));
   });
 
-  test('a video that the server refuses is dropped with the reason', async () => {
+  test('a video that the server refuses is discarded with the reason', async () => {
     const refusal = respondWithError(422, {message: 'It has no picture.'});
     await renderForm({routes: {'POST /media': refusal}});
 
@@ -211,7 +230,7 @@ describe('posting a clip', () => {
     expect(screen.getByRole('button', {name: 'Choose a video'})).toBeEnabled();
   });
 
-  test('a file that has vanished must be chosen again', async () => {
+  test('a missing file must be chosen again', async () => {
     const files = {...createFakeServices().files, exists: async () => false};
     await renderForm({services: {files}});
 
@@ -233,14 +252,18 @@ describe('the list of own clips', () => {
     });
   }
 
-  test('a failed clip shows its reason and can be retried', async () => {
-    const {api} = await renderList({
-      ...CLIP,
-      status: 'failed',
-      failureReason: 'This video is damaged.',
-    });
+  test('a failed clip shows its reason', async () => {
+    const failureReason = 'This video is damaged.';
+    await renderList({...CLIP, status: 'failed', failureReason});
+
     await pressButton('Tiefdruck, failed');
-    await screen.findByText('This video is damaged.');
+
+    expect(await screen.findByText(failureReason)).toBeOnTheScreen();
+  });
+
+  test('a failed clip can be retried', async () => {
+    const {api} = await renderList({...CLIP, status: 'failed'});
+    await pressButton('Tiefdruck, failed');
     api.setRoutes({
       'GET /me/clips': buildPage([{...CLIP, status: 'processing'}]),
     });
@@ -251,7 +274,41 @@ describe('the list of own clips', () => {
     expect(api.listRequests('POST /clips/clip-1/retry')).toHaveLength(1);
   });
 
-  test('a deleted clip leaves the list', async () => {
+  async function openForm(options) {
+    await renderScreen(StudioClipsScreen, {
+      params,
+      screens: {PostClip: PostClipScreen},
+      device: {pickedFile: options.video ?? VIDEO},
+      services: {videoCompressor: createCompressor()},
+      routes: {'GET /me/clips': buildPage([CLIP]), ...options.routes},
+    });
+    await pressButton('Post a clip');
+  }
+
+  test('an upload that is refused after its form has closed shows the reason', async () => {
+    const upload = createDeferredResponse(
+      respondWithError(422, {message: 'It has no picture.'}),
+    );
+    await openForm({routes: {'POST /media': upload.handler}});
+    await chooseAndPost();
+    await pressButton('Close');
+
+    await act(upload.respond);
+
+    expect(await screen.findByText('It has no picture.')).toBeOnTheScreen();
+  });
+
+  test('an error that the form has shown is cleared when it closes', async () => {
+    await openForm({video: {...VIDEO, durationSeconds: 75}});
+    await pressButton('Choose a video');
+    await screen.findByText(/trim it first/);
+
+    await pressButton('Close');
+
+    expect(screen.queryByText(/trim it first/)).toBeNull();
+  });
+
+  test('a deleted clip is removed from the list', async () => {
     const {api} = await renderList(CLIP);
     await pressButton('Tiefdruck, live');
     await pressButton(/Delete clip/);

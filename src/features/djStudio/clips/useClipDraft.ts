@@ -49,7 +49,7 @@ export function useClipDraft(djId: string) {
   }
 
   async function postClip(): Promise<boolean> {
-    const isPosted = await upload.submit(media =>
+    const isPosted = await upload.submitFile(media =>
       createClip.mutateAsync({
         djId,
         mediaId: media.id,

@@ -15,6 +15,7 @@ import {
   StackHeader,
   VerifiedMark,
 } from '../../../components';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {LinkedSourcesSection} from '../../../components/linkedSources/LinkedSourcesSection';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
@@ -47,7 +48,7 @@ export function StudioHome({dj, studioQuery}: StudioHomeProps) {
       }
       onRefresh={() => queryClient.refetchQueries({type: 'active'})}>
       <StudioTitle dj={dj} />
-      <View style={styles.actions}>
+      <EqualColumns style={styles.actions}>
         <Button
           label="Post a clip"
           icon="plus"
@@ -62,7 +63,7 @@ export function StudioHome({dj, studioQuery}: StudioHomeProps) {
           onPress={() => navigation.navigate('EditDjProfile', {dj})}
           style={styles.action}
         />
-      </View>
+      </EqualColumns>
       <OfflineBanner query={studioQuery} style={styles.banner} />
       <ClipsSection djId={dj.id} />
       <LinkedSourcesSection djId={dj.id} />
@@ -131,11 +132,7 @@ const styles = StyleSheet.create({
   titleText: {flex: 1},
   name: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   nameText: {flexShrink: 1},
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.buttonGap,
-    marginTop: spacing.lg,
-  },
-  action: {flex: 1, paddingHorizontal: spacing.sm},
+  actions: {marginTop: spacing.lg},
+  action: {paddingHorizontal: spacing.sm},
   banner: {marginTop: spacing.lg},
 });

@@ -35,7 +35,7 @@ export function JoinLineupScreen({route}: RootScreenProps<'JoinLineup'>) {
   const {city: selectedCity} = useSelectedCity();
   // A touring DJ's search must not move the city of Events and Map.
   const [searchedCity, setSearchedCity] = useState<CitySummary>();
-  const [isCitySheetOpen, setCitySheetOpen] = useState(false);
+  const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const city = searchedCity ?? selectedCity;
@@ -55,7 +55,7 @@ export function JoinLineupScreen({route}: RootScreenProps<'JoinLineup'>) {
           accessibilityHint="Changes the city"
           onPress={() => {
             Keyboard.dismiss();
-            setCitySheetOpen(true);
+            setIsCitySheetOpen(true);
           }}
           style={styles.city}
         />
@@ -66,12 +66,12 @@ export function JoinLineupScreen({route}: RootScreenProps<'JoinLineup'>) {
       <Sheet
         isOpen={isCitySheetOpen}
         title="Where’s the gig?"
-        onClose={() => setCitySheetOpen(false)}>
+        onClose={() => setIsCitySheetOpen(false)}>
         <CitySearch
           selectedCity={city}
           onSelect={chosenCity => {
             setSearchedCity(chosenCity);
-            setCitySheetOpen(false);
+            setIsCitySheetOpen(false);
           }}
         />
       </Sheet>
@@ -86,13 +86,13 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
   const eventsQuery = useJoinableEvents(djId, city.id, query);
   const requestSlot = useRequestLineupSlot();
   const [chosenEvent, setChosenEvent] = useState<JoinableEvent>();
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmRequest(event: JoinableEvent) {
     Keyboard.dismiss();
     requestSlot.reset();
     setChosenEvent(event);
-    setConfirming(true);
+    setIsConfirming(true);
   }
 
   function sendRequest(eventId: string) {
@@ -100,7 +100,7 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
       {eventId, djId},
       {
         onSuccess: ({state}) => {
-          setConfirming(false);
+          setIsConfirming(false);
           showToast(
             state === 'confirmed' ? 'You’re on the lineup' : 'Request sent',
             {tone: 'success'},
@@ -171,7 +171,7 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
             requestSlot.error ? getErrorMessage(requestSlot.error) : undefined
           }
           onConfirm={() => sendRequest(chosenEvent.id)}
-          onClose={() => setConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {useDjLineupSlots} from '../../../api/lineups';
 import {
@@ -9,6 +9,7 @@ import {
   SectionHeader,
   SkeletonRows,
 } from '../../../components';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {spacing} from '../../../theme';
 import {SlotRow} from './SlotRow';
 import {useSlotActions} from './useSlotActions';
@@ -49,14 +50,13 @@ export function LineupsSection({djId}: {djId: string}) {
           )
         }
       </QueryContent>
-      <View style={styles.buttons}>
+      <EqualColumns>
         <Button
           label="Add a gig"
           icon="plus"
           variant="surface"
           size="medium"
           onPress={() => navigation.navigate('AddDjEvent')}
-          style={styles.button}
         />
         {slots.length > SHOWN_SLOT_COUNT && (
           <Button
@@ -64,10 +64,9 @@ export function LineupsSection({djId}: {djId: string}) {
             variant="surface"
             size="medium"
             onPress={() => navigation.navigate('StudioLineups', {djId})}
-            style={styles.button}
           />
         )}
-      </View>
+      </EqualColumns>
       {sheets}
     </>
   );
@@ -75,6 +74,4 @@ export function LineupsSection({djId}: {djId: string}) {
 
 const styles = StyleSheet.create({
   empty: {marginBottom: spacing.md},
-  buttons: {flexDirection: 'row', gap: spacing.buttonGap},
-  button: {flex: 1},
 });

@@ -1,17 +1,22 @@
 import type {DjSlot} from '../../../api/generated';
 import {EventRow} from '../../../components/events/EventRow';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {SlotStateBadge} from './SlotStateBadge';
 
 type SlotRowProps = {slot: DjSlot; onPress: (slot: DjSlot) => void};
 
 export function SlotRow({slot, onPress}: SlotRowProps) {
-  const isCancelled = slot.event.status === 'cancelled';
+  const isNarrow = useIsNarrowLayout();
+  const badge = slot.event.status !== 'cancelled' && (
+    <SlotStateBadge state={slot.state} />
+  );
   return (
     <EventRow
       event={slot.event}
       size="small"
-      trailing={isCancelled ? null : <SlotStateBadge state={slot.state} />}
-      onPress={() => onPress(slot)}
-    />
+      trailing={isNarrow ? null : badge}
+      onPress={() => onPress(slot)}>
+      {isNarrow && badge}
+    </EventRow>
   );
 }

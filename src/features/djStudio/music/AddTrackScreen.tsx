@@ -4,14 +4,11 @@ import {useAddTrack} from '../../../api/djStudio';
 import {formatFileSize} from '../../../api/media';
 import {
   AppText,
-  Banner,
-  FormScreen,
   IconTile,
   ListGroup,
   ListRow,
   RoundButton,
   showToast,
-  StackHeader,
   TextField,
 } from '../../../components';
 import {useFileUpload} from '../../../components/uploads/useFileUpload';
@@ -19,7 +16,7 @@ import {usePersistedState} from '../../../offline/usePersistedState';
 import {useServices} from '../../../services/ServicesProvider';
 import type {RootScreenProps} from '../../../utils';
 import {FileChooser} from '../FileChooser';
-import {UploadFooter} from '../UploadFooter';
+import {UploadFormScreen} from '../UploadFormScreen';
 
 const MAX_TITLE_LENGTH = 120;
 
@@ -50,7 +47,7 @@ export function AddTrackScreen({
     if (isTitleMissing) {
       return;
     }
-    const isAdded = await upload.submit(media =>
+    const isAdded = await upload.submitFile(media =>
       addTrack.mutateAsync({mediaId: media.id, title}),
     );
     if (isAdded) {
@@ -63,18 +60,12 @@ export function AddTrackScreen({
   }
 
   return (
-    <FormScreen
-      header={<StackHeader title="New track" backIcon="close" />}
-      footer={
-        <UploadFooter upload={upload} label="Add track" onPress={addAndClose} />
-      }>
-      {upload.errorMessage && !upload.canRetry ? (
-        <Banner
-          tone="danger"
-          title="Can’t use this file"
-          message={upload.errorMessage}
-        />
-      ) : null}
+    <UploadFormScreen
+      title="New track"
+      upload={upload}
+      fileErrorTitle="Can’t use this file"
+      submitLabel="Add track"
+      onSubmit={addAndClose}>
       {upload.file ? (
         <ListGroup>
           <ListRow
@@ -118,6 +109,6 @@ export function AddTrackScreen({
         We keep 30 seconds from after the intro and delete the rest. Only upload
         music that you have the right to share.
       </AppText>
-    </FormScreen>
+    </UploadFormScreen>
   );
 }

@@ -56,7 +56,7 @@ export function MixEditorScreen({route}: RootScreenProps<'MixEditor'>) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={editor.submit}
+        onSubmitEditing={editor.submitForm}
       />
     </DraftFormScreen>
   );

@@ -1,10 +1,9 @@
 import {useState} from 'react';
 
 import {useDeleteTrack, useTrackPreviews} from '../../../api/djStudio';
-import {Banner} from '../../../components';
-import {useFileUpload} from '../../../components/uploads/useFileUpload';
 import type {RootScreenProps} from '../../../utils';
 import {DeletionSheet} from '../DeletionSheet';
+import {UnsentFileBanner} from '../UnsentFileBanner';
 import {MusicList} from './MusicList';
 import {TrackRow} from './TrackRow';
 
@@ -16,9 +15,7 @@ export function StudioTracksScreen({
   const djId = dj.id;
   const tracksQuery = useTrackPreviews(djId);
   const deleteTrack = useDeleteTrack();
-  const upload = useFileUpload('track', djId);
   const [deletingId, setDeletingId] = useState<string | null>(null);
-  const openEditor = () => navigation.navigate('AddTrack', {djId});
 
   return (
     <>
@@ -28,7 +25,7 @@ export function StudioTracksScreen({
         query={tracksQuery}
         empty={{icon: 'music-note', title: 'No tracks yet'}}
         addLabel="Add a track"
-        onAdd={openEditor}
+        onAdd={() => navigation.navigate('AddTrack', {djId})}
         renderRow={track => (
           <TrackRow
             key={track.id}
@@ -37,20 +34,7 @@ export function StudioTracksScreen({
             onDelete={() => setDeletingId(track.id)}
           />
         )}>
-        {upload.file && (
-          <Banner
-            tone="warning"
-            icon="cloud-upload-outline"
-            title={
-              upload.isBusy ? 'Uploading a track' : 'A track isn’t added yet'
-            }
-            message={upload.file.name}
-            action={{
-              label: upload.isBusy ? 'View' : 'Resume',
-              onPress: openEditor,
-            }}
-          />
-        )}
+        <UnsentFileBanner kind="track" djId={djId} />
       </MusicList>
       <DeletionSheet
         targetId={deletingId}

@@ -34,13 +34,13 @@ export function FlagDuplicateDjScreen({
   const {text, setText, name, matchesQuery} = useDjNameSearch(ownName);
   const createReport = useCreateReport();
   const [flaggedDj, setFlaggedDj] = useState<DjMatch>();
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmFlag(dj: DjMatch) {
     Keyboard.dismiss();
     createReport.reset();
     setFlaggedDj(dj);
-    setConfirming(true);
+    setIsConfirming(true);
   }
 
   function sendFlag(targetId: string) {
@@ -48,7 +48,7 @@ export function FlagDuplicateDjScreen({
       {targetType: 'dj', targetId, reason: 'duplicate'},
       {
         onSuccess: () => {
-          setConfirming(false);
+          setIsConfirming(false);
           showToast('Sent to a moderator', {tone: 'success'});
         },
       },
@@ -121,7 +121,7 @@ export function FlagDuplicateDjScreen({
           createReport.error ? getErrorMessage(createReport.error) : undefined
         }
         onConfirm={() => flaggedDj && sendFlag(flaggedDj.id)}
-        onClose={() => setConfirming(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </ScrollScreen>
   );

@@ -132,7 +132,7 @@ function NewPageOffer({
   onFailure,
 }: NewPageOfferProps) {
   const createOwnDj = useCreateOwnDj();
-  const [isConfirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const isNameTaken = matches.some(dj => dj.isExactMatch);
 
   return (
@@ -152,7 +152,7 @@ function NewPageOffer({
           onPress={() => {
             Keyboard.dismiss();
             createOwnDj.reset();
-            setConfirming(true);
+            setIsConfirming(true);
           }}
           style={styles.createButton}
         />
@@ -167,7 +167,7 @@ function NewPageOffer({
           createOwnDj.error ? getErrorMessage(createOwnDj.error) : undefined
         }
         onConfirm={() => createOwnDj.mutate({name}, {onError: onFailure})}
-        onClose={() => setConfirming(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

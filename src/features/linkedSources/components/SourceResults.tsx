@@ -23,7 +23,7 @@ type SourceResultsProps = {
   onRefresh: () => Promise<unknown>;
 };
 
-/** The gigs that a source has imported, and what its last sync skipped. */
+/** The events that a source has imported, and what its last sync skipped. */
 export function SourceResults({source, header, onRefresh}: SourceResultsProps) {
   const [chosenTab, setChosenTab] = useState<Tab | null>(null);
   const hasOnlySkipped = source.eventCount === 0 && source.skippedCount > 0;

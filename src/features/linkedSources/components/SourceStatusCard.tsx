@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../../api/apiError';
-import {useSyncSource, type LinkedSource} from '../../../api/imports';
-import {AppText, Button, Card, IconTile, showToast} from '../../../components';
+import type {LinkedSource} from '../../../api/imports';
+import {AppText, Button, Card, IconTile} from '../../../components';
+import {useIosAnnouncement} from '../../../components/feedback/useIosAnnouncement';
 import {
   formatAge,
   getSourceName,
@@ -15,16 +15,30 @@ import {useNow} from '../../../utils';
 export function SourceStatusCard({source}: {source: LinkedSource}) {
   const now = useNow();
   const {icon, tone, summary} = getSourceStatus(source, now);
+  const [hostName, path] = getSourceName(source).split(/(\/.*)/);
   const isFailing = tone === 'danger';
+  useIosAnnouncement(
+    isFailing ? (source.errorMessage ?? undefined) : undefined,
+  );
 
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <IconTile icon={icon} tone={tone} size={48} />
+        <IconTile icon={icon} tone={tone} size={40} />
         <View style={styles.headingText}>
-          <AppText role="heading" variant="heading" numberOfLines={3}>
-            {getSourceName(source)}
-          </AppText>
+          <View accessible role="heading">
+            <AppText variant="heading" numberOfLines={2}>
+              {hostName}
+            </AppText>
+            {path ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}>
+                {path}
+              </AppText>
+            ) : null}
+          </View>
           <AppText
             aria-live="polite"
             variant="caption"
@@ -47,7 +61,6 @@ export function SourceStatusCard({source}: {source: LinkedSource}) {
 
 function SourceActions({source}: {source: LinkedSource}) {
   const navigation = useNavigation();
-  const sync = useSyncSource(source.id);
   const {djId, fileName, isOwnSchedule, isSyncing} = source;
 
   if (fileName !== null) {
@@ -68,38 +81,24 @@ function SourceActions({source}: {source: LinkedSource}) {
       />
     );
   }
+  if (!source.isUnsupported || isSyncing) {
+    return null;
+  }
   return (
     <View style={styles.actions}>
-      {source.isUnsupported && !isSyncing && (
-        <>
-          <Button
-            label="Link a calendar feed"
-            size="medium"
-            onPress={() =>
-              navigation.navigate('AddLinkedSource', {djId, kind: 'url'})
-            }
-          />
-          <Button
-            label="Upload an .ics file"
-            variant="neutral"
-            size="medium"
-            onPress={() =>
-              navigation.navigate('AddLinkedSource', {djId, kind: 'file'})
-            }
-          />
-        </>
-      )}
       <Button
-        label="Sync now"
-        icon="sync"
+        label="Link a calendar feed"
+        size="medium"
+        onPress={() =>
+          navigation.navigate('AddLinkedSource', {djId, kind: 'url'})
+        }
+      />
+      <Button
+        label="Upload an .ics file"
         variant="neutral"
         size="medium"
-        isLoading={isSyncing || sync.isPending}
         onPress={() =>
-          sync.mutate(undefined, {
-            onError: error =>
-              showToast(getErrorMessage(error), {tone: 'danger'}),
-          })
+          navigation.navigate('AddLinkedSource', {djId, kind: 'file'})
         }
       />
     </View>
@@ -107,7 +106,7 @@ function SourceActions({source}: {source: LinkedSource}) {
 }
 
 const styles = StyleSheet.create({
-  card: {padding: spacing.lg, gap: spacing.flyerGap},
+  card: {padding: spacing.flyerGap, gap: spacing.flyerGap},
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   headingText: {flex: 1, gap: 2},
   actions: {gap: spacing.buttonGap},

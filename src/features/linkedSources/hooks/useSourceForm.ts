@@ -50,7 +50,9 @@ export function useSourceForm(
         const previousFile = form.getValues('file');
         const file = await files.moveToAppStorage(pickedFile);
         form.setValue('file', file, {shouldValidate: true});
-        await (previousFile && files.delete(previousFile));
+        if (previousFile) {
+          await files.delete(previousFile);
+        }
       }
     } catch {
       form.setError('file', {
@@ -72,7 +74,9 @@ export function useSourceForm(
       const source = await sendSource(values);
       discardDraft();
       onSaved(source);
-      await (values.file && files.delete(values.file));
+      if (values.file) {
+        await files.delete(values.file);
+      }
     } catch (error) {
       applyFieldErrors(error, form.setError);
       if (form.getFieldState(values.kind).invalid) {

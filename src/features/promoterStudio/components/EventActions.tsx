@@ -2,15 +2,9 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
 import {getErrorMessage} from '../../../api/apiError';
-import type {EventStatus, ManagedEvent} from '../../../api/generated';
+import type {ManagedEvent} from '../../../api/generated';
+import {useDuplicateEvent} from '../../../api/promoterEvents';
 import {
-  useDeleteDraftEvent,
-  useDuplicateEvent,
-  useRepeatEvent,
-  useUpdateEvent,
-} from '../../../api/promoterEvents';
-import {
-  ConfirmSheet,
   ListGroup,
   ListRow,
   SectionHeader,
@@ -18,39 +12,10 @@ import {
 } from '../../../components';
 import {hasEventStarted} from '../../../components/events/eventText';
 import {useServices} from '../../../services/ServicesProvider';
-import {formatCount, formatNightDate, useNow} from '../../../utils';
-import {RepeatStepper} from './RepeatStepper';
-
-const DEFAULT_REPEAT_COUNT = 4;
-
-/** What takes an event out of, or back into, its current status. */
-const STATUS_ACTIONS = {
-  draft: {
-    label: 'Delete draft',
-    icon: 'trash-can-outline',
-    isDestructive: true,
-    title: 'Delete this draft?',
-    message: 'This can’t be undone.',
-    cancelLabel: 'Keep draft',
-  },
-  published: {
-    label: 'Cancel event',
-    icon: 'calendar-remove-outline',
-    isDestructive: true,
-    title: 'Cancel this event?',
-    message:
-      'Everyone who saved it is told. Its page stays up with a banner, and you can reinstate it.',
-    cancelLabel: 'Keep event',
-  },
-  cancelled: {
-    label: 'Reinstate event',
-    icon: 'calendar-check-outline',
-    isDestructive: false,
-    title: 'Reinstate this event?',
-    message: 'It’s listed again, and everyone who saved it is told.',
-    cancelLabel: 'Not now',
-  },
-} as const;
+import {formatNightDate, useNow} from '../../../utils';
+import {RepeatSheet} from './RepeatSheet';
+import {MAX_REPEAT_COUNT} from './RepeatStepper';
+import {STATUS_ACTIONS, StatusSheet} from './StatusSheet';
 
 export function EventActions({event}: {event: ManagedEvent}) {
   const navigation = useNavigation();
@@ -91,7 +56,7 @@ export function EventActions({event}: {event: ManagedEvent}) {
           <ListRow
             icon="repeat"
             title="Repeat weekly"
-            subtitle="Up to 12 more weeks"
+            subtitle={`Up to ${MAX_REPEAT_COUNT} more weeks`}
             onPress={() => setOpenSheet('repeat')}
           />
         )}
@@ -117,77 +82,5 @@ export function EventActions({event}: {event: ManagedEvent}) {
         onClose={closeSheet}
       />
     </>
-  );
-}
-
-type SheetState = {isOpen: boolean; onClose: () => void};
-type RepeatSheetProps = SheetState & {event: ManagedEvent};
-type StatusSheetProps = SheetState & {eventId: string; status: EventStatus};
-
-function RepeatSheet({event, ...sheetProps}: RepeatSheetProps) {
-  const [weekCount, setWeekCount] = useState(DEFAULT_REPEAT_COUNT);
-  const repetition = useRepeatEvent(event.id);
-
-  function repeatEvent() {
-    repetition.mutate(weekCount, {
-      onSuccess: ({createdEventIds: {length}}) => {
-        sheetProps.onClose();
-        showToast(
-          length > 0
-            ? `${formatCount(length, 'more date')} published`
-            : 'Those dates are already listed',
-          {tone: 'success'},
-        );
-      },
-    });
-  }
-
-  return (
-    <ConfirmSheet
-      {...sheetProps}
-      title="Repeat weekly"
-      message="Each date is its own event, so you can change its lineup and ticket link afterwards."
-      confirmLabel={`Publish ${formatCount(weekCount, 'date')}`}
-      isLoading={repetition.isPending}
-      error={repetition.error ? getErrorMessage(repetition.error) : undefined}
-      onConfirm={repeatEvent}>
-      <RepeatStepper
-        nightDate={event.nightDate}
-        value={weekCount}
-        minValue={1}
-        onChange={setWeekCount}
-      />
-    </ConfirmSheet>
-  );
-}
-
-function StatusSheet({eventId, status, ...sheetProps}: StatusSheetProps) {
-  const navigation = useNavigation();
-  const update = useUpdateEvent(eventId);
-  const deletion = useDeleteDraftEvent(eventId);
-  const action = STATUS_ACTIONS[status];
-  const error = update.error ?? deletion.error;
-
-  function applyAction() {
-    if (status === 'draft') {
-      deletion.mutate(undefined, {onSuccess: () => navigation.goBack()});
-    } else {
-      const nextStatus = status === 'published' ? 'cancelled' : 'published';
-      update.mutate({status: nextStatus}, {onSuccess: sheetProps.onClose});
-    }
-  }
-
-  return (
-    <ConfirmSheet
-      {...sheetProps}
-      title={action.title}
-      message={action.message}
-      confirmLabel={action.label}
-      cancelLabel={action.cancelLabel}
-      isDestructive={action.isDestructive}
-      isLoading={update.isPending || deletion.isPending}
-      error={error ? getErrorMessage(error) : undefined}
-      onConfirm={applyAction}
-    />
   );
 }

@@ -13,10 +13,11 @@ import {
   SectionHeader,
   showToast,
 } from '../../../components';
-import {useHasRoomForAvatar} from './useHasRoomForAvatar';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 
 /** The DJs' open requests to join `event`. An answer is sent at once. */
 export function LineupRequests({event}: {event: ManagedEvent}) {
+  const isNarrow = useIsNarrowLayout();
   const requests = event.slots.filter(slot => slot.state === 'requested');
   if (requests.length === 0) {
     return null;
@@ -24,7 +25,7 @@ export function LineupRequests({event}: {event: ManagedEvent}) {
   return (
     <>
       <SectionHeader title={`Asked to join · ${requests.length}`} />
-      <ListGroup dividerInset={66}>
+      <ListGroup dividerInset={isNarrow ? 14 : 66}>
         {requests.map(slot => (
           <RequestRow key={slot.id} slot={slot} />
         ))}
@@ -42,11 +43,11 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
   const confirmation = useConfirmLineupSlot();
   const rejection = useRejectLineupSlot();
   const isPending = rejection.isPending || confirmation.isPending;
-  const hasRoomForAvatar = useHasRoomForAvatar();
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       leading={
-        hasRoomForAvatar && (
+        !isNarrow && (
           <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={40} />
         )
       }

@@ -4,7 +4,7 @@ import {ListGroup, ListRow, RoundButton} from '../../../components';
 import {spacing} from '../../../theme';
 import {addNights, formatCount, formatNightDate} from '../../../utils';
 
-const MAX_REPEAT_COUNT = 12;
+export const MAX_REPEAT_COUNT = 12;
 
 type RepeatStepperProps = {
   /** The night of the event that is repeated. */

@@ -29,7 +29,7 @@ export interface DraftSlot extends SetDetails {
 }
 
 /** The slots of the DJs who play one set together. */
-export type DraftSet = DraftSlot[];
+type DraftSet = DraftSlot[];
 
 export function toDraftDj(dj: DjSummary, isNewPage = false): DraftDj {
   const {id, name, photoThumbUrl, genreIds} = dj;
@@ -44,7 +44,7 @@ export function createSlot(key: string, dj: DraftDj): DraftSlot {
   return {key, dj, startTime: '', endTime: '', room: '', isB2b: false};
 }
 
-export function isSameDj(dj: DraftDj, otherDj: DraftDj): boolean {
+function isSameDj(dj: DraftDj, otherDj: DraftDj): boolean {
   return dj.id === null || otherDj.id === null
     ? dj.name.toLowerCase() === otherDj.name.toLowerCase()
     : dj.id === otherDj.id;
@@ -117,7 +117,7 @@ export function moveDj(
   return reordered.map(({key, dj}, index) => ({...slots[index], key, dj}));
 }
 
-/** Appends `newSlots`. A DJ's old slot gives way to a new one with a time. */
+/** Appends `newSlots`. A new slot with a time replaces the same DJ's old slot. */
 export function mergeSlots(
   slots: DraftSlot[],
   newSlots: DraftSlot[],

@@ -50,7 +50,7 @@ export function findInvalidStep(errors: ErrorsByStep): EditorStep | undefined {
   return EDITOR_STEPS.find(step => !isEmpty(errors[step]));
 }
 
-export interface DraftValidation {
+interface DraftValidation {
   errors: ErrorsByStep;
   firstInvalidStep?: EditorStep;
   /** Present when no step has an error. */

@@ -105,7 +105,7 @@ export function createDraftFromEvent(event: ManagedEvent): EventDraft {
   };
 }
 
-/** Adds the DJs confirmed since `draft` began, whom saving would else remove. */
+/** Adds the DJs confirmed since `draft` began, so that a save keeps them. */
 export function includeConfirmedSlots(
   draft: EventDraft,
   event: ManagedEvent,

@@ -7,12 +7,12 @@ import {
   type DraftSlot,
 } from './draftSlots';
 import {
-  findClash,
+  findConflictingSlot,
   fitPastedTime,
   resolveSet,
   shiftSetTimes,
   sortSlots,
-  spreadSetTimes,
+  distributeSetTimes,
 } from './setTimes';
 
 const BERLIN = 'Europe/Berlin';
@@ -51,8 +51,8 @@ describe('sets typed as 01:00, 23:00 and 03:00 on a 23:00-06:00 event', () => {
     ]);
   });
 
-  test('do not clash', () => {
-    expect(slots.filter(slot => findClash(slots, slot))).toEqual([]);
+  test('do not conflict', () => {
+    expect(slots.filter(slot => findConflictingSlot(slots, slot))).toEqual([]);
   });
 });
 
@@ -80,7 +80,7 @@ test.each([
   },
 );
 
-test('equal starts clash in one room, unless they are b2b', () => {
+test('equal starts conflict in one room, unless they are b2b', () => {
   const slots = [
     buildSlot('A', '23:00'),
     buildSlot('B', '23:00', {isB2b: true}),
@@ -88,7 +88,7 @@ test('equal starts clash in one room, unless they are b2b', () => {
     buildSlot('D', '23:00', {room: 'Garden'}),
   ];
 
-  expect(slots.map(slot => findClash(slots, slot)?.key)).toEqual([
+  expect(slots.map(slot => findConflictingSlot(slots, slot)?.key)).toEqual([
     undefined,
     undefined,
     'D',
@@ -102,7 +102,7 @@ test('sets without a time sort last', () => {
   expect(describeSlots(sortSlots(slots, SCHEDULE))).toEqual(['03:00 B', ' A']);
 });
 
-test('the night is split between the sets of each room', () => {
+test('the event is divided between the sets of each room', () => {
   const slots = [
     buildSlot('A'),
     buildSlot('B', '', {isB2b: true}),
@@ -110,7 +110,9 @@ test('the night is split between the sets of each room', () => {
     buildSlot('D', '', {room: 'Garden'}),
   ];
 
-  const starts = spreadSetTimes(slots, SCHEDULE).map(slot => slot.startTime);
+  const starts = distributeSetTimes(slots, SCHEDULE).map(
+    slot => slot.startTime,
+  );
 
   expect(starts).toEqual(['23:00', '23:00', '02:30', '23:00']);
 });
@@ -133,7 +135,7 @@ test.each([
   expect(fitPastedTime(time, SCHEDULE)).toBe(expectedTime);
 });
 
-test('a moved DJ takes the time of the new position', () => {
+test('a moved DJ takes the time of the new index', () => {
   const slots = [buildSlot('A', '23:00'), buildSlot('B', '01:00')];
 
   expect(describeSlots(moveDj(slots, 1, 0))).toEqual(['23:00 B', '01:00 A']);

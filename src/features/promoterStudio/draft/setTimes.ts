@@ -15,9 +15,14 @@ import {
   type SetDetails,
 } from './draftSlots';
 
-const SPREAD_STEP_MINUTES = 15;
+const ROUNDING_MINUTES = 15;
 
-export interface ResolvedSet {
+interface ResolvedTime {
+  instant?: Date | null;
+  error?: string;
+}
+
+interface ResolvedSet {
   setStart: Date | null;
   setEnd: Date | null;
   errors: {startTime?: string; endTime?: string};
@@ -54,7 +59,11 @@ function isDuringEvent(time: string, {startTime, endTime}: Schedule): boolean {
   return getOffset(time, startTime) < getEndOffset(endTime, startTime);
 }
 
-function resolveOffset(offset: number, schedule: Schedule, timeZone: string) {
+function resolveOffset(
+  offset: number,
+  schedule: Schedule,
+  timeZone: string,
+): ResolvedTime {
   const isNextDate = toMinutes(schedule.startTime) + offset >= minutesInDay;
   const date = addNights(schedule.date, isNextDate ? 1 : 0);
   const time = addMinutes(schedule.startTime, offset);
@@ -65,7 +74,11 @@ function resolveOffset(offset: number, schedule: Schedule, timeZone: string) {
   };
 }
 
-function resolveStart(set: SetDetails, schedule: Schedule, timeZone: string) {
+function resolveStart(
+  set: SetDetails,
+  schedule: Schedule,
+  timeZone: string,
+): ResolvedTime {
   const offset = getOffset(set.startTime, schedule.startTime);
   if (Number.isNaN(offset)) {
     return {error: set.startTime ? INVALID_TIME_MESSAGE : undefined};
@@ -75,7 +88,11 @@ function resolveStart(set: SetDetails, schedule: Schedule, timeZone: string) {
     : {error: `Start between ${schedule.startTime} and ${schedule.endTime}.`};
 }
 
-function resolveEnd(set: SetDetails, schedule: Schedule, timeZone: string) {
+function resolveEnd(
+  set: SetDetails,
+  schedule: Schedule,
+  timeZone: string,
+): ResolvedTime {
   const offset = getEndOffset(set.endTime, schedule.startTime);
   if (Number.isNaN(offset)) {
     return {error: set.endTime ? INVALID_TIME_MESSAGE : undefined};
@@ -95,12 +112,8 @@ export function resolveSet(
   schedule: Schedule,
   timeZone: string,
 ): ResolvedSet {
-  const start: {instant?: Date | null; error?: string} = resolveStart(
-    set,
-    schedule,
-    timeZone,
-  );
-  const end: typeof start = resolveEnd(set, schedule, timeZone);
+  const start = resolveStart(set, schedule, timeZone);
+  const end = resolveEnd(set, schedule, timeZone);
   return {
     setStart: start.instant ?? null,
     setEnd: end.instant ?? null,
@@ -134,7 +147,7 @@ export function shiftSetTimes(
 }
 
 /** Divides the event evenly between the sets of each room. */
-export function spreadSetTimes(
+export function distributeSetTimes(
   slots: DraftSlot[],
   schedule: Schedule,
 ): DraftSlot[] {
@@ -143,7 +156,7 @@ export function spreadSetTimes(
   return sets.flatMap(set => {
     const roomSets = sets.filter(([slot]) => slot.room === set[0].room);
     const setDuration = duration / roomSets.length;
-    const step = setDuration < SPREAD_STEP_MINUTES ? 1 : SPREAD_STEP_MINUTES;
+    const step = setDuration < ROUNDING_MINUTES ? 1 : ROUNDING_MINUTES;
     const offset =
       Math.round((roomSets.indexOf(set) * setDuration) / step) * step;
     const startTime = addMinutes(schedule.startTime, offset);
@@ -166,7 +179,7 @@ export function fitPastedTime(time: string | null, schedule: Schedule): string {
 }
 
 /** Returns a slot of another set that starts with `slot` in the same room. */
-export function findClash(
+export function findConflictingSlot(
   slots: DraftSlot[],
   slot: DraftSlot,
 ): DraftSlot | undefined {

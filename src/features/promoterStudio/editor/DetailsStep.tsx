@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useOwnedBrands} from '../../../api/brands';
 import type {UploadedMedia} from '../../../api/generated';
 import {Chip, Field, TextField} from '../../../components';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {ImageUploadField} from '../../../components/uploads/ImageUploadField';
 import {spacing} from '../../../theme';
 import type {StepProps} from './stepProps';
@@ -79,14 +80,13 @@ export function DetailsStep({
         autoCorrect={false}
         onChangeText={ticketUrl => onChange({ticketUrl})}
       />
-      <View style={styles.row}>
+      <EqualColumns>
         <TextField
           label="Price"
-          placeholder="€15, or Free"
+          placeholder="€15 or Free"
           value={draft.priceText}
           maxLength={60}
           onChangeText={priceText => onChange({priceText})}
-          style={styles.price}
         />
         <TextField
           label="Minimum age"
@@ -96,9 +96,8 @@ export function DetailsStep({
           maxLength={2}
           inputMode="numeric"
           onChangeText={minimumAge => onChange({minimumAge})}
-          style={styles.age}
         />
-      </View>
+      </EqualColumns>
       <TextField
         label="Description"
         placeholder="The sound, the door policy, anything fans should know"
@@ -113,7 +112,4 @@ export function DetailsStep({
 
 const styles = StyleSheet.create({
   brands: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  row: {flexDirection: 'row', gap: spacing.buttonGap},
-  price: {flex: 3},
-  age: {flex: 2},
 });

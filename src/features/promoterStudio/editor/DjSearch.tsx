@@ -17,6 +17,7 @@ import {
   DjMatchRow,
 } from '../../../components/djs/DjMatchRow';
 import {useDjNameSearch} from '../../../components/djs/useDjNameSearch';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {spacing} from '../../../theme';
 import {
   createUnlistedDj,
@@ -38,6 +39,7 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const {text, setText, name, matchesQuery, isCurrent} = useDjNameSearch();
   const [isAddingUnlisted, setIsAddingUnlisted] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const matches = name ? (matchesQuery.data ?? []) : [];
   const isSearching = !isCurrent || matchesQuery.isFetching;
 
@@ -116,12 +118,12 @@ export function DjSearch({slots, onAdd, onPaste}: DjSearchProps) {
         <View style={styles.actions}>
           <TextButton
             label="Paste a lineup"
-            icon="clipboard-text-outline"
+            icon={isNarrow ? undefined : 'clipboard-text-outline'}
             onPress={() => onPaste()}
           />
           <TextButton
             label="Add unlisted DJ"
-            icon="account-plus-outline"
+            icon={isNarrow ? undefined : 'account-plus-outline'}
             onPress={() => {
               setIsAddingUnlisted(true);
               inputRef.current?.focus();

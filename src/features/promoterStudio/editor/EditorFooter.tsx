@@ -45,7 +45,7 @@ export function EditorFooter({
       )}
       {hasFieldErrors && (
         <AppText variant="caption" color="dangerText" align="center">
-          Check what’s marked in red above.
+          Fix the errors above to continue.
         </AppText>
       )}
       <View style={styles.buttons}>

@@ -13,7 +13,7 @@ import {
   type DraftDj,
   type DraftSlot,
 } from '../draft/draftSlots';
-import {sortSlots, spreadSetTimes} from '../draft/setTimes';
+import {sortSlots, distributeSetTimes} from '../draft/setTimes';
 import {DjSearch} from './DjSearch';
 import {SlotList} from './SlotList';
 import {SlotSheet} from './SlotSheet';
@@ -33,7 +33,7 @@ export function LineupStep({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {slots, schedule, venue} = draft;
   const editedSlot = slots.find(slot => slot.key === editedKey);
-  const canSpreadTimes =
+  const canDistributeTimes =
     groupSets(slots).length > 1 && slots.every(slot => slot.startTime === '');
 
   const setSlots = (nextSlots: DraftSlot[]) => onChange({slots: nextSlots});
@@ -73,12 +73,12 @@ export function LineupStep({
           }
         />
       )}
-      {canSpreadTimes && (
+      {canDistributeTimes && (
         <TextButton
           label="Split the night evenly"
           icon="clock-fast"
-          onPress={() => setSlots(spreadSetTimes(slots, schedule))}
-          style={styles.spreadButton}
+          onPress={() => setSlots(distributeSetTimes(slots, schedule))}
+          style={styles.distributeButton}
         />
       )}
       {event && <LineupRequests event={event} />}
@@ -98,5 +98,5 @@ export function LineupStep({
 }
 
 const styles = StyleSheet.create({
-  spreadButton: {alignSelf: 'center', marginTop: spacing.lg},
+  distributeButton: {alignSelf: 'center', marginTop: spacing.lg},
 });

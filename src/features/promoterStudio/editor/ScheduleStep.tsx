@@ -6,7 +6,7 @@ import type {StepProps} from './stepProps';
 
 export function ScheduleStep({draft, errors, onChange}: StepProps) {
   const {city} = useSelectedCity();
-  const movesSets =
+  const areSetsShifted =
     draft.schedule.startTime !== draft.lineupStartTime &&
     draft.slots.some(slot => slot.startTime !== '');
   return (
@@ -23,7 +23,7 @@ export function ScheduleStep({draft, errors, onChange}: StepProps) {
         errors={errors}
         onChange={schedule => onChange({schedule})}
       />
-      {movesSets && (
+      {areSetsShifted && (
         <Banner
           title="Set times move with the start"
           message="Check them in the next step."

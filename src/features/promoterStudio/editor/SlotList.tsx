@@ -8,12 +8,12 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {AppText, Avatar, Icon, ListGroup, ListRow} from '../../../components';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {colors, radii, sizes, spacing, type ColorName} from '../../../theme';
 import {joinDetails} from '../../../utils';
 import type {FieldErrors} from '../../../utils/fieldErrors';
-import {useHasRoomForAvatar} from '../components/useHasRoomForAvatar';
 import type {DraftSlot} from '../draft/draftSlots';
-import {findClash} from '../draft/setTimes';
+import {findConflictingSlot} from '../draft/setTimes';
 
 const MIN_ROW_HEIGHT = 64;
 
@@ -27,7 +27,7 @@ type SlotListProps = {
 };
 
 export function SlotList({slots, errors, onOpen, onMove}: SlotListProps) {
-  const dividerInset = useHasRoomForAvatar() ? 96 : sizes.touchTarget;
+  const dividerInset = useIsNarrowLayout() ? sizes.touchTarget : 96;
   return (
     <ListGroup dividerInset={dividerInset}>
       {slots.map((slot, index) => (
@@ -54,9 +54,12 @@ function getSlotStatus(
   if (error) {
     return {text: error, color: 'dangerText'};
   }
-  const clash = findClash(slots, slot);
-  if (clash) {
-    return {text: `Same time as ${clash.dj.name}`, color: 'warningText'};
+  const conflictingSlot = findConflictingSlot(slots, slot);
+  if (conflictingSlot) {
+    return {
+      text: `Same time as ${conflictingSlot.dj.name}`,
+      color: 'warningText',
+    };
   }
   const details = joinDetails(
     slot.isB2b && `b2b with ${slots[index - 1].dj.name}`,
@@ -76,7 +79,7 @@ type SlotRowProps = {
 
 function SlotRow({slot, status, onPress, onDrop}: SlotRowProps) {
   const {dj, startTime} = slot;
-  const hasRoomForAvatar = useHasRoomForAvatar();
+  const isNarrow = useIsNarrowLayout();
   const heightRef = useRef(MIN_ROW_HEIGHT);
   const [isDragged, setIsDragged] = useState(false);
   const dragOffset = useSharedValue(0);
@@ -113,7 +116,7 @@ function SlotRow({slot, status, onPress, onDrop}: SlotRowProps) {
       <ListRow
         isFlush
         leading={
-          hasRoomForAvatar && (
+          !isNarrow && (
             <Avatar
               id={dj.id ?? slot.key}
               name={dj.name}

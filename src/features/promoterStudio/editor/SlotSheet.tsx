@@ -10,6 +10,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../../components';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {TimeField} from '../../../components/schedule/TimeField';
 import {spacing} from '../../../theme';
 import type {Schedule} from '../../../utils/eventSchedule';
@@ -52,22 +53,20 @@ export function SlotSheet({
 
   return (
     <Sheet isOpen={isOpen} title={slot.dj.name} onClose={() => onClose(slots)}>
-      <View style={styles.times}>
+      <EqualColumns>
         <TimeField
           label="Set starts"
           value={slot.startTime}
           error={errors.startTime}
           onChange={startTime => changeSet({startTime})}
-          style={styles.filler}
         />
         <TimeField
           label="Set ends"
           value={slot.endTime}
           error={errors.endTime}
           onChange={endTime => changeSet({endTime})}
-          style={styles.filler}
         />
-      </View>
+      </EqualColumns>
       <TextField
         label="Room"
         placeholder="Only if there are several"
@@ -116,7 +115,7 @@ export function SlotSheet({
           variant="danger"
           size="medium"
           onPress={() => onClose(removeSlots(slots, other => other === slot))}
-          style={styles.filler}
+          style={styles.removeButton}
         />
       </View>
       <Button label="Done" onPress={() => onClose(slots)} />
@@ -125,8 +124,7 @@ export function SlotSheet({
 }
 
 const styles = StyleSheet.create({
-  times: {flexDirection: 'row', gap: spacing.buttonGap},
-  filler: {flex: 1},
+  removeButton: {flex: 1},
   rooms: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.buttonGap},
 });

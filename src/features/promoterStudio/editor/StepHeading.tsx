@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, Flyer, StepIndicator} from '../../../components';
+import {useIosAnnouncement} from '../../../components/feedback/useIosAnnouncement';
 import {spacing} from '../../../theme';
 import {formatNightDate, joinDetails} from '../../../utils';
 import {
@@ -19,6 +20,7 @@ const TITLES: Record<EditorStep, string> = {
 type StepHeadingProps = {step: EditorStep; draft: EventDraft};
 
 export function StepHeading({step, draft}: StepHeadingProps) {
+  useIosAnnouncement(TITLES[step]);
   const {date} = draft.schedule;
   const summary = joinDetails(draft.title, date && formatNightDate(date));
   const subtitles: Record<EditorStep, string> = {
@@ -35,7 +37,7 @@ export function StepHeading({step, draft}: StepHeadingProps) {
       />
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" aria-live="polite" variant="display">
             {TITLES[step]}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -15,7 +15,7 @@ import {
   type EventDraft,
 } from '../draft/eventDraft';
 
-const BOOKKEEPING_FIELDS = ['id', 'step', 'knownSlotIds'];
+const METADATA_FIELDS = ['id', 'step', 'knownSlotIds'];
 
 /** The draft of `event`, or of a new event. It survives a restart. */
 export function useEventDraft(event?: ManagedEvent) {
@@ -51,9 +51,6 @@ export function useEventDraft(event?: ManagedEvent) {
   const draft = restoreDraft(storedDraft);
   const hasChanges =
     flyerUpload.file !== null ||
-    !isEqual(
-      omit(draft, BOOKKEEPING_FIELDS),
-      omit(initialDraft, BOOKKEEPING_FIELDS),
-    );
+    !isEqual(omit(draft, METADATA_FIELDS), omit(initialDraft, METADATA_FIELDS));
   return {draft, draftName, hasChanges, flyerUpload, updateDraft, discardDraft};
 }

@@ -1,0 +1,34 @@
+import {Children, type ReactNode} from 'react';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import {spacing} from '../../theme';
+
+/** In points at a font scale of 1. */
+const MIN_COLUMN_WIDTH = 120;
+
+type EqualColumnsProps = {style?: StyleProp<ViewStyle>; children: ReactNode};
+
+/** Gives buttons or fields equal widths, and wraps them when the text is large. */
+export function EqualColumns({style, children}: EqualColumnsProps) {
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={[styles.row, style]}>
+      {Children.map(
+        children,
+        child =>
+          child && <View style={[styles.column, {flexBasis}]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.buttonGap},
+  column: {flexGrow: 1},
+});
