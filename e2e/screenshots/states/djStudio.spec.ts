@@ -16,10 +16,12 @@ import {
 const DJ_STUDIO = ['Profile', /DJ Studio/];
 
 const SCREENS: RoutedScreen[] = [
+  {name: 'dj-studio', apiPath: '/me/dj', buttonNames: DJ_STUDIO},
   {
     name: 'studio-tracks',
     apiPath: /^\/djs\/[^/]+\/previews$/,
     buttonNames: [...DJ_STUDIO, /Track previews/],
+    emptyText: 'No tracks yet',
   },
   {
     name: 'studio-mixes',
@@ -50,7 +52,7 @@ for (const screen of SCREENS) {
 
 /**
  * For a list that opens only after DJ Studio has loaded some of its items, and
- * so has no loading or error state.
+ * so shows its loading and error states as a section of DJ Studio.
  */
 async function captureOfflineAndEmpty(
   {page, phone}: {page: Page; phone: Phone},
@@ -124,6 +126,31 @@ test('linked-source', async ({page, phone, server}) => {
     {page, phone},
     {name: 'linked-source', apiPath: /^\/linked-sources\/[^/]+\/events$/},
     () => getButton(page, /giglist/).click(),
+  );
+});
+
+test('dj-studio-sections', async ({page, phone, server}) => {
+  await captureQueryStates(
+    {page, phone},
+    {
+      name: 'dj-studio-sections',
+      apiPath: /^\/me\/clips$|^\/linked-sources$|\/lineup-slots$/,
+      hasOfflineBanner: false,
+    },
+    async () => {
+      await phone.launch({account: await server.getDemoAccount('dj')});
+      await openDjStudio(page);
+    },
+  );
+});
+
+test('dj-setup', async ({page, phone, server}) => {
+  await phone.launch({account: await server.createAccount()});
+  await openDjStudio(page);
+  await captureQueryStates(
+    {page, phone},
+    {name: 'dj-setup', apiPath: '/djs', hasOfflineBanner: false},
+    () => page.getByLabel('Your DJ name').fill('Zephyrine Quill'),
   );
 });
 

@@ -22,6 +22,13 @@ const SCREENS: RoutedScreen[] = [
     buttonNames: [...PROMOTER_STUDIO, /1 request/],
   },
   {
+    name: 'event-editor',
+    apiPath: /^\/me\/events\/[^/]+$/,
+    link: ['events', 'Madhouse Turns Five'],
+    buttonNames: ['More options', 'Edit event'],
+    hasOfflineBanner: false,
+  },
+  {
     name: 'brand-editor',
     apiPath: /^\/brands\/[^/]+$/,
     buttonNames: [...PROMOTER_STUDIO, /Madhouse Nights.*Party series/],
@@ -50,4 +57,7 @@ test('new-brand', async ({page, phone, server}) => {
   await phone.setAirplaneMode(true);
   await getButton(page, 'Create brand').click();
   await captureState(page, 'new-brand-offline', 'Can’t reach Setlight');
+
+  await getButton(page, 'Discard').click();
+  await captureState(page, 'new-brand-discard', 'Discard this brand?');
 });
