@@ -5,12 +5,13 @@ import {queryKeys} from './queryKeys';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 
 /** Newest first. `items` omits an event whose removal is still queued. */
-export function usePastSavedEvents(): PagedQuery<EventCard> {
+export function usePastSavedEvents(isEnabled: boolean): PagedQuery<EventCard> {
   const {savedEventIds, isLoaded} = useLibrary();
   const query = usePagedQuery({
     queryKey: queryKeys.saved.list({period: 'past'}),
     fetchPage: (cursor, signal) =>
       listSavedEvents({period: 'past', cursor}, {signal}),
+    enabled: isEnabled,
   });
   const items = useMemo(
     () =>

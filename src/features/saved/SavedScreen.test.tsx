@@ -4,9 +4,11 @@ import {
   buildEventCard,
   buildPage,
   failToConnect,
+  neverRespond,
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import type {EventCard} from '../../api/generated';
 import {SaveButton} from '../../components/events/SaveButton';
 import {SavedScreen} from './SavedScreen';
@@ -25,22 +27,23 @@ const PAST_EVENT = buildEventCard({
   nightDate: '2026-12-19',
 });
 
+function buildLibrary(savedEvents: EventCard[]) {
+  const savedEventIds = savedEvents.map(event => event.id);
+  return {followedDjIds: [], followedBrandIds: [], savedEventIds};
+}
+
 function renderSaved(
   upcomingEvents: EventCard[],
   pastEvents: EventCard[] = [],
+  respondWithPastPage = (): object => buildPage(pastEvents),
 ) {
-  const savedEventIds = [...upcomingEvents, ...pastEvents].map(
-    event => event.id,
-  );
   return renderScreen(SavedScreen, {
     routes: {
       'GET /saved': ({query}) =>
-        buildPage(query.period === 'past' ? pastEvents : upcomingEvents),
-      'GET /me/library': {
-        followedDjIds: [],
-        followedBrandIds: [],
-        savedEventIds,
-      },
+        query.period === 'past'
+          ? respondWithPastPage()
+          : buildPage(upcomingEvents),
+      'GET /me/library': buildLibrary([...upcomingEvents, ...pastEvents]),
     },
   });
 }
@@ -48,9 +51,7 @@ function renderSaved(
 test('without saves it links to Events', async () => {
   const {navigations} = await renderSaved([]);
 
-  await fireEvent.press(
-    await screen.findByRole('button', {name: 'Browse events'}),
-  );
+  await pressButton('Browse events');
 
   expect(navigations).toMatchObject([
     {name: 'Tabs', params: {screen: 'Events'}},
@@ -66,7 +67,7 @@ test('tonight’s event counts down to the doors', async () => {
 test('Set times opens Tonight', async () => {
   const {navigations} = await renderSaved([TONIGHT_EVENT, LATER_EVENT]);
 
-  await fireEvent.press(await screen.findByRole('button', {name: 'Set times'}));
+  await pressButton('Set times');
 
   expect(navigations).toMatchObject([
     {name: 'Tonight', params: {eventId: TONIGHT_EVENT.id}},
@@ -83,18 +84,42 @@ test('past events are collapsed until opened', async () => {
   expect(await screen.findByText('19 Dec 2026 · Kesselwerk')).toBeOnTheScreen();
 });
 
-test('a failure to load the upcoming events shows although the past ones loaded', async () => {
+test('without past saves, no past page is requested', async () => {
+  const {api} = await renderSaved([LATER_EVENT]);
+
+  await screen.findByRole('button', {name: 'Saved Acid Orchard'});
+
+  expect(api.listRequests('GET /saved')).toMatchObject([
+    {query: {period: 'upcoming'}},
+  ]);
+});
+
+test('past events are counted while their page is pending', async () => {
+  await renderSaved([LATER_EVENT], [PAST_EVENT], neverRespond);
+
+  expect(
+    await screen.findByRole('button', {name: 'Past events, 1'}),
+  ).toBeOnTheScreen();
+});
+
+test('a failure to load the past events offers a retry', async () => {
+  await renderSaved([LATER_EVENT], [PAST_EVENT], () => respondWithError(429));
+
+  await pressButton(/Past events/);
+
+  expect(
+    await screen.findByRole('button', {name: 'Try again'}),
+  ).toBeOnTheScreen();
+});
+
+test('a failure to load the upcoming events is not shown as an empty list', async () => {
   await renderScreen(SavedScreen, {
     routes: {
       'GET /saved': ({query}) =>
         query.period === 'past'
           ? buildPage([PAST_EVENT])
           : respondWithError(429),
-      'GET /me/library': {
-        followedDjIds: [],
-        followedBrandIds: [],
-        savedEventIds: [PAST_EVENT.id],
-      },
+      'GET /me/library': buildLibrary([PAST_EVENT]),
     },
   });
 
@@ -120,9 +145,7 @@ test('a queued save is listed with the sync badge', async () => {
   }
   await renderScreen(SavedWithButton, {routes: {'POST /saved': failToConnect}});
 
-  await fireEvent.press(
-    screen.getByRole('button', {name: 'Save Acid Orchard'}),
-  );
+  await pressButton('Save Acid Orchard');
 
   expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
   expect(screen.getByText('Acid Orchard')).toBeOnTheScreen();

@@ -1,15 +1,14 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useLibrary} from '../../api/library';
-import {usePastSavedEvents} from '../../api/saved';
-import {useUpcomingSavedEvents} from '../../api/savedEvents';
 import {
   DateSeparator,
   EmptyState,
   PagedList,
+  QueryContent,
   Screen,
   SectionHeader,
+  SkeletonRows,
 } from '../../components';
 import {EventListSkeleton} from '../../components/events/EventListSkeleton';
 import {EventRow} from '../../components/events/EventRow';
@@ -25,28 +24,27 @@ import {
   formatNightsAhead,
   type SavedEntry,
 } from './savedEntries';
+import {useSavedEvents} from './useSavedEvents';
 
 export function SavedScreen() {
   const now = useNow();
-  const upcomingQuery = useUpcomingSavedEvents();
-  const pastQuery = usePastSavedEvents();
-  const {savedEventIds} = useLibrary();
+  const {upcomingQuery, pastQuery, pastEvents, pastCount, refetch} =
+    useSavedEvents();
   const [isPastExpanded, setIsPastExpanded] = useState(false);
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
   const entries = buildSavedEntries({
     upcomingEvents: upcomingQuery.events,
-    // Past events alone would render as having nothing upcoming.
-    pastEvents: upcomingQuery.data ? pastQuery.items : [],
-    isPastExpanded,
+    visiblePastEvents: isPastExpanded ? pastEvents : [],
+    hasPastEvents: pastCount > 0,
     now,
   });
   const listQuery = {
     ...(isPastExpanded && pastQuery),
     data: upcomingQuery.data,
     error: upcomingQuery.error,
-    refetch: () => Promise.all([upcomingQuery.refetch(), pastQuery.refetch()]),
+    refetch,
   };
 
   function renderEntry({item}: {item: SavedEntry}) {
@@ -78,12 +76,8 @@ export function SavedScreen() {
       case 'pastToggle':
         return (
           <PastEventsToggle
-            events={item.events}
-            totalCount={
-              pastQuery.hasNextPage
-                ? savedEventIds.length - upcomingQuery.events.length
-                : item.events.length
-            }
+            events={pastEvents}
+            totalCount={pastCount}
             isExpanded={isPastExpanded}
             onToggle={() => setIsPastExpanded(!isPastExpanded)}
           />
@@ -111,6 +105,16 @@ export function SavedScreen() {
         getItemType={entry => entry.type}
         skeleton={<EventListSkeleton />}
         empty={<EmptySaved />}
+        ListFooterComponent={
+          isPastExpanded && pastCount > 0 ? (
+            <QueryContent
+              query={pastQuery}
+              isCompact
+              skeleton={<SkeletonRows count={2} artwork="flyer" />}>
+              {() => null}
+            </QueryContent>
+          ) : null
+        }
       />
     </Screen>
   );

@@ -1,4 +1,3 @@
-import differenceBy from 'lodash/differenceBy';
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
@@ -8,30 +7,28 @@ import {formatCount} from '../../utils';
 
 export type SavedEntry = {key: string} & (
   | {type: 'tonightHeader' | 'tonight' | 'row'; event: EventCard}
-  | {type: 'upcomingHeader' | 'empty'}
-  | {type: 'pastToggle'; events: EventCard[]}
+  | {type: 'upcomingHeader' | 'empty' | 'pastToggle'}
 );
 
 type SavedEntriesInput = {
   /** Sorted by start. */
   upcomingEvents: EventCard[];
-  pastEvents: EventCard[];
-  isPastExpanded: boolean;
+  /** The rows below the toggle; empty while it is collapsed. */
+  visiblePastEvents: EventCard[];
+  hasPastEvents: boolean;
   now: Date;
 };
 
 /** The rows of Saved: tonight, later events, then the collapsible past. */
 export function buildSavedEntries({
   upcomingEvents,
-  pastEvents,
-  isPastExpanded,
+  visiblePastEvents,
+  hasPastEvents,
   now,
 }: SavedEntriesInput): SavedEntry[] {
   const [tonightEvents, laterEvents] = partition(upcomingEvents, event =>
     isEventTonight(event, now),
   );
-  // The two lists overlap when the device's clock is behind the server's.
-  const endedEvents = differenceBy(pastEvents, upcomingEvents, 'id');
   const entries: SavedEntry[] = [];
 
   // After 06:00, an event of the previous night can still be running.
@@ -48,13 +45,13 @@ export function buildSavedEntries({
       ...createEventEntries('row', laterEvents),
     );
   }
-  if (endedEvents.length > 0) {
+  if (hasPastEvents) {
     if (upcomingEvents.length === 0) {
       entries.push({type: 'empty', key: 'empty'});
     }
     entries.push(
-      {type: 'pastToggle', key: 'pastToggle', events: endedEvents},
-      ...createEventEntries('row', isPastExpanded ? endedEvents : []),
+      {type: 'pastToggle', key: 'pastToggle'},
+      ...createEventEntries('row', visiblePastEvents),
     );
   }
   return entries;

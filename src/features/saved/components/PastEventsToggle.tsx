@@ -2,11 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import type {EventCard} from '../../../api/generated';
 import {AppText, Card, Icon, Touchable} from '../../../components';
 import {EventFlyer} from '../../../components/events/EventFlyer';
-import {spacing} from '../../../theme';
+import {FLYER_ASPECT_RATIO, spacing} from '../../../theme';
+
+const FLYER_WIDTH = 28;
 
 type PastEventsToggleProps = {
+  /** Empty until the first page has loaded. */
   events: EventCard[];
-  /** Includes the pages that are not loaded yet. */
   totalCount: number;
   isExpanded: boolean;
   onToggle: () => void;
@@ -19,14 +21,18 @@ export function PastEventsToggle({
   onToggle,
 }: PastEventsToggleProps) {
   return (
-    <Touchable aria-expanded={isExpanded} onPress={onToggle}>
+    <Touchable
+      accessibilityLabel={`Past events, ${totalCount}`}
+      aria-expanded={isExpanded}
+      onPress={onToggle}>
       <Card style={styles.card}>
         <View style={styles.flyers}>
+          {events.length === 0 && <Icon name="history" color="textSecondary" />}
           {events.slice(0, 3).map((event, index) => (
             <EventFlyer
               key={event.id}
               event={event}
-              width={28}
+              width={FLYER_WIDTH}
               radius={6}
               style={index > 0 && styles.overlappingFlyer}
             />
@@ -56,7 +62,11 @@ const styles = StyleSheet.create({
     marginBottom: spacing.lg,
     paddingHorizontal: 14,
   },
-  flyers: {flexDirection: 'row'},
+  flyers: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: FLYER_WIDTH / FLYER_ASPECT_RATIO,
+  },
   overlappingFlyer: {marginLeft: -10},
   label: {flex: 1},
 });
