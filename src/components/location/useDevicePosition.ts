@@ -10,7 +10,7 @@ const POSITION_STALE_TIME_MS = 2 * 60 * 1000;
 
 export type PositionFailure = 'denied' | 'blocked' | 'unavailable';
 
-export type PositionResult =
+type PositionResult =
   {status: 'found'; position: Coordinates} | {status: PositionFailure};
 
 interface DevicePosition {

@@ -8,6 +8,11 @@ export function getVenueCoordinates({lat, lng}: CardVenue): Coordinates | null {
   return lat === null || lng === null ? null : {latitude: lat, longitude: lng};
 }
 
+/** Returns the city's name for an imported venue that has no address. */
+export function getVenueAddress({address, cityName}: CardVenue): string {
+  return address || cityName;
+}
+
 /** Opens the route to a venue in the phone's maps app. */
 export function useOpenDirections(): (venue: CardVenue) => void {
   const {links} = useServices();
@@ -15,7 +20,7 @@ export function useOpenDirections(): (venue: CardVenue) => void {
     links
       .openDirections({
         name: venue.name,
-        address: venue.address || venue.cityName,
+        address: getVenueAddress(venue),
         coordinates: getVenueCoordinates(venue),
       })
       .catch(() => showToast('No maps app could be opened.', {tone: 'danger'}));

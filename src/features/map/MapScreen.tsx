@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useVenuePins} from '../../api/eventPins';
 import type {CitySummary, VenuePin} from '../../api/generated';
@@ -18,6 +19,7 @@ import {useMapCamera} from './useMapCamera';
 import {useMarkers} from './useMarkers';
 
 const NO_PINS: VenuePin[] = [];
+const HEADER_SCRIM_HEIGHT = 176;
 /** A selected pin moves this fraction of the map's height above its centre. */
 const SELECTED_PIN_OFFSET = 0.04;
 
@@ -27,7 +29,12 @@ export function MapScreen() {
   // Onboarding ends with a home city. Another city starts with a new camera.
   return (
     city && (
-      <CityMap key={city.id} city={city} filter={filter} onFilter={setFilter} />
+      <CityMap
+        key={city.id}
+        city={city}
+        filter={filter}
+        onFilterChange={setFilter}
+      />
     )
   );
 }
@@ -35,11 +42,12 @@ export function MapScreen() {
 type CityMapProps = {
   city: CitySummary;
   filter: DateFilter;
-  onFilter: (filter: DateFilter) => void;
+  onFilterChange: (filter: DateFilter) => void;
 };
 
-function CityMap({city, filter, onFilter}: CityMapProps) {
+function CityMap({city, filter, onFilterChange}: CityMapProps) {
   const now = useNow();
+  const insets = useSafeAreaInsets();
   const area = {cityId: city.id, ...getTimeRange(filter, now, city.tz)};
   const pinsQuery = useVenuePins(area, useIsFocused());
   const pins = pinsQuery.data ?? NO_PINS;
@@ -61,7 +69,7 @@ function CityMap({city, filter, onFilter}: CityMapProps) {
 
   function changeFilter(nextFilter: DateFilter) {
     clearSelection();
-    onFilter(nextFilter);
+    onFilterChange(nextFilter);
   }
 
   const markers = useMarkers({
@@ -115,7 +123,7 @@ function CityMap({city, filter, onFilter}: CityMapProps) {
       />
       <Scrim
         edge="top"
-        height={230}
+        height={insets.top + HEADER_SCRIM_HEIGHT}
         opacities={[0.96, 0.86, 0]}
         locations={[0, 0.55, 1]}
       />

@@ -9,7 +9,7 @@ const CLUSTER_RADIUS = 54;
 /** Venues that still overlap at this zoom open together in the sheet. */
 const MAX_ZOOM = 18;
 
-export type PinIndex = Supercluster<VenuePin, {eventCount: number}>;
+type PinIndex = Supercluster<VenuePin, {eventCount: number}>;
 
 export type PinCluster = {
   id: number;

@@ -7,6 +7,7 @@ import {useDevicePosition} from '../../components/location/useDevicePosition';
 import {useSelectedCity} from '../../offline/preferences';
 import type {Coordinates} from '../../services/geolocation';
 import type {MapHandle, MapRegion} from '../../services/map';
+import {useServices} from '../../services/ServicesProvider';
 import {getDistanceKm} from '../../utils';
 
 const CITY_RADIUS_KM = 40;
@@ -23,6 +24,7 @@ function isInCity(position: Coordinates, city: CitySummary): boolean {
 /** Centres on the device while it is in `city`, and otherwise on `city`. */
 export function useMapCamera(city: CitySummary) {
   const mapRef = useRef<MapHandle>(null);
+  const {links} = useServices();
   const {selectCity} = useSelectedCity();
   const {position, isLocating, requestPosition} = useDevicePosition();
   const centre =
@@ -45,7 +47,12 @@ export function useMapCamera(city: CitySummary) {
     const result = await requestPosition();
     if (result.status !== 'found') {
       mapRef.current?.animateToRegion({...getCityCentre(city), ...CITY_SPAN});
-      showToast(`We can’t see your location, so here’s ${city.name}.`);
+      showToast(`We can’t see your location, so here’s ${city.name}.`, {
+        action:
+          result.status === 'blocked'
+            ? {label: 'Settings', onPress: () => links.openAppSettings()}
+            : undefined,
+      });
       return;
     }
     mapRef.current?.animateToRegion({...result.position, ...CITY_SPAN});

@@ -1,5 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildEventCard, buildPage, renderScreen} from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import {VenueProfileScreen} from './VenueProfileScreen';
 
 const EVENT = buildEventCard();
@@ -37,9 +38,7 @@ test('a start at midnight is listed with its calendar date', async () => {
 test('Directions to a venue without coordinates use its address', async () => {
   const {device} = await renderVenue({lat: null, lng: null});
 
-  await fireEvent.press(
-    await screen.findByRole('button', {name: 'Directions'}),
-  );
+  await pressButton('Directions');
 
   expect(device.state.openedDirections).toMatchObject([
     {address: EVENT.venue.address, coordinates: null},

@@ -11,23 +11,19 @@ import {
   SkeletonRows,
 } from '../../components';
 import {VenueEventRow} from '../../components/events/VenueEventRow';
-import {useDevicePosition} from '../../components/location/useDevicePosition';
+import {useVenueDistance} from '../../components/location/useVenueDistance';
 import {ProfileList} from '../../components/profiles/ProfileList';
 import {ProfileLoader} from '../../components/profiles/ProfileLoader';
 import {ProfileName} from '../../components/profiles/ProfileText';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {
+  getVenueAddress,
   getVenueCoordinates,
   useOpenDirections,
 } from '../../components/venues/venueLocation';
 import {VenueMapThumbnail} from '../../components/venues/VenueMapThumbnail';
 import {spacing} from '../../theme';
-import {
-  formatDistance,
-  getDistanceKm,
-  joinDetails,
-  type RootScreenProps,
-} from '../../utils';
+import {joinDetails, type RootScreenProps} from '../../utils';
 
 const MAP_HEIGHT = 300;
 const GRADIENT_HEIGHT = 210;
@@ -50,7 +46,7 @@ export function VenueProfileScreen({route}: RootScreenProps<'VenueProfile'>) {
 function VenueProfileContent({venue}: {venue: VenueDetail}) {
   const eventsQuery = useVenueEvents(venue);
   const openDirections = useOpenDirections();
-  const {position} = useDevicePosition();
+  const distance = useVenueDistance(venue);
   const coordinates = getVenueCoordinates(venue);
 
   return (
@@ -82,12 +78,7 @@ function VenueProfileContent({venue}: {venue: VenueDetail}) {
       }>
       <ProfileName name={venue.name} />
       <AppText selectable color="textSecondary" style={styles.address}>
-        {joinDetails(
-          venue.address || venue.cityName,
-          position &&
-            coordinates &&
-            formatDistance(getDistanceKm(position, coordinates)),
-        )}
+        {joinDetails(getVenueAddress(venue), distance)}
       </AppText>
       <Button
         label="Directions"

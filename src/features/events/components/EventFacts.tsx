@@ -6,15 +6,9 @@ import {
   formatEventHours,
   hasEventEnded,
 } from '../../../components/events/eventText';
-import {useDevicePosition} from '../../../components/location/useDevicePosition';
-import {getVenueCoordinates} from '../../../components/venues/venueLocation';
-import {
-  formatDistance,
-  formatInZone,
-  getDistanceKm,
-  joinDetails,
-  useNow,
-} from '../../../utils';
+import {useVenueDistance} from '../../../components/location/useVenueDistance';
+import {getVenueAddress} from '../../../components/venues/venueLocation';
+import {formatInZone, joinDetails, useNow} from '../../../utils';
 
 type EventFactsProps = {event: EventCard; detail: EventDetail | undefined};
 
@@ -22,17 +16,16 @@ type EventFactsProps = {event: EventCard; detail: EventDetail | undefined};
 export function EventFacts({event, detail}: EventFactsProps) {
   const navigation = useNavigation();
   const now = useNow();
-  const {position} = useDevicePosition();
   const {venue} = event;
-  const coordinates = getVenueCoordinates(venue);
+  const distance = useVenueDistance(venue);
   const isCancelled = event.status === 'cancelled';
   const datePattern = hasEventEnded(event, now)
     ? 'EEEE d MMMM yyyy'
     : 'EEEE d MMMM';
-  const [admission, ageLimit] = [
-    detail?.priceText,
-    detail?.minimumAge && `Ages ${detail.minimumAge} and over`,
-  ].filter(Boolean);
+  const price = detail?.priceText;
+  const ageLimit = detail?.minimumAge
+    ? `Ages ${detail.minimumAge} and over`
+    : undefined;
 
   return (
     <View>
@@ -53,21 +46,16 @@ export function EventFacts({event, detail}: EventFactsProps) {
         isFlush
         leading={<IconTile icon="map-marker-outline" />}
         title={venue.name}
-        subtitle={joinDetails(
-          venue.address || venue.cityName,
-          position &&
-            coordinates &&
-            formatDistance(getDistanceKm(position, coordinates)),
-        )}
+        subtitle={joinDetails(getVenueAddress(venue), distance)}
         onPress={() => navigation.navigate('VenueProfile', {venueId: venue.id})}
         style={styles.followingRow}
       />
-      {admission ? (
+      {price || ageLimit ? (
         <ListRow
           isFlush
           leading={<IconTile icon="ticket-outline" />}
-          title={admission}
-          subtitle={ageLimit}
+          title={price || ageLimit}
+          subtitle={price ? ageLimit : undefined}
           style={styles.followingRow}
         />
       ) : null}

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import type {CardVenue} from '../../../api/generated';
 import {Card, ListRow, TextButton, Touchable} from '../../../components';
 import {
+  getVenueAddress,
   getVenueCoordinates,
   useOpenDirections,
 } from '../../../components/venues/venueLocation';
@@ -12,7 +13,6 @@ export function VenueCard({venue}: {venue: CardVenue}) {
   const navigation = useNavigation();
   const openDirections = useOpenDirections();
   const coordinates = getVenueCoordinates(venue);
-  const address = venue.address || venue.cityName;
   const openVenue = () =>
     navigation.navigate('VenueProfile', {venueId: venue.id});
 
@@ -25,7 +25,7 @@ export function VenueCard({venue}: {venue: CardVenue}) {
       )}
       <ListRow
         title={venue.name}
-        subtitle={address}
+        subtitle={getVenueAddress(venue)}
         onPress={openVenue}
         trailing={
           <TextButton label="Open map" onPress={() => openDirections(venue)} />

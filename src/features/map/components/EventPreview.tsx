@@ -5,7 +5,6 @@ import {useEventDetail} from '../../../api/events';
 import type {EventCard, VenuePin} from '../../../api/generated';
 import {useLibrary} from '../../../api/library';
 import {AppText, Button} from '../../../components';
-import {EventFlyer} from '../../../components/events/EventFlyer';
 import {
   formatEventHours,
   formatEventStart,
@@ -14,74 +13,72 @@ import {
 import {LineupAvatars} from '../../../components/events/LineupAvatars';
 import {SaveButton} from '../../../components/events/SaveButton';
 import {SyncBadge} from '../../../components/events/SyncBadge';
-import {useDevicePosition} from '../../../components/location/useDevicePosition';
-import {getVenueCoordinates} from '../../../components/venues/venueLocation';
+import {useVenueDistance} from '../../../components/location/useVenueDistance';
 import {spacing} from '../../../theme';
-import {
-  formatDistance,
-  getDistanceKm,
-  joinDetails,
-  useNow,
-} from '../../../utils';
-import {PinSummary} from './PinSummary';
+import {formatNightDate, joinDetails, useNow} from '../../../utils';
+import {PinHeading} from './PinHeading';
 
+/** Renders the fields of `pin` until its event has loaded. */
 export function EventPreview({pin}: {pin: VenuePin}) {
   const {query, event} = useEventDetail(pin.eventId);
-  return event ? (
-    <EventPreviewContent event={event} />
-  ) : (
-    <PinSummary pin={pin} error={query.error} onRetry={query.refetch} />
+  if (event) {
+    return <LoadedEventPreview pin={pin} event={event} />;
+  }
+  return (
+    <>
+      <PinHeading
+        pin={pin}
+        overline={formatNightDate(pin.nightDate)}
+        detail={pin.venueName}
+      />
+      <Button
+        label={
+          query.error ? 'Details didn’t load. Try again' : 'Loading details'
+        }
+        icon="refresh"
+        variant="neutral"
+        size="medium"
+        isLoading={!query.error}
+        onPress={() => query.refetch()}
+      />
+    </>
   );
 }
 
-function EventPreviewContent({event}: {event: EventCard}) {
+function LoadedEventPreview({pin, event}: {pin: VenuePin; event: EventCard}) {
   const navigation = useNavigation();
-  const now = useNow();
-  const {position} = useDevicePosition();
+  const tonightLabel = getTonightLabel(event, useNow());
+  const distance = useVenueDistance(event.venue);
   const {followedDjIds} = useLibrary();
-  const tonightLabel = getTonightLabel(event, now);
-  const coordinates = getVenueCoordinates(event.venue);
-  const distance =
-    position &&
-    coordinates &&
-    `${formatDistance(getDistanceKm(position, coordinates))} away`;
   const followedSlot = event.lineup.find(({djId}) =>
     followedDjIds.includes(djId),
   );
 
   return (
     <>
-      <View style={styles.summary}>
-        <EventFlyer event={event} width={92} />
-        <View style={styles.text}>
-          <AppText
-            variant="overline"
-            color={tonightLabel ? 'secondaryAccentText' : 'textSecondary'}>
-            {tonightLabel
-              ? joinDetails(tonightLabel, formatEventHours(event))
-              : formatEventStart(event)}
-          </AppText>
-          <AppText role="heading" variant="title" numberOfLines={2}>
-            {event.title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinDetails(event.venue.name, distance)}
-          </AppText>
-          <View style={styles.lineup}>
-            <LineupAvatars event={event} size={26} hasOverflowCount={false} />
-            {followedSlot && (
-              <AppText
-                variant="caption"
-                color="accentText"
-                numberOfLines={2}
-                style={styles.fill}>
-                You follow {followedSlot.name}
-              </AppText>
-            )}
-          </View>
-          <SyncBadge event={event} />
+      <PinHeading
+        pin={pin}
+        overline={
+          tonightLabel
+            ? joinDetails(tonightLabel, formatEventHours(event))
+            : formatEventStart(event)
+        }
+        isTonight={tonightLabel !== undefined}
+        detail={joinDetails(event.venue.name, distance && `${distance} away`)}>
+        <View style={styles.lineup}>
+          <LineupAvatars event={event} size={26} hasOverflowCount={false} />
+          {followedSlot && (
+            <AppText
+              variant="caption"
+              color="accentText"
+              numberOfLines={2}
+              style={styles.fill}>
+              You follow {followedSlot.name}
+            </AppText>
+          )}
         </View>
-      </View>
+        <SyncBadge event={event} />
+      </PinHeading>
       <View style={styles.actions}>
         <SaveButton
           event={event}
@@ -103,18 +100,12 @@ function EventPreviewContent({event}: {event: EventCard}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.flyerGap},
-  text: {flex: 1, gap: spacing.xs},
   lineup: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingTop: spacing.xs,
   },
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.buttonGap,
-    paddingTop: spacing.flyerGap,
-  },
+  actions: {flexDirection: 'row', gap: spacing.buttonGap},
   fill: {flex: 1},
 });
