@@ -6,6 +6,8 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
+import {createDeferredResponse} from '../../../dev/testing/deferredResponse';
+import {pressButton} from '../../../dev/testing/interactions';
 import type {EventDetail} from '../../api/generated';
 import {EventDetailScreen} from './EventDetailScreen';
 
@@ -34,11 +36,10 @@ test('Tickets opens the URL without waiting for the click to be recorded', async
   const {api, device} = await renderEvent({
     ticketUrl: 'https://seller.example/1',
   });
-  let respond!: (body: null) => void;
-  const response = new Promise<null>(resolve => (respond = resolve));
-  api.setRoutes({'POST /events/:id/ticket-clicks': () => response});
+  const {handler, respond} = createDeferredResponse({});
+  api.setRoutes({'POST /events/:id/ticket-clicks': handler});
 
-  await fireEvent.press(screen.getByRole('button', {name: 'Tickets'}));
+  await pressButton('Tickets');
 
   expect(device.state.openedUrls).toEqual(['https://seller.example/1']);
   await waitFor(() =>
@@ -47,7 +48,7 @@ test('Tickets opens the URL without waiting for the click to be recorded', async
     ),
   );
   // A pending mutation would keep a timer running after the test.
-  await act(() => respond(null));
+  await act(respond);
 });
 
 test('without a URL the button reads "Tickets not listed"', async () => {
@@ -108,10 +109,16 @@ test('the price and the minimum age are shown', async () => {
   expect(screen.getByText('Ages 21 and over')).toBeOnTheScreen();
 });
 
+test('a minimum age without a price is shown once', async () => {
+  await renderEvent({minimumAge: 21});
+
+  expect(screen.getAllByText('Ages 21 and over')).toHaveLength(1);
+});
+
 test('Share sends the link to the public page', async () => {
   const {device} = await renderEvent();
 
-  await fireEvent.press(screen.getByRole('button', {name: 'Share'}));
+  await pressButton('Share');
 
   expect(device.state.sharedLinks).toMatchObject([
     {url: 'https://api.example.com/e/event-1'},
@@ -121,7 +128,7 @@ test('Share sends the link to the public page', async () => {
 test('the owner opens the editor from the menu', async () => {
   const {navigations} = await renderEvent({isOwner: true});
 
-  await fireEvent.press(screen.getByRole('button', {name: 'More options'}));
+  await pressButton('More options');
   await fireEvent.press(await screen.findByText('Edit event'));
 
   expect(navigations).toMatchObject([

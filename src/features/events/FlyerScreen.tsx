@@ -1,4 +1,5 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   EmptyState,
   RemoteImage,
@@ -13,16 +14,21 @@ import type {RootScreenProps} from '../../utils';
 export function FlyerScreen({route}: RootScreenProps<'Flyer'>) {
   const {url, title} = route.params;
   const marginBottom = useBottomPadding();
+  const [retryCount, setRetryCount] = useState(0);
   return (
     <Screen header={<StackHeader backIcon="close" title={title} />}>
       <ScrollView
-        accessible
-        role="img"
-        accessibilityLabel={`Flyer for ${title}`}
         maximumZoomScale={4}
         contentContainerStyle={styles.content}
         style={{marginBottom}}>
+        <View
+          accessible
+          role="img"
+          accessibilityLabel={`Flyer for ${title}`}
+          style={StyleSheet.absoluteFill}
+        />
         <RemoteImage
+          key={retryCount}
           url={url}
           resizeMode="contain"
           fallback={
@@ -30,7 +36,12 @@ export function FlyerScreen({route}: RootScreenProps<'Flyer'>) {
               icon="image-off-outline"
               tone="warning"
               title="The flyer didn’t load"
-              message="Check your connection and open it again."
+              message="Check your connection and try again."
+              action={{
+                label: 'Try again',
+                icon: 'refresh',
+                onPress: () => setRetryCount(retryCount + 1),
+              }}
               style={styles.failure}
             />
           }
@@ -41,6 +52,6 @@ export function FlyerScreen({route}: RootScreenProps<'Flyer'>) {
 }
 
 const styles = StyleSheet.create({
-  content: {flex: 1},
+  content: {flexGrow: 1},
   failure: {paddingHorizontal: spacing.gutter},
 });

@@ -1,5 +1,7 @@
 import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {hasErrorStatus} from '../../api/apiError';
 import {useDjClips} from '../../api/feed';
 import {
   EmptyState,
@@ -8,6 +10,8 @@ import {
   ScrollScreen,
   StackHeader,
 } from '../../components';
+import {OfflineBanner} from '../../components/shell/OfflineBanner';
+import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {FeedPager} from './components/FeedPager';
 import {FeedSkeleton} from './components/FeedSkeleton';
@@ -32,7 +36,14 @@ export function ClipViewerScreen({
 
   if (clipIndex !== -1) {
     return (
-      <Screen isEdgeToEdge header={<StackHeader isOverArtwork />}>
+      <Screen
+        isEdgeToEdge
+        header={
+          <>
+            <StackHeader isOverArtwork />
+            <OfflineBanner query={clipsQuery} style={styles.banner} />
+          </>
+        }>
         <FeedPager
           query={clipsQuery}
           items={items}
@@ -42,20 +53,29 @@ export function ClipViewerScreen({
       </Screen>
     );
   }
+  const isClipGone =
+    hasErrorStatus(clipsQuery.error, 404) ||
+    (clipsQuery.isSuccess && !isSearching);
   return (
     <ScrollScreen header={<StackHeader />}>
-      <QueryContent
-        query={{...clipsQuery, data: isSearching ? undefined : clipsQuery.data}}
-        skeleton={<FeedSkeleton />}>
-        {() => (
-          <EmptyState
-            icon="video-off-outline"
-            title="This clip is gone"
-            message="It’s no longer on the DJ’s page."
-            action={{label: 'Go back', onPress: () => navigation.goBack()}}
-          />
-        )}
-      </QueryContent>
+      {isClipGone ? (
+        <EmptyState
+          icon="video-off-outline"
+          title="This clip is gone"
+          message="It’s no longer on the DJ’s page."
+          action={{label: 'Go back', onPress: () => navigation.goBack()}}
+        />
+      ) : (
+        <QueryContent
+          query={{...clipsQuery, data: undefined}}
+          skeleton={<FeedSkeleton />}>
+          {() => null}
+        </QueryContent>
+      )}
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.xs, marginHorizontal: spacing.gutter},
+});

@@ -10,6 +10,8 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
+import type {Routes} from '../../../dev/testing/FakeApi';
+import {pressButton} from '../../../dev/testing/interactions';
 import type {FeedItem} from '../../api/generated';
 import {SwitchRow} from '../../components';
 import {FollowButton} from '../../components/follows/FollowButton';
@@ -93,10 +95,12 @@ function FeedWithControls() {
   );
 }
 
+afterEach(() => act(() => focusManager.setFocused(undefined)));
+
 test('without follows, Discover opens the suggested DJs', async () => {
   const {navigations} = await renderScreen(FeedScreen);
 
-  await fireEvent.press(await screen.findByRole('button', {name: 'Discover'}));
+  await pressButton('Discover');
 
   expect(navigations).toMatchObject([{name: 'DiscoverDjs'}]);
 });
@@ -125,7 +129,7 @@ test('only the visible clip has a player', async () => {
   ]);
 });
 
-test('the visible clip stays when a refetch adds a newer one', async () => {
+test('the visible clip keeps playing when a refetch adds a newer one', async () => {
   const items = ['a', 'b'].map(id => buildFeedItem(id));
   const {api} = await renderFeed(items);
   await scrollToPage(1);
@@ -183,7 +187,6 @@ test('a clip pauses in the background', async () => {
   await act(() => focusManager.setFocused(false));
 
   expect(queryVideos()[0]).toHaveProp('isPaused', true);
-  await act(() => focusManager.setFocused(true));
 });
 
 test('with data saver, a clip has no player until it is tapped', async () => {
@@ -191,7 +194,7 @@ test('with data saver, a clip has no player until it is tapped', async () => {
   await fireEvent.press(screen.getByRole('switch', {name: 'Data saver'}));
   expect(queryVideos()).toHaveLength(0);
 
-  await fireEvent.press(screen.getByRole('button', {name: 'Play clip'}));
+  await pressButton('Play clip');
 
   expect(queryVideos()[0]).toHaveProp('isPaused', false);
 });
@@ -200,17 +203,21 @@ test('a clip that failed to play can be retried', async () => {
   await renderFeed([buildFeedItem('a')]);
   await fireEvent(queryVideos()[0], 'error', new Error('Decoder failed.'));
 
-  await fireEvent.press(screen.getByRole('button', {name: /Try again/}));
+  await pressButton(/Try again/);
 
   expect(queryVideos()).toHaveLength(1);
 });
 
-test('the next poster is prefetched', async () => {
-  const prefetch = jest.spyOn(Image, 'prefetch');
+test('each swipe prefetches the poster of the next page', async () => {
+  const prefetch = jest.spyOn(Image, 'prefetch').mockClear();
+  await renderFeed(['a', 'b', 'c', 'd'].map(id => buildFeedItem(id)));
 
-  await renderFeed([buildFeedItem('a'), buildFeedItem('b')]);
+  await scrollToPage(1);
 
-  expect(prefetch).toHaveBeenCalledWith('https://media.example.com/b.jpg');
+  expect(prefetch.mock.calls).toEqual([
+    ['https://media.example.com/b.jpg'],
+    ['https://media.example.com/c.jpg'],
+  ]);
 });
 
 test('a tap expands a long caption', async () => {
@@ -219,7 +226,7 @@ test('a tap expands a long caption', async () => {
   await renderFeed([{...item, clip: item.clip && {...item.clip, caption}}]);
   expect(screen.queryByText(/The end/)).toBeNull();
 
-  await fireEvent.press(screen.getByRole('button', {name: caption}));
+  await pressButton(caption);
 
   expect(screen.getByText(/The end/)).toBeOnTheScreen();
 });
@@ -235,7 +242,7 @@ test('a clip names its source event', async () => {
 test('Lineup opens the upcoming event at its lineup', async () => {
   const {navigations} = await renderFeed([buildFeedItem('a')]);
 
-  await fireEvent.press(screen.getByRole('button', {name: 'Lineup'}));
+  await pressButton('Lineup');
 
   expect(navigations).toMatchObject([
     {name: 'EventDetail', params: {eventId: 'event-next', section: 'lineup'}},
@@ -281,7 +288,7 @@ test('a new follow fills the feed without a refresh', async () => {
     'GET /me/library': buildLibrary([DJ.id]),
   });
 
-  await fireEvent.press(screen.getByRole('button', {name: 'Follow Madra Vey'}));
+  await pressButton('Follow Madra Vey');
   await layOutPager();
 
   expect(queryVideos()).toHaveLength(1);
@@ -291,44 +298,57 @@ test('an unfollow removes the DJ’s clips while offline', async () => {
   const {device} = await renderFeed([buildFeedItem('a')], FeedWithControls);
   await act(() => device.update({isAirplaneMode: true}));
 
-  await fireEvent.press(
-    await screen.findByRole('button', {name: 'Following Madra Vey'}),
-  );
+  await pressButton('Following Madra Vey');
 
   await waitFor(() => expect(queryVideos()).toHaveLength(0));
-});
-
-test('the clip viewer loads pages until it finds the requested clip', async () => {
-  await renderScreen(ClipViewerScreen, {
-    params: {djId: DJ.id, clipId: 'b'},
-    routes: {
-      'GET /djs/:id/clips': ({query}) =>
-        query.cursor
-          ? buildPage([buildFeedItem('b')])
-          : buildPage([buildFeedItem('a')], 'next'),
-    },
-  });
-
-  await layOutPager();
-
-  expect(queryVideos()[0]).toHaveProp('uri', 'https://media.example.com/b.mp4');
-});
-
-test('the clip viewer reports a clip that no longer exists', async () => {
-  await renderScreen(ClipViewerScreen, {
-    params: {djId: DJ.id, clipId: 'removed'},
-    routes: {'GET /djs/:id/clips': buildPage([buildFeedItem('a')])},
-  });
-
-  expect(await screen.findByText('This clip is gone')).toBeOnTheScreen();
 });
 
 test('the menu of a clip offers to report it', async () => {
   await renderFeed([buildFeedItem('a')]);
 
-  await fireEvent.press(
-    await screen.findByRole('button', {name: 'More options'}),
-  );
+  await pressButton('More options');
 
   expect(await screen.findByText('Report clip')).toBeOnTheScreen();
+});
+
+describe('the clip viewer', () => {
+  function renderViewer(clipId: string, clipsRoute: Routes[string]) {
+    return renderScreen(ClipViewerScreen, {
+      params: {djId: DJ.id, clipId},
+      routes: {'GET /djs/:id/clips': clipsRoute},
+    });
+  }
+
+  test('loads pages until it finds the requested clip', async () => {
+    await renderViewer('b', ({query}) =>
+      query.cursor
+        ? buildPage([buildFeedItem('b')])
+        : buildPage([buildFeedItem('a')], 'next'),
+    );
+
+    await layOutPager();
+
+    expect(queryVideos()[0]).toHaveProp(
+      'uri',
+      'https://media.example.com/b.mp4',
+    );
+  });
+
+  test.each([
+    ['clip', buildPage([buildFeedItem('a')])],
+    ['DJ', respondWithError(404)],
+  ])('says that the clip is gone when the %s was removed', async (_, route) => {
+    await renderViewer('removed', route);
+
+    expect(await screen.findByText('This clip is gone')).toBeOnTheScreen();
+  });
+
+  test('shows the offline banner', async () => {
+    const {device} = await renderViewer('a', buildPage([buildFeedItem('a')]));
+    await layOutPager();
+
+    await act(() => device.update({isAirplaneMode: true}));
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  });
 });

@@ -7,6 +7,7 @@ import {
   failToConnect,
   renderScreen,
 } from '../../../dev/testing';
+import {pressButton} from '../../../dev/testing/interactions';
 import {Button, ScrollScreen} from '../../components';
 import {useClipMute} from '../../components/player/useClipMute';
 import {Lineup} from '../events/components/Lineup';
@@ -49,10 +50,6 @@ function renderLineup() {
   return renderScreen(LineupWithClip, {routes: ROUTES});
 }
 
-async function press(name: string) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
-
 /** Resolves to the only audio output, once it plays the track named `title`. */
 function findOutput(title: string) {
   return waitFor(() => {
@@ -74,7 +71,7 @@ test('a DJ without previews has a note and no play button', async () => {
 test('Play all plays each track in lineup order, then closes', async () => {
   await renderLineup();
 
-  await press('Play all');
+  await pressButton('Play all');
   for (const title of ['Drift', 'Undertow', 'Glass']) {
     await fireEvent(await findOutput(title), 'end');
   }
@@ -84,27 +81,27 @@ test('Play all plays each track in lineup order, then closes', async () => {
 
 test('another row replaces the playing track', async () => {
   await renderLineup();
-  await press('Play Oku');
+  await pressButton('Play Oku');
   await findOutput('Drift');
 
-  await press('Play Madra');
+  await pressButton('Play Madra');
 
   expect(await findOutput('Glass')).toHaveProp('isPaused', false);
 });
 
 test('Next track skips to the following track', async () => {
   await renderLineup();
-  await press('Play Oku');
+  await pressButton('Play Oku');
   await findOutput('Drift');
 
-  await press('Next track');
+  await pressButton('Next track');
 
   expect(await findOutput('Undertow')).toHaveProp('isPaused', false);
 });
 
 test('the mini-player shows the position', async () => {
   await renderLineup();
-  await press('Play Madra');
+  await pressButton('Play Madra');
 
   await fireEvent(await findOutput('Glass'), 'progress', {
     positionSeconds: 12.4,
@@ -115,8 +112,8 @@ test('the mini-player shows the position', async () => {
 });
 
 test.each([
-  ['its row is pressed', () => press('Pause Madra')],
-  ['a clip is unmuted', () => press('Unmute')],
+  ['its row is pressed', () => pressButton('Pause Madra')],
+  ['a clip is unmuted', () => pressButton('Unmute')],
   [
     'the app enters the background',
     () => act(() => focusManager.setFocused(false)),
@@ -127,7 +124,7 @@ test.each([
   ],
 ])('playback pauses when %s', async (_, pause) => {
   await renderLineup();
-  await press('Play Madra');
+  await pressButton('Play Madra');
   const output = await findOutput('Glass');
 
   await pause();
@@ -137,9 +134,9 @@ test.each([
 
 test('starting a preview mutes the clip', async () => {
   await renderLineup();
-  await press('Unmute');
+  await pressButton('Unmute');
 
-  await press('Play Madra');
+  await pressButton('Play Madra');
   await findOutput('Glass');
 
   expect(screen.getByRole('button', {name: 'Unmute'})).toBeOnTheScreen();
@@ -147,7 +144,7 @@ test('starting a preview mutes the clip', async () => {
 
 test('a file that fails to load is reported', async () => {
   await renderLineup();
-  await press('Play Madra');
+  await pressButton('Play Madra');
 
   await fireEvent(await findOutput('Glass'), 'error', new Error('HTTP 404'));
 
@@ -157,11 +154,11 @@ test('a file that fails to load is reported', async () => {
 test('a failed track list request can be retried', async () => {
   const {api} = await renderLineup();
   api.setRoutes({'GET /djs/:id/previews': failToConnect});
-  await press('Play Madra');
+  await pressButton('Play Madra');
   await screen.findByText('Couldn’t load');
   api.setRoutes(ROUTES);
 
-  await press('Try playing again');
+  await pressButton('Try playing again');
 
   expect(await findOutput('Glass')).toHaveProp('isPaused', false);
 });

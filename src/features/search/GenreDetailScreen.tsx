@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -42,7 +43,12 @@ export function GenreDetailScreen({route}: RootScreenProps<'GenreDetail'>) {
         />
       </View>
       {tab === 'events' && city ? (
-        <GenreEvents genreId={genreId} name={name} city={city} />
+        <GenreEvents
+          genreId={genreId}
+          name={name}
+          city={city}
+          onShowDjs={() => setTab('djs')}
+        />
       ) : (
         <GenreDjs genreId={genreId} name={name} />
       )}
@@ -53,6 +59,7 @@ export function GenreDetailScreen({route}: RootScreenProps<'GenreDetail'>) {
 type GenreProps = {genreId: string; name: string};
 
 function GenreDjs({genreId, name}: GenreProps) {
+  const navigation = useNavigation();
   const query = useGenreDjs(genreId);
   return (
     <PagedList
@@ -67,13 +74,16 @@ function GenreDjs({genreId, name}: GenreProps) {
           icon="account-music-outline"
           title="No DJs yet"
           message={`Nobody lists ${name} on their page so far. Try a neighbouring sound.`}
+          action={{label: 'Browse sounds', onPress: () => navigation.goBack()}}
         />
       }
     />
   );
 }
 
-function GenreEvents({genreId, name, city}: GenreProps & {city: CitySummary}) {
+type GenreEventsProps = GenreProps & {city: CitySummary; onShowDjs: () => void};
+
+function GenreEvents({genreId, name, city, onShowDjs}: GenreEventsProps) {
   const query = useGenreEvents(genreId, city.id);
   return (
     <EventList
@@ -87,6 +97,7 @@ function GenreEvents({genreId, name, city}: GenreProps & {city: CitySummary}) {
           icon="calendar-blank-outline"
           title="No events yet"
           message={`There’s no ${name} coming up in ${city.name}. Follow its DJs to hear about the next night.`}
+          action={{label: 'See the DJs', onPress: onShowDjs}}
         />
       }
     />

@@ -7,7 +7,10 @@ import {createResultRows, GROUP_TITLES} from './components/resultRows';
 const RESULT_LIMIT = 100;
 
 /** The results of one group, behind its "See all". */
-export function SearchGroupScreen({route}: RootScreenProps<'SearchGroup'>) {
+export function SearchGroupScreen({
+  route,
+  navigation,
+}: RootScreenProps<'SearchGroup'>) {
   const {group, text} = route.params;
   const query = useSearchResults(text, RESULT_LIMIT);
   return (
@@ -23,7 +26,8 @@ export function SearchGroupScreen({route}: RootScreenProps<'SearchGroup'>) {
           <EmptyState
             icon="magnify"
             title="No matches"
-            message="These results are no longer listed. Go back and search again."
+            message="These results are no longer listed."
+            action={{label: 'Search again', onPress: () => navigation.goBack()}}
           />
         }
       />

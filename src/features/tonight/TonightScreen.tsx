@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 
+import {hasErrorStatus} from '../../api/apiError';
 import {useEventDetail} from '../../api/events';
 import type {EventCard} from '../../api/generated';
 import {
@@ -13,6 +14,7 @@ import {
   SkeletonGroup,
   StackHeader,
 } from '../../components';
+import {EventNotFoundScreen} from '../../components/events/EventNotFoundScreen';
 import {
   formatEventNight,
   hasEventEnded,
@@ -29,6 +31,9 @@ const CLOCK_INTERVAL_MS = 10_000;
 export function TonightScreen({route}: RootScreenProps<'Tonight'>) {
   const {query, event} = useEventDetail(route.params.eventId);
   const now = useNow(CLOCK_INTERVAL_MS);
+  if (hasErrorStatus(query.error, 404)) {
+    return <EventNotFoundScreen />;
+  }
   return (
     <ScrollScreen
       header={<StackHeader trailing={event && <ShareButton event={event} />} />}

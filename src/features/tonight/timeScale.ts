@@ -12,7 +12,7 @@ const MAX_HOUR_HEIGHT = 240;
 const MIN_SET_HEIGHT = 58;
 
 /** Maps instants to vertical offsets in the timetable. */
-export interface TimeScale {
+interface TimeScale {
   /** Each full hour of local time, from the first start to the last end. */
   hoursMs: number[];
   height: number;

@@ -14,7 +14,7 @@ import {buildTimetable, getSetStatus, listRemainingSets} from './timetable';
 const ZONE = 'Europe/Berlin';
 
 /** Converts a Berlin time on the night of 15 January to an instant. */
-function toInstant(time: string) {
+function convertToInstant(time: string) {
   return `2027-01-${time < '12:00' ? 16 : 15}T${time}:00+01:00`;
 }
 
@@ -22,7 +22,7 @@ function buildSlot(name: string, start: string, overrides?: Partial<CardSlot>) {
   return buildCardSlot({
     name,
     djId: name,
-    setStart: toInstant(start),
+    setStart: convertToInstant(start),
     ...overrides,
   });
 }
@@ -37,7 +37,7 @@ const ONE_ROOM = [
   buildSlot('C', '03:00'),
 ];
 const TWO_ROOMS = [
-  buildSlot('A', '23:00', {room: 'Hall', setEnd: toInstant('02:00')}),
+  buildSlot('A', '23:00', {room: 'Hall', setEnd: convertToInstant('02:00')}),
   buildSlot('B', '01:00', {room: 'Cellar'}),
 ];
 
@@ -102,7 +102,7 @@ describe('timetable', () => {
 
   test('at a changeover the starting set is on and the previous has ended', () => {
     const [column] = createTimetable(ONE_ROOM).columns;
-    const nowMs = Date.parse(toInstant('01:00'));
+    const nowMs = Date.parse(convertToInstant('01:00'));
 
     expect(column.sets.map(set => getSetStatus(set, column, nowMs))).toEqual([
       'ended',
@@ -114,7 +114,10 @@ describe('timetable', () => {
   test('of two sets on now, the followed DJ’s comes first', () => {
     const timetable = createTimetable(TWO_ROOMS, ['B']);
 
-    const [set] = listRemainingSets(timetable, Date.parse(toInstant('01:30')));
+    const [set] = listRemainingSets(
+      timetable,
+      Date.parse(convertToInstant('01:30')),
+    );
 
     expect(set.name).toBe('B');
   });
@@ -158,13 +161,13 @@ describe('reminders', () => {
   test.each([
     ['is cancelled', {status: 'cancelled' as const}],
     ['has no known start', {isStartTimeKnown: false}],
-    ['has opened', {startsAt: toInstant('19:30')}],
+    ['has opened', {startsAt: convertToInstant('19:30')}],
   ])('are not planned for an event that %s', (_, overrides) => {
     expect(planReminders([buildEventCard(overrides)], [], now)).toEqual([]);
   });
 
   test('stay planned while overdue, so a late alarm is not cancelled', () => {
-    const event = buildEventCard({startsAt: toInstant('20:30')});
+    const event = buildEventCard({startsAt: convertToInstant('20:30')});
 
     expect(planReminders([event], [], now)).toHaveLength(1);
   });

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {useSearchResults} from '../../../api/search';
 import {EmptyState, QueryContent, SectionHeader} from '../../../components';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
 import {GenreLinks} from './GenreLinks';
 import {
@@ -22,7 +23,12 @@ export function GroupedResults({text}: {text: string}) {
   const query = useSearchResults(text, RESULT_LIMIT);
   return (
     <QueryContent query={query}>
-      {results => <ResultGroups results={results} />}
+      {results => (
+        <>
+          <OfflineBanner query={query} style={styles.banner} />
+          <ResultGroups results={results} />
+        </>
+      )}
     </QueryContent>
   );
 }
@@ -87,5 +93,6 @@ function ResultGroup({results, group}: ResultGroupProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: {marginTop: spacing.md},
   header: {paddingTop: spacing.md, paddingBottom: 6},
 });

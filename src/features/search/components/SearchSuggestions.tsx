@@ -6,6 +6,7 @@ import {useGenres} from '../../../api/genres';
 import {useSuggestedDjs} from '../../../api/suggestions';
 import {Chip, QueryContent, SectionHeader} from '../../../components';
 import {DjRow} from '../../../components/follows/DjRow';
+import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
 import {useRecentSearches} from '../useRecentSearches';
 import {GenreLinks} from './GenreLinks';
@@ -32,6 +33,9 @@ export function SearchSuggestions({
 
   return (
     <>
+      {suggestionsQuery.data && (
+        <OfflineBanner query={suggestionsQuery} style={styles.banner} />
+      )}
       {recentSearches.length > 0 && (
         <>
           <SectionHeader
@@ -67,5 +71,6 @@ export function SearchSuggestions({
 }
 
 const styles = StyleSheet.create({
+  banner: {marginTop: spacing.md},
   recentSearches: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
 });
