@@ -116,4 +116,11 @@ test('Tonight while loading, after an error, and with 40 DJs', async ({
   await retryButton.click();
   await expect(page.getByRole('button', {name: /^Next:/})).toBeVisible();
   await captureScreen(page, 'tonight/forty-djs');
+
+  await phone.stubRequests(path, {...event, status: 'cancelled'});
+  await phone.restart();
+  await page.getByText('Follow DJs to fill your feed').waitFor();
+  await pressReminder(page, eventId);
+  await expect(page.getByText('This event is cancelled')).toBeVisible();
+  await captureScreen(page, 'tonight/cancelled');
 });

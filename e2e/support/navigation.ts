@@ -8,6 +8,10 @@ export function getButton(page: Page, name: string | RegExp) {
     .first();
 }
 
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', {name, exact: true}).click();
+}
+
 /** Opens Profile from a tab, then the row whose name contains `rowName`. */
 export async function openFromProfile(page: Page, rowName: string) {
   await getButton(page, 'Profile').click();

@@ -1,15 +1,17 @@
+import {openDjStudio} from '../../support/djStudio';
 import {expect, test} from '../../support/fixtures';
 import {getButton} from '../../support/navigation';
 import {
   captureQueryStates,
   captureRoutedScreen,
   captureState,
+  EMPTY_PAGE,
   REDUCED_MOTION,
   type RoutedScreen,
 } from '../../support/queryStates';
 
 const SCREENS: RoutedScreen[] = [
-  {name: 'feed', apiPath: '/feed', emptyText: 'Follow DJs to fill your feed'},
+  {name: 'feed', apiPath: '/feed', emptyText: 'Your DJs are between sets'},
   {
     name: 'events',
     apiPath: '/events',
@@ -39,7 +41,6 @@ const SCREENS: RoutedScreen[] = [
     name: 'search-suggestions',
     apiPath: '/djs/suggestions',
     tabName: 'Search',
-    hasOfflineBanner: false,
   },
 ];
 
@@ -50,6 +51,70 @@ for (const screen of SCREENS) {
     captureRoutedScreen({page, phone, server}, 'fan', screen),
   );
 }
+
+test('event', async ({page, phone, server}) => {
+  // A new account has no cached card of the event.
+  const account = await server.createAccount();
+  const eventId = await server.getDemoId('events', 'Slow Sunrise');
+  await captureQueryStates(
+    {page, phone},
+    {name: 'event', apiPath: `/events/${eventId}`},
+    () => phone.launch({account, link: `setlight://events/${eventId}`}),
+  );
+
+  await phone.setAirplaneMode(false);
+  await phone.openDeepLink(`setlight://events/${crypto.randomUUID()}`);
+  await captureState(page, 'event-not-found', 'This event isn’t listed');
+});
+
+test('genre-events', async ({page, phone, server}) => {
+  const account = await server.getDemoAccount('fan');
+  async function openGenreEvents() {
+    await phone.launch({account});
+    await page.getByRole('tab', {name: 'Search'}).click();
+    await getButton(page, 'Techno').click();
+    await page.getByRole('tab', {name: 'Events in Berlin'}).click();
+  }
+  await captureQueryStates(
+    {page, phone},
+    {name: 'genre-events', apiPath: '/events'},
+    openGenreEvents,
+  );
+
+  await phone.stubRequests('/events', EMPTY_PAGE);
+  await openGenreEvents();
+  await captureState(page, 'genre-events-empty', 'No events yet');
+});
+
+test('clip-viewer', async ({page, phone, server}) => {
+  const account = await server.getDemoAccount('dj');
+  const apiPath = /^\/djs\/[^/]+\/clips$/;
+  async function openClip() {
+    await phone.launch({account});
+    await openDjStudio(page);
+    await getButton(page, /, live$/).click();
+    await getButton(page, 'Watch').click();
+  }
+  await captureQueryStates(
+    {page, phone},
+    {name: 'clip-viewer', apiPath},
+    openClip,
+  );
+
+  await phone.stubRequests(apiPath, EMPTY_PAGE);
+  await openClip();
+  await captureState(page, 'clip-viewer-gone', 'This clip is gone');
+});
+
+test('search-results', async ({page, phone, server}) => {
+  await phone.launch({account: await server.getDemoAccount('fan')});
+  await page.getByRole('tab', {name: 'Search'}).click();
+  await captureQueryStates(
+    {page, phone},
+    {name: 'search-results', apiPath: '/search'},
+    () => page.getByRole('textbox', {name: 'Search'}).fill('mad'),
+  );
+});
 
 test('search-group', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('fan')});

@@ -1,11 +1,9 @@
 import type {Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
+import {createLongEvent} from '../support/longContent';
+import {getButton, openTab} from '../support/navigation';
 import {captureScreen} from '../support/screenshots';
-
-async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', {name, exact: true}).click();
-}
 
 /** Opens clusters until a pin that matches `name` is on the map. */
 async function openPin(page: Page, name: RegExp) {
@@ -67,36 +65,41 @@ test('map without pins', async ({page, phone, server}) => {
   await captureScreen(page, 'map/error');
 });
 
-test('search', async ({page, phone, server}) => {
-  await phone.launch({account: await server.getDemoAccount('fan')});
-  await openTab(page, 'Search');
-  const field = page.getByRole('textbox', {name: 'Search'});
-  await field.fill('mad');
-  await expect(page.getByText('Madchester')).toBeVisible();
-  await captureScreen(page, 'search/results');
+test('pin sheet of an uncached event with long names', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  const eventId = await server.getDemoId('events', 'Hollow Frequencies');
+  const eventPath = `/events/${eventId}`;
+  const event = createLongEvent(await account.api.get(eventPath));
+  const {title, nightDate, venue} = event;
+  const pin = {eventId, title, nightDate, eventCount: 1, flyerThumbUrl: null};
+  await phone.stubRequests('/events/pins', {
+    items: [
+      {
+        ...pin,
+        venueId: venue.id,
+        venueName: venue.name,
+        lat: venue.lat,
+        lng: venue.lng,
+      },
+    ],
+  });
+  await phone.holdRequests(eventPath);
+  await phone.launch({account, device: {locationPermission: 'blocked'}});
+  await openTab(page, 'Map');
+  await getButton(page, /^The Tenth/).dispatchEvent('click');
+  await captureScreen(page, 'map/sheet-loading');
 
-  await page.getByRole('button', {name: 'See all'}).first().click();
-  await expect(page.getByText('DJs: “mad”')).toBeVisible();
-  await captureScreen(page, 'search/group');
-
-  await page.getByRole('button', {name: 'Back'}).click();
-  await field.fill('qzqzq');
-  await expect(page.getByText('No matches')).toBeVisible();
-  await captureScreen(page, 'search/no-matches');
-
-  await field.clear();
-  await expect(page.getByText('Browse by sound')).toBeVisible();
-  await captureScreen(page, 'search/suggestions');
-
-  await page.getByRole('button', {name: 'Techno', exact: true}).click();
-  await captureScreen(page, 'search/genre-djs');
-
-  await page.getByRole('tab', {name: 'Events in Berlin'}).click();
-  await captureScreen(page, 'search/genre-events');
-
-  await page.getByRole('button', {name: 'Back'}).click();
   await phone.setAirplaneMode(true);
-  await field.fill('oku');
-  await expect(page.getByText('You’re offline').last()).toBeVisible();
-  await captureScreen(page, 'search/offline');
+  await expect(getButton(page, /Try again/)).toBeVisible();
+  await captureScreen(page, 'map/sheet-offline');
+
+  await phone.stubRequests(eventPath, event);
+  await phone.setAirplaneMode(false);
+  await expect(getButton(page, 'View event')).toBeVisible();
+  await getButton(page, 'Centre on my location').click();
+  await captureScreen(page, 'map/sheet-long-location-off');
 });
