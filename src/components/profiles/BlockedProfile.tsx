@@ -5,6 +5,7 @@ import {showToast} from '../feedback/toast';
 import {ScrollScreen} from '../layout/ScrollScreen';
 import {StackHeader} from '../layout/StackHeader';
 import {SafetyMenuButton} from '../safety/SafetyMenuButton';
+import {CONTENT_TYPES} from '../safety/safetyText';
 
 type BlockedProfileProps = {
   targetType: 'dj' | 'brand';
@@ -39,8 +40,8 @@ export function BlockedProfile({targetType, profile}: BlockedProfileProps) {
       <EmptyState
         icon="cancel"
         tone="neutral"
-        title={`You blocked ${profile.name}`}
-        message="Unblock them to see their page and events again."
+        title={`You blocked this ${CONTENT_TYPES[targetType].noun}`}
+        message={`Unblock ${profile.name} to see their page and events again.`}
         action={{
           label: 'Unblock',
           isLoading: setOwnerBlocked.isPending,

@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import type {RootScreenProps} from '../../utils';
 import {ClaimForm} from './components/ClaimForm';
-import {ClaimSkeleton} from './components/ClaimSkeleton';
+import {ClaimFormSkeleton} from './components/ClaimSkeletons';
 
 type ClaimDjScreenProps = RootScreenProps<'ClaimDj'>;
 
@@ -33,7 +33,7 @@ export function ClaimDjScreen({route, navigation}: ClaimDjScreenProps) {
   }
   return (
     <ScrollScreen header={<StackHeader title="Claim this page" />}>
-      <QueryContent query={djQuery} skeleton={<ClaimSkeleton />}>
+      <QueryContent query={djQuery} skeleton={<ClaimFormSkeleton />}>
         {profile => <UnavailableClaim dj={profile} navigation={navigation} />}
       </QueryContent>
     </ScrollScreen>

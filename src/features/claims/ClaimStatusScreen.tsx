@@ -13,13 +13,13 @@ import {
   StackHeader,
   StickyFooter,
 } from '../../components';
+import {ProfileName} from '../../components/profiles/ProfileName';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {colors, spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {CLAIM_STATES, getClaimSteps} from './claimProgress';
-import {ClaimSkeleton} from './components/ClaimSkeleton';
+import {ClaimStatusSkeleton} from './components/ClaimSkeletons';
 import {ClaimTimeline} from './components/ClaimTimeline';
-import {DjName} from './components/DjName';
 import {WithdrawClaimButton} from './components/WithdrawClaimButton';
 
 type ClaimStatusScreenProps = RootScreenProps<'ClaimStatus'>;
@@ -44,7 +44,7 @@ export function ClaimStatusScreen({route, navigation}: ClaimStatusScreenProps) {
       {claimQuery.data && (
         <OfflineBanner query={claimQuery} style={styles.banner} />
       )}
-      <QueryContent query={claimQuery} skeleton={<ClaimSkeleton />}>
+      <QueryContent query={claimQuery} skeleton={<ClaimStatusSkeleton />}>
         {claim => <ClaimProgress claim={claim} />}
       </QueryContent>
     </ScrollScreen>
@@ -66,7 +66,7 @@ function ClaimProgress({claim}: {claim: ClaimDetail}) {
           style={styles.avatar}
         />
         <Badge {...badge} style={styles.badge} />
-        <DjName name={name} align="center" />
+        <ProfileName name={name} align="center" />
         <AppText color="textSecondary" align="center" aria-live="polite">
           {summary}
         </AppText>
@@ -81,7 +81,10 @@ type NextStepButtonProps = Pick<ClaimStatusScreenProps, 'navigation'> & {
   claim: ClaimDetail;
 };
 
-function NextStepButton({claim: {state, dj}, navigation}: NextStepButtonProps) {
+function NextStepButton({
+  claim: {state, method, dj},
+  navigation,
+}: NextStepButtonProps) {
   if (state === 'approved') {
     return (
       <Button
@@ -93,7 +96,7 @@ function NextStepButton({claim: {state, dj}, navigation}: NextStepButtonProps) {
   if (state !== 'pending' && !dj.isClaimed) {
     return (
       <Button
-        label="Send a new claim"
+        label={method === 'created' ? 'Claim this page' : 'Send a new claim'}
         onPress={() => navigation.replace('ClaimDj', {djId: dj.id})}
       />
     );

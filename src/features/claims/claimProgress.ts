@@ -53,12 +53,29 @@ export function getClaimSteps(
   claim: ClaimDetail,
   timeZone: string,
 ): ClaimStep[] {
+  return [
+    ...getOriginSteps(claim, timeZone),
+    ...getReviewSteps(claim, timeZone),
+  ];
+}
+
+function getOriginSteps(claim: ClaimDetail, timeZone: string): ClaimStep[] {
+  // The `createdAt` of such a claim is the time of its revocation.
+  if (claim.method === 'created') {
+    return [
+      {
+        title: 'Page created',
+        detail: 'You set it up in DJ Studio.',
+        status: 'done',
+      },
+    ];
+  }
   const sentStep: ClaimStep = {
     title: 'Claim sent',
     detail: formatInZone(claim.createdAt, timeZone, TIME_PATTERN),
     status: 'done',
   };
-  return [sentStep, getProofStep(claim), ...getReviewSteps(claim, timeZone)];
+  return [sentStep, getProofStep(claim)];
 }
 
 function getProofStep({evidenceUrl, code, state}: ClaimDetail): ClaimStep {
@@ -100,7 +117,8 @@ function getReviewSteps(claim: ClaimDetail, timeZone: string): ClaimStep[] {
     claim.state === 'approved'
       ? {...OWNERSHIP_STEP, status: 'done'}
       : {
-          title: claim.state === 'revoked' ? 'Claim revoked' : 'Not approved',
+          title:
+            claim.state === 'revoked' ? 'Ownership revoked' : 'Not approved',
           detail: claim.decisionReason ?? '',
           status: 'failed',
         },

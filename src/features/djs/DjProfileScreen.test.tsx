@@ -42,7 +42,7 @@ function renderProfile(
   });
 }
 
-async function press(name: string | RegExp, role = 'button') {
+async function pressControl(name: string | RegExp, role = 'button') {
   await fireEvent.press(await screen.findByRole(role, {name}));
 }
 
@@ -60,22 +60,19 @@ test.each([
 ])('%s opens its screen', async (label, overrides, routeName) => {
   const {navigations} = await renderProfile(overrides);
 
-  await press(label);
+  await pressControl(label);
 
   expect(navigations).toMatchObject([{name: routeName}]);
 });
 
 test('Follow on a merged page targets the returned id', async () => {
-  const {api} = await renderProfile(
-    {id: 'dj-survivor'},
-    {'POST /follows': null},
-  );
+  const {api} = await renderProfile({id: 'dj-kept'}, {'POST /follows': null});
 
-  await press('Follow Madra Vey');
+  await pressControl('Follow Madra Vey');
 
   await waitFor(() =>
     expect(api.listRequests('POST /follows')).toMatchObject([
-      {body: {targetId: 'dj-survivor'}},
+      {body: {targetId: 'dj-kept'}},
     ]),
   );
 });
@@ -92,13 +89,22 @@ test('Gigs pages through the upcoming events, then lists the past ones', async (
   );
   await screen.findByText('First');
 
-  await press('Gigs', 'tab');
+  await pressControl('Gigs', 'tab');
   await fireEvent(screen.getByTestId('profile-list'), 'endReached');
 
   await screen.findByText('Ended');
   expect(
     screen.getAllByText(/^(First|Second|Ended)$/).map(text => text.children[0]),
   ).toEqual(['First', 'Second', 'Ended']);
+});
+
+test('the owner’s empty Gigs tab opens the form for a new gig', async () => {
+  const {navigations} = await renderProfile({isOwner: true});
+
+  await pressControl('Gigs', 'tab');
+  await pressControl('Add a gig');
+
+  expect(navigations).toMatchObject([{name: 'AddDjEvent'}]);
 });
 
 test('a clip tile opens the clip viewer', async () => {
@@ -108,7 +114,7 @@ test('a clip tile opens the clip viewer', async () => {
     {'GET /djs/:id/clips': buildPage([{id: clip.id, dj: DJ, clip}])},
   );
 
-  await press('Watch clip: Peak');
+  await pressControl('Watch clip: Peak');
 
   expect(navigations).toMatchObject([
     {name: 'ClipViewer', params: {djId: DJ.id, clipId: clip.id}},
@@ -121,35 +127,45 @@ test('a mix with a page URL opens outside the app', async () => {
     {'GET /djs/:id/mixes': buildPage([{...MIX, isPlayable: false}])},
   );
 
-  await press('Latest mix');
+  await pressControl('Latest mix');
 
   expect(device.state.openedUrls).toEqual([MIX.url]);
 });
 
-test('a mix with an audio URL plays in the app and seeks forward', async () => {
+test('a mix with an audio URL plays in the app', async () => {
   await renderProfile(
     {},
     {'GET /djs/:id/mixes': buildPage([{...MIX, isPlayable: true}])},
   );
-  await press('Latest mix');
+
+  await pressControl('Latest mix');
+
+  expect(screen.getByTestId('audio-output')).toHaveProp('uri', MIX.url);
+});
+
+test('a playing mix seeks forward by 30 s', async () => {
+  await renderProfile(
+    {},
+    {'GET /djs/:id/mixes': buildPage([{...MIX, isPlayable: true}])},
+  );
+  await pressControl('Latest mix');
   const output = screen.getByTestId('audio-output');
   await fireEvent(output, 'progress', {
     positionSeconds: 5,
     durationSeconds: 3600,
   });
 
-  await press('Forward 30 seconds');
+  await pressControl('Forward 30 seconds');
 
-  expect(output).toHaveProp('uri', MIX.url);
   expect(output).toHaveProp('positionSeconds', 35);
 });
 
 test('Unblock restores a blocked page', async () => {
   const {api} = await renderProfile({isBlocked: true});
-  await screen.findByText('You blocked Madra Vey');
+  await screen.findByText('You blocked this page');
   api.setRoutes({'DELETE /blocks/:type/:id': null, 'GET /djs/:id': DJ});
 
-  await press('Unblock');
+  await pressControl('Unblock');
 
   expect(await screen.findByText(DJ.bio)).toBeOnTheScreen();
 });

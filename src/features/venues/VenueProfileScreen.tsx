@@ -14,7 +14,7 @@ import {VenueEventRow} from '../../components/events/VenueEventRow';
 import {useVenueDistance} from '../../components/location/useVenueDistance';
 import {ProfileList} from '../../components/profiles/ProfileList';
 import {ProfileLoader} from '../../components/profiles/ProfileLoader';
-import {ProfileName} from '../../components/profiles/ProfileText';
+import {ProfileName} from '../../components/profiles/ProfileName';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {
   getVenueAddress,

@@ -4,10 +4,8 @@ import type {BrandDetail} from '../../../api/generated';
 import {AppText, BrandLogo, Button} from '../../../components';
 import {BRAND_KIND_LABELS} from '../../../components/brands/brandKinds';
 import {FollowButton} from '../../../components/follows/FollowButton';
-import {
-  ProfileDescription,
-  ProfileName,
-} from '../../../components/profiles/ProfileText';
+import {ProfileDescription} from '../../../components/profiles/ProfileDescription';
+import {ProfileName} from '../../../components/profiles/ProfileName';
 import {spacing} from '../../../theme';
 import {formatCount, joinDetails} from '../../../utils';
 

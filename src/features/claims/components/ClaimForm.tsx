@@ -9,11 +9,13 @@ import {
   FormScreen,
   FormTextField,
   HeaderBackdrop,
+  hideToast,
   showToast,
   StackHeader,
 } from '../../../components';
 import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {usePersistedForm} from '../../../components/forms/usePersistedForm';
+import {ProfileName} from '../../../components/profiles/ProfileName';
 import {ImageUploadField} from '../../../components/uploads/ImageUploadField';
 import {useFileUpload} from '../../../components/uploads/useFileUpload';
 import {spacing} from '../../../theme';
@@ -25,8 +27,9 @@ import {
   type ClaimFormValues,
 } from '../claimForm';
 import {CodeFields} from './CodeFields';
-import {DjName} from './DjName';
 import {MethodCards} from './MethodCards';
+
+const AVATAR_SIZE = 60;
 
 type ClaimFormProps = {
   dj: DjSummary;
@@ -53,6 +56,7 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
   }
 
   async function sendClaim(values: ClaimFormValues) {
+    hideToast();
     try {
       await createClaim.mutateAsync(buildClaimRequest(dj.id, values));
       discardDraft();
@@ -85,10 +89,18 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
         />
       }>
       <View style={styles.title}>
-        <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={60} />
+        <Avatar
+          id={dj.id}
+          name={dj.name}
+          url={dj.photoThumbUrl}
+          size={AVATAR_SIZE}
+        />
         <View style={styles.name}>
           <AppText variant="overlineLarge">Claim this page</AppText>
-          <DjName name={dj.name} />
+          <ProfileName
+            name={dj.name}
+            reservedWidth={AVATAR_SIZE + spacing.flyerGap}
+          />
         </View>
       </View>
       <AppText color="textSecondary">

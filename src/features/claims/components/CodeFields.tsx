@@ -25,11 +25,7 @@ export function CodeFields({djId, control}: CodeFieldsProps) {
           isCompact
           skeleton={
             <SkeletonGroup>
-              <Skeleton
-                width="100%"
-                height={LARGE_CODE_HEIGHT}
-                radius={radii.card}
-              />
+              <Skeleton height={LARGE_CODE_HEIGHT} radius={radii.card} />
             </SkeletonGroup>
           }>
           {code => <CopyableCode code={code} isLarge />}

@@ -3,6 +3,8 @@ import {AppText, Icon, showToast, Touchable} from '../../../components';
 import {useServices} from '../../../services/ServicesProvider';
 import {colors, radii, spacing} from '../../../theme';
 
+export const LARGE_CODE_HEIGHT = 68;
+
 type CopyableCodeProps = {code: string; isLarge?: boolean};
 
 export function CopyableCode({code, isLarge = false}: CopyableCodeProps) {
@@ -31,8 +33,6 @@ export function CopyableCode({code, isLarge = false}: CopyableCodeProps) {
     </Touchable>
   );
 }
-
-export const LARGE_CODE_HEIGHT = 68;
 
 const styles = StyleSheet.create({
   box: {

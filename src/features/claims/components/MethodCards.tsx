@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import type {ClaimMethod} from '../../../api/generated';
+import type {ClaimCreateMethod} from '../../../api/generated';
 import {AppText, IconTile} from '../../../components';
 import {ChoiceCard} from '../../../components/controls/ChoiceCard';
 import {spacing} from '../../../theme';
@@ -20,8 +20,8 @@ const METHODS = [
 ] as const;
 
 type MethodCardsProps = {
-  value: ClaimMethod;
-  onChange: (method: ClaimMethod) => void;
+  value: ClaimCreateMethod;
+  onChange: (method: ClaimCreateMethod) => void;
 };
 
 export function MethodCards({value, onChange}: MethodCardsProps) {

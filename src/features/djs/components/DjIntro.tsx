@@ -5,13 +5,13 @@ import type {DjMix, DjProfile} from '../../../api/generated';
 import {useGenreNames} from '../../../api/genres';
 import {AppText, Banner, Button, VerifiedMark} from '../../../components';
 import {FollowButton} from '../../../components/follows/FollowButton';
-import {
-  ProfileDescription,
-  ProfileName,
-} from '../../../components/profiles/ProfileText';
+import {ProfileDescription} from '../../../components/profiles/ProfileDescription';
+import {ProfileName} from '../../../components/profiles/ProfileName';
 import {spacing} from '../../../theme';
 import {formatCount, joinDetails} from '../../../utils';
 import {useMixControl} from '../useMixControl';
+
+const VERIFIED_MARK_SIZE = 26;
 
 /** The name, genres, bio and main actions. */
 export function DjIntro({dj}: {dj: DjProfile}) {
@@ -22,8 +22,12 @@ export function DjIntro({dj}: {dj: DjProfile}) {
   return (
     <View>
       <View style={styles.nameRow}>
-        <ProfileName name={dj.name} variant="displayLarge" />
-        {dj.isClaimed && <VerifiedMark size={26} />}
+        <ProfileName
+          name={dj.name}
+          variant="displayLarge"
+          reservedWidth={VERIFIED_MARK_SIZE + spacing.sm}
+        />
+        {dj.isClaimed && <VerifiedMark size={VERIFIED_MARK_SIZE} />}
       </View>
       <AppText variant="caption" color="textSecondary">
         {joinDetails(

@@ -8,19 +8,16 @@ const EMPTY_TABS = {
     icon: 'calendar-blank-outline',
     title: 'No gigs listed yet',
     message: 'Followers hear about new dates as soon as they’re announced.',
-    ownerAction: {label: 'Add a gig', routeName: 'StudioLineups'},
   },
   clips: {
     icon: 'play-box-multiple-outline',
     title: 'No clips yet',
     message: 'Highlights from sets show up here and in followers’ feeds.',
-    ownerAction: {label: 'Post a clip', routeName: 'PostClip'},
   },
   mixes: {
     icon: 'waveform',
     title: 'No mixes yet',
     message: 'Recorded sets and radio shows appear here.',
-    ownerAction: {label: 'Add a mix', routeName: 'MixEditor'},
   },
 } as const;
 
@@ -29,16 +26,26 @@ export function EmptyTab({dj, tab}: {dj: DjProfile; tab: DjTab}) {
   if (tab === 'overview') {
     return null;
   }
-  const {ownerAction, ...content} = EMPTY_TABS[tab];
-  const action = {
-    label: ownerAction.label,
-    onPress: () => navigation.navigate(ownerAction.routeName, {djId: dj.id}),
+  const djId = dj.id;
+  const ownerActions = {
+    events: {
+      label: 'Add a gig',
+      onPress: () => navigation.navigate('AddDjEvent'),
+    },
+    clips: {
+      label: 'Post a clip',
+      onPress: () => navigation.navigate('PostClip', {djId}),
+    },
+    mixes: {
+      label: 'Add a mix',
+      onPress: () => navigation.navigate('MixEditor', {djId}),
+    },
   };
   return (
     <EmptyState
-      {...content}
+      {...EMPTY_TABS[tab]}
       isCompact
-      action={dj.isOwner ? action : undefined}
+      action={dj.isOwner ? ownerActions[tab] : undefined}
     />
   );
 }

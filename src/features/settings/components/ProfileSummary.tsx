@@ -3,11 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import type {Me} from '../../../api/generated';
 import {useLibrary} from '../../../api/library';
 import {AppText, Avatar} from '../../../components';
+import {ProfileName} from '../../../components/profiles/ProfileName';
 import {spacing} from '../../../theme';
 import {formatCount} from '../../../utils';
 
-/** Longer names use the smaller title, so that they wrap between words. */
-const MAX_DISPLAY_TITLE_LENGTH = 14;
+const AVATAR_SIZE = 72;
 
 export function ProfileSummary({me}: {me: Me}) {
   const {followedDjIds, followedBrandIds, isLoaded} = useLibrary();
@@ -18,15 +18,15 @@ export function ProfileSummary({me}: {me: Me}) {
   ]
     .filter(Boolean)
     .join(' and ');
-  const isNameLong = me.displayName.length > MAX_DISPLAY_TITLE_LENGTH;
 
   return (
     <View style={styles.summary}>
-      <Avatar id={me.id} name={me.displayName} size={72} />
+      <Avatar id={me.id} name={me.displayName} size={AVATAR_SIZE} />
       <View style={styles.text}>
-        <AppText role="heading" variant={isNameLong ? 'title' : 'display'}>
-          {me.displayName}
-        </AppText>
+        <ProfileName
+          name={me.displayName}
+          reservedWidth={AVATAR_SIZE + spacing.flyerGap}
+        />
         {isLoaded && (
           <AppText variant="caption" color="textSecondary">
             {followedCounts

@@ -6,27 +6,13 @@ import {AppText} from '../basics/AppText';
 import {TextButton} from '../controls/TextButton';
 
 const COLLAPSED_LENGTH = 180;
-const LONG_NAME_LENGTH = 18;
-
-type ProfileNameProps = {name: string; variant?: 'display' | 'displayLarge'};
-
-export function ProfileName({name, variant = 'display'}: ProfileNameProps) {
-  return (
-    <AppText
-      role="heading"
-      variant={variant}
-      style={[styles.name, name.length > LONG_NAME_LENGTH && styles.longName]}>
-      {name}
-    </AppText>
-  );
-}
 
 /** A bio or description. Long text starts collapsed. */
 export function ProfileDescription({text}: {text: string}) {
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = truncate(text, {
     length: COLLAPSED_LENGTH,
-    separator: ' ',
+    separator: /[.,;:]?\s+/,
     omission: '…',
   });
   if (!text) {
@@ -48,8 +34,6 @@ export function ProfileDescription({text}: {text: string}) {
 }
 
 const styles = StyleSheet.create({
-  name: {flexShrink: 1},
-  longName: {fontSize: 28, lineHeight: 32},
   description: {gap: spacing.xs, marginTop: spacing.buttonGap},
   toggle: {alignSelf: 'flex-start'},
 });
