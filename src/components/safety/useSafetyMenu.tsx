@@ -39,39 +39,24 @@ export function useSafetyMenu({
     );
   }
 
-  function unblockOwner() {
-    setOwnerBlocked.mutate(
-      {targetType, targetId, isBlocked: false},
-      {
-        onSuccess: () => showToast(`Unblocked ${ownerName}`),
-        onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
-      },
-    );
-  }
-
   const reportAction: SheetAction = {
     label: `Report ${CONTENT_TYPES[targetType].noun}`,
     icon: 'flag-outline',
     onPress: () => setOpenSheet('report'),
   };
-  const blockAction: SheetAction = isBlocked
-    ? {
-        label: `Unblock ${ownerName}`,
-        icon: 'account-check-outline',
-        onPress: unblockOwner,
-      }
-    : {
-        label: targetType === 'event' ? 'Block promoter' : `Block ${name}`,
-        icon: 'cancel',
-        isDestructive: true,
-        onPress: () => {
-          setOwnerBlocked.reset();
-          setOpenSheet('block');
-        },
-      };
+  const blockAction: SheetAction = {
+    label: targetType === 'event' ? 'Block promoter' : `Block ${name}`,
+    icon: 'cancel',
+    isDestructive: true,
+    onPress: () => {
+      setOwnerBlocked.reset();
+      setOpenSheet('block');
+    },
+  };
 
   return {
-    actions: hasOwner ? [reportAction, blockAction] : [reportAction],
+    actions:
+      hasOwner && !isBlocked ? [reportAction, blockAction] : [reportAction],
     sheets: (
       // A recycled list cell must not carry an error over to other content.
       <Fragment key={targetId}>
@@ -84,7 +69,7 @@ export function useSafetyMenu({
           isOpen={openSheet === 'block'}
           onClose={closeSheet}
           title={`Block ${ownerName}?`}
-          message="You’ll unfollow them, and their clips, events and brands leave your lists. They aren’t told. You can unblock them in Settings."
+          message="You’ll unfollow them, and their clips, events and brands leave your lists. They aren’t told. You can unblock them from your profile."
           confirmLabel="Block"
           isDestructive
           isLoading={setOwnerBlocked.isPending}

@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import {getErrorMessage} from '../../api/apiError';
 import type {BlockedAccount} from '../../api/generated';
 import {useBlockedAccounts, useDeleteBlock} from '../../api/safety';
@@ -54,8 +53,11 @@ function BlockRow({block}: {block: BlockedAccount}) {
   return (
     <ListRow
       isFlush
-      title={block.targetType === 'event' ? upperFirst(ownerName) : ownerName}
-      subtitle={joinDetails(label, age)}
+      title={block.targetName}
+      subtitle={joinDetails(
+        block.targetType === 'event' ? 'Its promoter' : label,
+        age,
+      )}
       leading={<IconTile icon={icon} size={44} />}
       trailing={
         <Button

@@ -13,7 +13,8 @@ import {
   type RootScreenProps,
 } from '../../utils';
 import {AccountSection} from './components/AccountSection';
-import {ClaimCard, ClaimDecision} from './components/ClaimCard';
+import {ClaimCard} from './components/ClaimCard';
+import {ClaimDecision} from './components/ClaimDecision';
 import {FactRow} from './components/FactRow';
 import {REVIEW_MEDIA_HEIGHT, ReviewImage} from './components/ReviewMedia';
 import {ReviewScreen} from './components/ReviewScreen';
@@ -79,11 +80,7 @@ function EvidenceSection({claimId}: {claimId: string}) {
         isCompact
         skeleton={
           <SkeletonGroup>
-            <Skeleton
-              width="100%"
-              height={REVIEW_MEDIA_HEIGHT}
-              radius={radii.card}
-            />
+            <Skeleton height={REVIEW_MEDIA_HEIGHT} radius={radii.card} />
           </SkeletonGroup>
         }>
         {dataUrl => <ReviewImage url={dataUrl} label="Uploaded evidence" />}

@@ -14,7 +14,8 @@ import {
   type RootScreenProps,
 } from '../../utils';
 import {AccountSection} from './components/AccountSection';
-import {ContentCard, ContentDecision} from './components/ContentCard';
+import {ContentCard} from './components/ContentCard';
+import {ContentDecision} from './components/ContentDecision';
 import {ReviewImage, ReviewVideo} from './components/ReviewMedia';
 import {ReviewScreen} from './components/ReviewScreen';
 import {createRevocation} from './moderatorActions';

@@ -23,6 +23,8 @@ export type ModeratorAction = {
   reasonPresets?: Record<string, string>;
 };
 
+export type StartAction = (action: ModeratorAction) => void;
+
 export const ACTION_LABELS: Record<ActionKind, string> = {
   approve_claim: 'Claim approved',
   reject_claim: 'Claim rejected',
@@ -208,5 +210,3 @@ export function findReversal(
   }
   return undefined;
 }
-
-export type StartAction = (action: ModeratorAction) => void;

@@ -10,17 +10,13 @@ import {
   Touchable,
   useOpenUrl,
 } from '../../../components';
-import {spacing} from '../../../theme';
+import {getHitSlop, spacing} from '../../../theme';
 import {formatCount} from '../../../utils';
 import {formatUrl} from '../../../utils/urls';
-import {
-  createApproval,
-  createRejection,
-  getAccountName,
-  type StartAction,
-} from '../moderatorActions';
-import {DecisionButtons} from './DecisionButtons';
+import {getAccountName} from '../moderatorActions';
 import {FactRow} from './FactRow';
+
+const LINK_HEIGHT = 18;
 
 type ClaimCardProps = {
   claim: ClaimReview;
@@ -74,7 +70,7 @@ function ExternalLink({url}: {url: string}) {
   return (
     <Touchable
       role="link"
-      hitSlop={13}
+      hitSlop={getHitSlop(LINK_HEIGHT)}
       onPress={() => openUrl(url)}
       style={styles.link}>
       <AppText
@@ -89,46 +85,6 @@ function ExternalLink({url}: {url: string}) {
   );
 }
 
-type ClaimDecisionProps = {
-  claim: ClaimReview;
-  size?: 'medium' | 'large';
-  onAction: StartAction;
-};
-
-export function ClaimDecision({claim, size, onAction}: ClaimDecisionProps) {
-  if (claim.state !== 'pending' || claim.isOwnClaim) {
-    return (
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        style={styles.notice}>
-        {claim.state === 'pending'
-          ? 'Another moderator has to decide your own claim.'
-          : `This claim was ${claim.state}.`}
-      </AppText>
-    );
-  }
-  return (
-    <DecisionButtons
-      size={size}
-      buttons={[
-        {
-          label: 'Reject',
-          icon: 'close',
-          variant: 'danger',
-          onPress: () => onAction(createRejection(claim)),
-        },
-        {
-          label: 'Approve',
-          icon: 'check',
-          onPress: () => onAction(createApproval(claim)),
-        },
-      ]}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   card: {paddingTop: 6, paddingHorizontal: 14},
   code: {letterSpacing: 1.2},
@@ -139,5 +95,4 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
   },
   linkText: {flexShrink: 1},
-  notice: {paddingVertical: spacing.sm},
 });

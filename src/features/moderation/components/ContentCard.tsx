@@ -4,13 +4,6 @@ import type {ContentReview} from '../../../api/generated';
 import {AppText, Avatar, Card, ListRow} from '../../../components';
 import {CONTENT_TYPES} from '../../../components/safety/safetyText';
 import {formatCount, joinDetails} from '../../../utils';
-import {
-  createRemoval,
-  createReportDismissal,
-  createRestoration,
-  type StartAction,
-} from '../moderatorActions';
-import {DecisionButtons} from './DecisionButtons';
 
 type ContentCardProps = {
   content: ContentReview;
@@ -44,47 +37,6 @@ export function ContentCard({content, onPress, children}: ContentCardProps) {
       />
       {children}
     </Card>
-  );
-}
-
-type ContentDecisionProps = {
-  content: ContentReview;
-  size?: 'medium' | 'large';
-  onAction: StartAction;
-};
-
-export function ContentDecision({
-  content,
-  size,
-  onAction,
-}: ContentDecisionProps) {
-  const dismissButton = {
-    label: 'Dismiss',
-    variant: 'neutral',
-    onPress: () => onAction(createReportDismissal(content)),
-  } as const;
-  const removeButton = {
-    label: 'Remove',
-    icon: 'eye-off-outline',
-    variant: 'danger',
-    onPress: () => onAction(createRemoval(content)),
-  } as const;
-  const restoreButton = {
-    label: 'Restore',
-    icon: 'restore',
-    variant: 'tinted',
-    onPress: () => onAction(createRestoration(content)),
-  } as const;
-  const visibilityButton = content.isRemoved ? restoreButton : removeButton;
-  return (
-    <DecisionButtons
-      size={size}
-      buttons={
-        content.reportCount > 0
-          ? [dismissButton, visibilityButton]
-          : [visibilityButton]
-      }
-    />
   );
 }
 

@@ -1,9 +1,6 @@
-import type {ComponentProps} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components';
+import {Button, type ButtonProps} from '../../../components';
 import {spacing} from '../../../theme';
-
-type ButtonProps = ComponentProps<typeof Button>;
 
 type DecisionButtonsProps = {
   buttons: ButtonProps[];

@@ -55,7 +55,7 @@ export function DuplicateCard({pair, onAction}: DuplicateCardProps) {
                 id={dj.id}
                 name={dj.name}
                 url={dj.photoThumbUrl}
-                size={64}
+                size={60}
               />
               <AppText variant="label" align="center" style={styles.name}>
                 {dj.name}
@@ -100,7 +100,11 @@ export function DuplicateCard({pair, onAction}: DuplicateCardProps) {
 const styles = StyleSheet.create({
   card: {gap: spacing.md, padding: 14},
   row: {flexDirection: 'row', gap: spacing.buttonGap},
-  choice: {alignItems: 'center', paddingHorizontal: spacing.sm},
+  choice: {
+    alignItems: 'center',
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.sm,
+  },
   name: {marginTop: spacing.sm},
   links: {flexDirection: 'row', justifyContent: 'space-around'},
 });

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import type {ActionKind, LoggedAction} from '../../../api/generated';
 import {
@@ -33,7 +34,8 @@ const TILES: Record<ActionKind, {icon: IconName; tone: Tone}> = {
 type LogRowProps = {entry: LoggedAction; onAction: StartAction};
 
 export function LogRow({entry, onAction}: LogRowProps) {
-  const {kind, targetType, targetName, account, reason} = entry;
+  const navigation = useNavigation();
+  const {kind, targetType, targetId, targetName, account, reason} = entry;
   const age = formatRelativeTime(entry.createdAt, useNow());
   const reversal = findReversal(entry);
   const accountName = account && getAccountName(account);
@@ -45,20 +47,9 @@ export function LogRow({entry, onAction}: LogRowProps) {
     <View style={styles.row}>
       <IconTile {...TILES[kind]} />
       <View style={styles.text}>
-        <View style={styles.heading}>
-          <AppText variant="label" style={styles.title}>
-            {ACTION_LABELS[kind]}
-          </AppText>
+        <View style={styles.line}>
+          <AppText variant="label">{ACTION_LABELS[kind]}</AppText>
           {entry.isUndone && <Badge label="Undone" tone="neutral" />}
-          {reversal && (
-            <Button
-              label={reversal.label}
-              accessibilityHint={subject}
-              variant="neutral"
-              size="small"
-              onPress={() => onAction(reversal.action)}
-            />
-          )}
         </View>
         <AppText variant="caption">{subject}</AppText>
         {targetType && accountName ? (
@@ -74,6 +65,28 @@ export function LogRow({entry, onAction}: LogRowProps) {
         <AppText variant="micro" color="textMuted">
           {joinDetails(entry.moderatorName ?? 'Former moderator', age)}
         </AppText>
+        {reversal && (
+          <View style={[styles.line, styles.buttons]}>
+            {kind === 'remove_content' && targetType && targetId && (
+              <Button
+                label={`View ${CONTENT_TYPES[targetType].noun}`}
+                accessibilityHint={subject}
+                variant="neutral"
+                size="small"
+                onPress={() =>
+                  navigation.navigate('ContentReview', {targetType, targetId})
+                }
+              />
+            )}
+            <Button
+              label={reversal.label}
+              accessibilityHint={subject}
+              variant="neutral"
+              size="small"
+              onPress={() => onAction(reversal.action)}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -88,11 +101,11 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   text: {flex: 1, gap: 3},
-  heading: {
+  line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 36,
   },
-  title: {flex: 1},
+  buttons: {marginTop: spacing.sm},
 });

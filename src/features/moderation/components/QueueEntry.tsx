@@ -6,8 +6,10 @@ import {SectionHeader, TextButton} from '../../../components';
 import {REPORT_REASON_LABELS} from '../../../components/safety/safetyText';
 import {formatRelativeTime, useNow} from '../../../utils';
 import type {StartAction} from '../moderatorActions';
-import {ClaimCard, ClaimDecision} from './ClaimCard';
-import {ContentCard, ContentDecision} from './ContentCard';
+import {ClaimCard} from './ClaimCard';
+import {ClaimDecision} from './ClaimDecision';
+import {ContentCard} from './ContentCard';
+import {ContentDecision} from './ContentDecision';
 import {DuplicateCard} from './DuplicateCard';
 import {FactRow} from './FactRow';
 

@@ -21,6 +21,7 @@ export function QueueFilters({value, counts, onChange}: QueueFiltersProps) {
   return (
     <ScrollView
       horizontal
+      role="radiogroup"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
       contentContainerStyle={styles.chips}>

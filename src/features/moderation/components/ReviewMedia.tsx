@@ -10,6 +10,8 @@ import {
 } from '../../../components';
 import {colors, radii, spacing} from '../../../theme';
 
+export const REVIEW_MEDIA_HEIGHT = 340;
+
 type ReviewImageProps = {url: string; label: string};
 
 /** An uncropped image. iOS zooms it with a pinch. */
@@ -38,15 +40,18 @@ export function ReviewImage({url, label}: ReviewImageProps) {
   );
 }
 
+type PlaybackState = 'idle' | 'playing' | 'paused';
+
 type ReviewVideoProps = {url: string; posterUrl: string | null};
 
 /** Waits for a press, so that reported content never starts by itself. */
 export function ReviewVideo({url, posterUrl}: ReviewVideoProps) {
   const isFocused = useIsFocused();
-  const [isPlaying, setIsPlaying] = useState<boolean>();
+  const [playback, setPlayback] = useState<PlaybackState>('idle');
+  const isPlaying = playback === 'playing';
   return (
     <View style={styles.frame}>
-      {isPlaying === undefined ? (
+      {playback === 'idle' ? (
         <RemoteImage url={posterUrl} resizeMode="contain" />
       ) : (
         <Video
@@ -54,9 +59,9 @@ export function ReviewVideo({url, posterUrl}: ReviewVideoProps) {
           isPaused={!isPlaying || !isFocused}
           isRepeating
           resizeMode="contain"
-          onInterrupt={() => setIsPlaying(false)}
+          onInterrupt={() => setPlayback('paused')}
           onError={() => {
-            setIsPlaying(undefined);
+            setPlayback('idle');
             showToast('This clip didn’t load.', {tone: 'danger'});
           }}
           style={StyleSheet.absoluteFill}
@@ -68,14 +73,12 @@ export function ReviewVideo({url, posterUrl}: ReviewVideoProps) {
           accessibilityLabel={isPlaying ? 'Pause clip' : 'Play clip'}
           variant="overlay"
           size={52}
-          onPress={() => setIsPlaying(!isPlaying)}
+          onPress={() => setPlayback(isPlaying ? 'paused' : 'playing')}
         />
       </View>
     </View>
   );
 }
-
-export const REVIEW_MEDIA_HEIGHT = 340;
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,7 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 
+import {hasErrorStatus} from '../../../api/apiError';
 import {
+  EmptyState,
   QueryContent,
   ScrollScreen,
   StackHeader,
@@ -27,6 +30,20 @@ export function ReviewScreen<Review>({
   children,
 }: ReviewScreenProps<Review>) {
   const {startAction, sheet} = useModeratorSheet();
+  const navigation = useNavigation();
+
+  if (hasErrorStatus(query.error, 404)) {
+    return (
+      <ScrollScreen header={<StackHeader title={title} />}>
+        <EmptyState
+          icon="file-hidden"
+          title="Nothing to review"
+          message="This was withdrawn or deleted, so it needs no decision."
+          action={{label: 'Go back', onPress: () => navigation.goBack()}}
+        />
+      </ScrollScreen>
+    );
+  }
 
   return (
     <ScrollScreen

@@ -6,9 +6,9 @@ export function ReviewSkeleton() {
   return (
     <SkeletonGroup style={styles.group}>
       <Skeleton width={64} height={12} />
-      <Skeleton width="100%" height={208} radius={radii.card} />
+      <Skeleton height={208} radius={radii.card} />
       <Skeleton width={120} height={12} />
-      <Skeleton width="100%" height={208} radius={radii.card} />
+      <Skeleton height={208} radius={radii.card} />
     </SkeletonGroup>
   );
 }
