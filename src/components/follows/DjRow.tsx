@@ -1,15 +1,17 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+
 import type {DjSummary} from '../../api/generated';
 import {useGenreNames} from '../../api/genres';
 import {formatCount, joinDetails} from '../../utils';
 import {Avatar} from '../artwork/Avatar';
-import {ListRow, type ListRowProps} from '../lists/ListRow';
+import {ListRow} from '../lists/ListRow';
 import {FollowButton} from './FollowButton';
 
-type DjRowProps = Partial<ListRowProps> & {dj: DjSummary};
+type DjRowProps = {dj: DjSummary; title?: ReactNode};
 
-/** Opens the DJ's profile. `rowProps` replace any part of the default row. */
-export function DjRow({dj, ...rowProps}: DjRowProps) {
+/** Opens the DJ's profile. */
+export function DjRow({dj, title = dj.name}: DjRowProps) {
   const navigation = useNavigation();
   const [genreName] = useGenreNames(dj.genreIds);
   return (
@@ -18,7 +20,7 @@ export function DjRow({dj, ...rowProps}: DjRowProps) {
       leading={
         <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={48} />
       }
-      title={dj.name}
+      title={title}
       subtitle={joinDetails(
         genreName,
         dj.followerCount > 0 && formatCount(dj.followerCount, 'follower'),
@@ -30,7 +32,6 @@ export function DjRow({dj, ...rowProps}: DjRowProps) {
       onPress={() =>
         navigation.dispatch(StackActions.push('DjProfile', {djId: dj.id}))
       }
-      {...rowProps}
     />
   );
 }

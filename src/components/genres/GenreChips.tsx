@@ -15,8 +15,6 @@ const SKELETON_HEIGHTS = {medium: 36, large: 48};
 type GenreChipsProps = {
   selectedIds: readonly string[];
   onChange: (selectedIds: string[]) => void;
-  /** At this count the unselected chips are disabled. */
-  maxCount?: number;
   size?: 'medium' | 'large';
 };
 
@@ -24,11 +22,10 @@ type GenreChipsProps = {
 export function GenreChips({
   selectedIds,
   onChange,
-  maxCount = MAX_GENRE_COUNT,
   size = 'medium',
 }: GenreChipsProps) {
   const genresQuery = useGenres();
-  const isFull = selectedIds.length >= maxCount;
+  const isFull = selectedIds.length >= MAX_GENRE_COUNT;
   const skeleton = (
     <SkeletonGroup style={styles.chips}>
       {SKELETON_WIDTHS.map(width => (

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../api/apiError';
 import {
@@ -25,7 +25,7 @@ import {
 } from '../../components';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {useServices} from '../../services/ServicesProvider';
-import {radii} from '../../theme';
+import {radii, spacing} from '../../theme';
 
 export function CalendarFeedScreen() {
   const feedQuery = useCalendarFeed();
@@ -44,7 +44,11 @@ export function CalendarFeedScreen() {
       />
       {feedQuery.data && <OfflineBanner query={feedQuery} />}
       {setFeedEnabled.isError && (
-        <Banner tone="danger" title={getErrorMessage(setFeedEnabled.error)} />
+        <Banner
+          tone="danger"
+          title="Not saved"
+          message={getErrorMessage(setFeedEnabled.error)}
+        />
       )}
       <QueryContent
         query={feedQuery}
@@ -104,7 +108,7 @@ function FeedActions({url}: {url: string}) {
   }
 
   return (
-    <>
+    <View style={styles.actions}>
       {canSubscribe && (
         <Button
           label="Subscribe in Calendar"
@@ -122,6 +126,8 @@ function FeedActions({url}: {url: string}) {
         For Google Calendar, open it in a browser, choose Other calendars, then
         From URL, and paste the link.
       </AppText>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({actions: {gap: spacing.buttonGap}});

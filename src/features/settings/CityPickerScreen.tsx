@@ -45,7 +45,11 @@ export function CityPickerScreen({
       <LocateCity onLocate={chooseCity} />
       {updateMe.isPending && <Banner title="Saving your home city…" />}
       {updateMe.isError && (
-        <Banner tone="danger" title={getErrorMessage(updateMe.error)} />
+        <Banner
+          tone="danger"
+          title="Not saved"
+          message={getErrorMessage(updateMe.error)}
+        />
       )}
       <CitySearch
         selectedCity={isHomeCity ? homeCity : selectedCity}

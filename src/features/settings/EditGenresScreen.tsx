@@ -1,27 +1,36 @@
-import xor from 'lodash/xor';
-import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {z} from 'zod';
 
-import {useMe, useUpdateMe} from '../../api/me';
+import {useMe} from '../../api/me';
 import {AppText} from '../../components';
 import {GenreChips, MAX_GENRE_COUNT} from '../../components/genres/GenreChips';
 import {MeEditor} from './components/MeEditor';
+import {useMeForm} from './useMeForm';
+
+const genresFormSchema = z.object({genreIds: z.array(z.string())});
 
 export function EditGenresScreen() {
-  const savedGenreIds = useMe().data?.genreIds ?? [];
-  const updateMe = useUpdateMe();
-  const [genreIds, setGenreIds] = useState(savedGenreIds);
+  const {data: me} = useMe();
+  const {control, editorState} = useMeForm({
+    name: 'me/genres',
+    initialValues: {genreIds: me?.genreIds ?? []},
+    schema: genresFormSchema,
+  });
+  const {field} = useController({control, name: 'genreIds'});
 
   return (
     <MeEditor
-      title={`Genres ${genreIds.length}/${MAX_GENRE_COUNT}`}
-      updateMe={updateMe}
-      hasChanges={xor(genreIds, savedGenreIds).length > 0}
-      isValid={genreIds.length > 0}
-      onSave={() => updateMe.mutate({genreIds})}>
+      title={`Genres ${field.value.length}/${MAX_GENRE_COUNT}`}
+      state={editorState}
+      isValid={field.value.length > 0}>
       <AppText color="textSecondary">
         Pick at least one. They shape For You and the DJs we suggest.
       </AppText>
-      <GenreChips size="large" selectedIds={genreIds} onChange={setGenreIds} />
+      <GenreChips
+        size="large"
+        selectedIds={field.value}
+        onChange={field.onChange}
+      />
     </MeEditor>
   );
 }

@@ -1,10 +1,11 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 
-import {useMe, useUpdateMe} from '../../api/me';
-import {FormTextField} from '../../components';
+import {useMe} from '../../api/me';
+import {Avatar, FormTextField} from '../../components';
 import {MeEditor} from './components/MeEditor';
+import {useMeForm} from './useMeForm';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -18,21 +19,20 @@ const nameFormSchema = z.object({
 
 export function EditNameScreen() {
   const {data: me} = useMe();
-  const updateMe = useUpdateMe();
-  const form = useForm({
-    resolver: zodResolver(nameFormSchema),
-    defaultValues: {displayName: me?.displayName ?? ''},
+  const {control, editorState} = useMeForm({
+    name: 'me/name',
+    initialValues: {displayName: me?.displayName ?? ''},
+    schema: nameFormSchema,
   });
-  const saveName = form.handleSubmit(values => updateMe.mutate(values));
+  const displayName = useWatch({control, name: 'displayName'});
 
   return (
-    <MeEditor
-      title="Edit profile"
-      updateMe={updateMe}
-      hasChanges={form.formState.isDirty}
-      onSave={saveName}>
+    <MeEditor title="Edit profile" state={editorState}>
+      {me && (
+        <Avatar id={me.id} name={displayName} size={72} style={styles.avatar} />
+      )}
       <FormTextField
-        control={form.control}
+        control={control}
         name="displayName"
         label="Name"
         hint="DJ and brand names are set in their studios."
@@ -40,8 +40,10 @@ export function EditNameScreen() {
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={() => saveName()}
+        onSubmitEditing={() => editorState.saveChanges()}
       />
     </MeEditor>
   );
 }
+
+const styles = StyleSheet.create({avatar: {alignSelf: 'center'}});

@@ -1,9 +1,9 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import type {RefetchOptions} from '@tanstack/react-query';
-import {useCallback, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useFollowedBrands, useFollowedDjs} from '../../api/following';
+import type {PagedQuery} from '../../api/usePagedQuery';
 import {
   EmptyState,
   PagedList,
@@ -11,12 +11,14 @@ import {
   Screen,
   SegmentedControl,
   StackHeader,
+  type EmptyStateProps,
 } from '../../components';
 import {BrandRow} from '../../components/follows/BrandRow';
 import {DjRow} from '../../components/follows/DjRow';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
+import {useRefetchOnFocus} from '../../utils/useRefetchOnFocus';
 
 const TARGET_OPTIONS = [
   {value: 'dj', label: 'DJs'},
@@ -57,37 +59,18 @@ export function FollowingScreen({navigation}: RootScreenProps<'Following'>) {
   );
 }
 
-/** Follows made on a screen above this one do not refetch the mounted list. */
-function useRefetchOnFocus({
-  refetch,
-}: {
-  refetch: (options: RefetchOptions) => unknown;
-}) {
-  useFocusEffect(
-    useCallback(() => {
-      refetch({cancelRefetch: false});
-    }, [refetch]),
-  );
-}
-
 function FollowedDjs({onDiscover}: {onDiscover: () => void}) {
   const query = useFollowedDjs();
-  useRefetchOnFocus(query);
   return (
-    <PagedList
+    <FollowedList
       query={query}
-      items={query.items}
-      ListHeaderComponent={query.data && <OfflineBanner query={query} />}
-      keyExtractor={dj => dj.id}
-      renderItem={({item: dj}) => <DjRow dj={dj} />}
-      empty={
-        <EmptyState
-          icon="account-music-outline"
-          title="No DJs yet"
-          message="Follow a DJ and their clips and gigs come to you."
-          action={{label: 'Discover', onPress: onDiscover}}
-        />
-      }
+      renderRow={dj => <DjRow dj={dj} />}
+      empty={{
+        icon: 'account-music-outline',
+        title: 'No DJs yet',
+        message: 'Follow a DJ and their clips and gigs come to you.',
+        action: {label: 'Discover', onPress: onDiscover},
+      }}
     />
   );
 }
@@ -95,26 +78,44 @@ function FollowedDjs({onDiscover}: {onDiscover: () => void}) {
 function FollowedBrands() {
   const navigation = useNavigation();
   const query = useFollowedBrands();
+  const openEvents = () =>
+    navigation.navigate('Tabs', {screen: 'Events'}, {pop: true});
+  return (
+    <FollowedList
+      query={query}
+      renderRow={brand => <BrandRow brand={brand} />}
+      empty={{
+        icon: 'star-outline',
+        title: 'No brands yet',
+        message:
+          'Follow a label, collective or party series from any of its events.',
+        action: {label: 'Browse events', onPress: openEvents},
+      }}
+    />
+  );
+}
+
+type FollowedListProps<Item> = {
+  query: PagedQuery<Item>;
+  renderRow: (item: Item) => ReactElement;
+  empty: EmptyStateProps;
+};
+
+function FollowedList<Item extends {id: string}>({
+  query,
+  renderRow,
+  empty,
+}: FollowedListProps<Item>) {
+  // Follows made on a screen above this one do not refetch the mounted list.
   useRefetchOnFocus(query);
   return (
     <PagedList
       query={query}
       items={query.items}
       ListHeaderComponent={query.data && <OfflineBanner query={query} />}
-      keyExtractor={brand => brand.id}
-      renderItem={({item: brand}) => <BrandRow brand={brand} />}
-      empty={
-        <EmptyState
-          icon="star-outline"
-          title="No brands yet"
-          message="Follow a label, collective or party series from any of its events."
-          action={{
-            label: 'Browse events',
-            onPress: () =>
-              navigation.navigate('Tabs', {screen: 'Events'}, {pop: true}),
-          }}
-        />
-      }
+      keyExtractor={item => item.id}
+      renderItem={({item}) => renderRow(item)}
+      empty={<EmptyState {...empty} />}
     />
   );
 }

@@ -38,7 +38,11 @@ export function RolesScreen() {
         subtitle="One account can go out, play and put on nights."
       />
       {updateMe.isError && (
-        <Banner tone="danger" title={getErrorMessage(updateMe.error)} />
+        <Banner
+          tone="danger"
+          title="Not saved"
+          message={getErrorMessage(updateMe.error)}
+        />
       )}
       <ListGroup>
         <ListRow {...ROLE_LABELS.fan} value="Always on" />

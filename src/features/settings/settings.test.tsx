@@ -10,6 +10,7 @@ import {
   GENRES,
   renderScreen,
 } from '../../../dev/testing';
+import {createDeferredResponse} from '../../../dev/testing/deferredResponse';
 import {pressButton} from '../../../dev/testing/interactions';
 import {tokenRejectionEvents} from '../../api/httpClient';
 import {Button} from '../../components';
@@ -80,19 +81,20 @@ describe('Profile', () => {
   });
 
   test('a deletion completes when a 401 ends the session before its response', async () => {
-    let respond = (_: object) => {};
-    const response = new Promise<object>(resolve => (respond = resolve));
+    const {handler, respond} = createDeferredResponse({
+      needsManualAppleRevocation: false,
+    });
     function SignedInProfile(props: RootScreenProps<'Profile'>) {
       return useSession().status === 'signedIn' && <ProfileScreen {...props} />;
     }
     await renderScreen(SignedInProfile, {
-      routes: {'DELETE /me': () => response},
+      routes: {'DELETE /me': handler},
     });
     await pressButton(/Delete account/);
     await pressButton('Delete my account');
 
     await act(() => tokenRejectionEvents.emit());
-    respond({needsManualAppleRevocation: false});
+    respond();
 
     expect(
       await screen.findByText('Your account is deleted.'),
@@ -164,6 +166,34 @@ test('saved genres are sent and close the editor', async () => {
   await waitFor(() => expect(getCurrentRouteName()).toBe('Subject'));
   expect(api.listRequests('PATCH /me')[0].body).toEqual({
     genreIds: [GENRES[0].id, GENRES[1].id],
+  });
+});
+
+describe('a failed save', () => {
+  const routes = {'PATCH /me': failToConnect};
+
+  test('keeps the name across a restart', async () => {
+    const {services} = await renderScreen(EditNameScreen, {routes});
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Lena K');
+    await pressButton('Save');
+    await screen.findByRole('button', {name: 'Retry'});
+    await screen.unmount();
+
+    await renderScreen(EditNameScreen, {services});
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Lena K');
+  });
+
+  test('keeps the genres across a restart', async () => {
+    const {services} = await renderScreen(EditGenresScreen, {routes});
+    await fireEvent.press(await screen.findByRole('checkbox', {name: 'House'}));
+    await pressButton('Save');
+    await screen.findByRole('button', {name: 'Retry'});
+    await screen.unmount();
+
+    await renderScreen(EditGenresScreen, {services});
+
+    expect(await screen.findByRole('checkbox', {name: 'House'})).toBeChecked();
   });
 });
 

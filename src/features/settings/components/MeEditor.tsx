@@ -1,59 +1,36 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 
 import {getErrorMessage} from '../../../api/apiError';
-import type {useUpdateMe} from '../../../api/me';
-import {
-  Banner,
-  Button,
-  FormScreen,
-  StackHeader,
-  StickyFooter,
-} from '../../../components';
+import {FormScreen, StackHeader} from '../../../components';
+import {SubmitFooter} from '../../../components/forms/SubmitFooter';
+import type {MeEditorState} from '../useMeForm';
 
 type MeEditorProps = {
   title: string;
-  updateMe: ReturnType<typeof useUpdateMe>;
-  hasChanges: boolean;
+  state: MeEditorState;
   isValid?: boolean;
-  onSave: () => void;
   children: ReactNode;
 };
 
-/** A form over the account, which closes once `updateMe` has succeeded. */
 export function MeEditor({
   title,
-  updateMe,
-  hasChanges,
+  state,
   isValid = true,
-  onSave,
   children,
 }: MeEditorProps) {
-  const navigation = useNavigation();
-  const isSaved = updateMe.isSuccess;
-
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
-
   return (
     <FormScreen
       header={<StackHeader title={title} />}
-      hasUnsavedChanges={hasChanges && !isSaved}
+      hasUnsavedChanges={state.hasChanges}
+      onDiscard={state.discardChanges}
       footer={
-        <StickyFooter>
-          {updateMe.isError && (
-            <Banner tone="danger" title={getErrorMessage(updateMe.error)} />
-          )}
-          <Button
-            label="Save"
-            isDisabled={!hasChanges || !isValid}
-            isLoading={updateMe.isPending}
-            onPress={() => onSave()}
-          />
-        </StickyFooter>
+        <SubmitFooter
+          label="Save"
+          errorMessage={state.error && getErrorMessage(state.error)}
+          isDisabled={!state.hasChanges || !isValid}
+          isLoading={state.isSaving}
+          onPress={state.saveChanges}
+        />
       }>
       {children}
     </FormScreen>

@@ -5,12 +5,15 @@ import {useGenreNames} from '../../../api/genres';
 import {useLibrary} from '../../../api/library';
 import {ListGroup, ListRow, SectionHeader} from '../../../components';
 
-const NAMED_GENRE_COUNT = 2;
+/** The longest pair of genre names that fits the row on a small phone. */
+const MAX_PAIR_LENGTH = 12;
 
-/** "Techno, Acid +2" */
+/** "Techno, Acid +2", or "Melodic techno +3" */
 function summarizeGenres(names: string[]): string {
-  const text = names.slice(0, NAMED_GENRE_COUNT).join(', ');
-  const otherCount = names.length - NAMED_GENRE_COUNT;
+  const namedCount =
+    names.slice(0, 2).join(', ').length > MAX_PAIR_LENGTH ? 1 : 2;
+  const text = names.slice(0, namedCount).join(', ');
+  const otherCount = names.length - namedCount;
   return otherCount > 0 ? `${text} +${otherCount}` : text;
 }
 
