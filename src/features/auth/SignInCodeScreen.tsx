@@ -45,6 +45,7 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
   function resendEmail() {
     emailRequest.mutate(email, {
       onSuccess: () => {
+        setCode('');
         signIn.reset();
         showToast('We sent a new email.', {tone: 'success'});
       },

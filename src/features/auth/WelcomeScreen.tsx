@@ -13,7 +13,7 @@ import {LegalNotice} from './components/LegalNotice';
 import {SignInErrorBanner} from './components/SignInErrorBanner';
 import {WelcomeLayout} from './components/WelcomeLayout';
 
-/** Catches typing slips only; the server applies the full address syntax. */
+/** Checks only the address's basic shape; the server applies the full address syntax. */
 const emailFormSchema = z.object({
   email: z
     .string()

@@ -7,6 +7,7 @@ import {
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
+import {createDeferredResponse} from '../../../dev/testing/deferredResponse';
 import {pressButton} from '../../../dev/testing/interactions';
 import {readStoredSession} from '../../session/storedSession';
 import {SignInCodeScreen} from './SignInCodeScreen';
@@ -64,14 +65,13 @@ describe('Welcome', () => {
     expect(api.listRequests('POST /auth/email')).toEqual([]);
   });
 
-  test('the button is busy until the server answers', async () => {
-    let answer = (_: null) => {};
-    const response = new Promise(resolve => (answer = resolve));
-    await renderWelcome({routes: {'POST /auth/email': () => response}});
+  test('the button is busy until the server responds', async () => {
+    const {handler, respond} = createDeferredResponse({});
+    await renderWelcome({routes: {'POST /auth/email': handler}});
 
     await requestEmail(EMAIL);
     await screen.findByRole('button', {busy: true});
-    answer(null);
+    respond();
 
     await waitFor(() =>
       expect(screen.queryByRole('button', {busy: true})).toBeNull(),
@@ -92,7 +92,7 @@ describe('Welcome', () => {
     expect(screen.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
   });
 
-  test('Retry repeats a link sign-in that got no answer', async () => {
+  test('Retry repeats a link sign-in that received no response', async () => {
     const {api} = await renderWelcome({
       params: {token: 'link-token'},
       routes: {'POST /auth/link': failToConnect},
@@ -192,6 +192,16 @@ describe('code screen', () => {
     await typeCode('000000');
 
     expect(await screen.findByText('That code isn’t right.')).toBeVisible();
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+  });
+
+  test('a new email clears the digits of the previous code', async () => {
+    await renderCodeScreen({routes: {'POST /auth/email': null}});
+    await typeCode('123');
+
+    await pressButton('Send a new email');
+
+    await screen.findByText('We sent a new email.');
     expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
   });
 

@@ -1,7 +1,7 @@
 import {StackActions} from '@react-navigation/native';
 
 /** The fields that an inbox item, a push and a reminder have in common. */
-export interface NotificationTarget {
+interface NotificationTarget {
   kind?: string;
   eventId?: string | null;
   claimId?: string | null;

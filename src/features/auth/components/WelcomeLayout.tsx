@@ -15,6 +15,8 @@ import {useKeyboardHeight} from '../../../utils';
 
 const WORDMARK_WIDTHS = {full: 280, compact: 146};
 const MAX_WORDMARK_WIDTH_RATIO = 0.72;
+/** How far the scrim behind the status bar extends below it. */
+const TOP_SCRIM_OVERHANG = 36;
 
 /** The collage takes the height that `children` and the keyboard leave. */
 export function WelcomeLayout({children}: {children: ReactNode}) {
@@ -38,9 +40,11 @@ export function WelcomeLayout({children}: {children: ReactNode}) {
         <View style={[styles.hero, {minHeight: insets.top + spacing.sm}]}>
           <Image aria-hidden source={collage} style={styles.collage} />
           <Scrim
-            opacities={[0.72, 0, 0, 0.7, 1]}
-            locations={[0, 0.22, 0.55, 0.85, 1]}
+            edge="top"
+            height={insets.top + TOP_SCRIM_OVERHANG}
+            opacities={[0.85, 0.6, 0]}
           />
+          <Scrim opacities={[0, 0.7, 1]} locations={[0.55, 0.85, 1]} />
         </View>
         <View style={[styles.form, {paddingBottom}]}>
           <Wordmark width={wordmarkWidth} />

@@ -4,16 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {getErrorMessage} from '../../../api/apiError';
 import type {CityChoice} from '../../../api/cities';
 import {useUpdateMe} from '../../../api/me';
-import {
-  Banner,
-  Button,
-  ScreenTitle,
-  ScrollScreen,
-  SectionHeader,
-  StickyFooter,
-} from '../../../components';
+import {ScreenTitle, ScrollScreen, SectionHeader} from '../../../components';
 import {CitySearch} from '../../../components/cities/CitySearch';
 import {LocateCity} from '../../../components/cities/LocateCity';
+import {SubmitFooter} from '../../../components/forms/SubmitFooter';
 import {spacing} from '../../../theme';
 import {useKeyboardHeight} from '../../../utils';
 import {StepHeader, type StepProps} from './StepHeader';
@@ -34,21 +28,17 @@ export function CityStep({onBack}: Pick<StepProps, 'onBack'>) {
     <ScrollScreen
       header={<StepHeader step={3} onBack={onBack} />}
       footer={
-        <StickyFooter>
-          {updateMe.isError && (
-            <Banner tone="danger" title={getErrorMessage(updateMe.error)} />
-          )}
-          <Button
-            label={choice ? `Show me ${choice.city.name}` : 'Choose a city'}
-            isDisabled={!choice}
-            isLoading={updateMe.isPending}
-            onPress={saveHomeCity}
-          />
-        </StickyFooter>
+        <SubmitFooter
+          label={choice ? `Show me ${choice.city.name}` : 'Choose a city'}
+          errorMessage={updateMe.error && getErrorMessage(updateMe.error)}
+          isDisabled={!choice}
+          isLoading={updateMe.isPending}
+          onPress={saveHomeCity}
+        />
       }>
       <View style={isKeyboardOpen && styles.hidden}>
         <ScreenTitle
-          title="Where do you go out?"
+          title={'Where do you go\u00a0out?'}
           subtitle="We use this to show nights near you."
           style={styles.title}
         />

@@ -1,5 +1,5 @@
-import {StyleSheet, View} from 'react-native';
-import Animated from 'react-native-reanimated';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import type {DjSummary} from '../../../api/generated';
 import {useGenreNames} from '../../../api/genres';
@@ -13,16 +13,25 @@ import {
   Touchable,
   useToggleBounce,
 } from '../../../components';
-import {colors, radii, spacing} from '../../../theme';
+import {colors, motion, radii, spacing} from '../../../theme';
 import {getInitials} from '../../../utils';
 
 export const DJ_TILE_ASPECT_RATIO = 169 / 196;
+
+const MARK_SIZE = 36;
+/** On a narrower screen the mark moves to the top and the name takes its width. */
+const MIN_WIDTH_FOR_BOTTOM_MARK = 360;
 
 /** The whole tile toggles the follow. */
 export function DjTile({dj}: {dj: DjSummary}) {
   const {isActive: isFollowed, toggle} = useFollowState('dj', dj.id);
   const [genreName] = useGenreNames(dj.genreIds);
   const {bounceStyle, startBounce} = useToggleBounce();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BOTTOM_MARK;
+  const selectionStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isFollowed ? 1 : 0, motion.selection),
+  }));
 
   return (
     <Touchable
@@ -47,23 +56,29 @@ export function DjTile({dj}: {dj: DjSummary}) {
         }
       />
       <Scrim opacities={[0, 0.8, 0.94]} locations={[0.42, 0.76, 1]} />
-      <View style={styles.caption}>
-        <View style={styles.text}>
-          <AppText variant="buttonMedium" numberOfLines={2}>
-            {dj.name}
+      <View style={[styles.caption, !isNarrow && styles.captionBesideMark]}>
+        <AppText variant="buttonMedium" numberOfLines={2}>
+          {dj.name}
+        </AppText>
+        {genreName ? (
+          <AppText variant="micro" color="textSecondary" numberOfLines={1}>
+            {genreName}
           </AppText>
-          {genreName ? (
-            <AppText variant="micro" color="textSecondary" numberOfLines={1}>
-              {genreName}
-            </AppText>
-          ) : null}
-        </View>
-        <Animated.View
-          style={[styles.mark, isFollowed && styles.followedMark, bounceStyle]}>
-          <Icon name={isFollowed ? 'check-bold' : 'plus'} color="white" />
-        </Animated.View>
+        ) : null}
       </View>
-      <View style={[styles.outline, isFollowed && styles.followedOutline]} />
+      <Animated.View
+        style={[
+          styles.mark,
+          isNarrow ? styles.topMark : styles.bottomMark,
+          isFollowed && styles.followedMark,
+          bounceStyle,
+        ]}>
+        <Icon name={isFollowed ? 'check-bold' : 'plus'} color="white" />
+      </Animated.View>
+      <View style={styles.outline} />
+      <Animated.View
+        style={[styles.outline, styles.followedOutline, selectionStyle]}
+      />
     </Touchable>
   );
 }
@@ -81,16 +96,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.xxl,
   },
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.xs,
-    padding: spacing.md,
-  },
-  text: {flex: 1},
+  caption: {padding: spacing.md},
+  captionBesideMark: {marginRight: MARK_SIZE + spacing.xs},
   mark: {
-    width: 36,
-    height: 36,
+    position: 'absolute',
+    width: MARK_SIZE,
+    height: MARK_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,
@@ -98,6 +109,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceRaised,
   },
+  topMark: {top: spacing.sm, right: spacing.sm},
+  bottomMark: {bottom: spacing.md, right: spacing.md},
   followedMark: {
     borderColor: colors.accentFill,
     backgroundColor: colors.accentFill,

@@ -37,7 +37,11 @@ export function GenreStep({onBack, onNext}: StepProps) {
       footer={
         <StickyFooter>
           {updateMe.isError && (
-            <Banner tone="danger" title={getErrorMessage(updateMe.error)} />
+            <Banner
+              tone="danger"
+              title="Not saved yet"
+              message={getErrorMessage(updateMe.error)}
+            />
           )}
           <View style={styles.summary}>
             {genreIds.length > 0 ? (
@@ -52,7 +56,7 @@ export function GenreStep({onBack, onNext}: StepProps) {
             </AppText>
           </View>
           <Button
-            label="Continue"
+            label={updateMe.isError ? 'Retry' : 'Continue'}
             isDisabled={genreIds.length === 0}
             isLoading={updateMe.isPending}
             onPress={() => updateMe.mutate({genreIds}, {onSuccess: onNext})}

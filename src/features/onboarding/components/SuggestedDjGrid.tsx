@@ -56,6 +56,7 @@ export function SuggestedDjGrid({
           icon="account-music-outline"
           title="No DJs to suggest yet"
           message="New DJs appear as events are listed. You can follow them from any lineup."
+          style={styles.cell}
         />
       }
       contentContainerStyle={styles.content}
