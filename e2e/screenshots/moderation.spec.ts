@@ -1,6 +1,36 @@
-import {expect, getDemoFilePath, test} from '../support/fixtures';
+import type {QueueItem} from '../../src/api/generated';
+import {expect, test} from '../support/fixtures';
+import {LONG_DJ_NAME} from '../support/longContent';
 import {getButton, openFromProfile} from '../support/navigation';
+import {captureState, EMPTY_PAGE} from '../support/queryStates';
 import {captureScreen} from '../support/screenshots';
+
+const LONG_EMAIL = 'wolfgang.schlegelsteinhausen@nachtleben.example.com';
+const LONG_DJ = {name: LONG_DJ_NAME, photoThumbUrl: null};
+
+/** Gives `item` long names and no artwork. */
+function createLongItem({
+  claim,
+  report,
+  duplicate,
+  ...item
+}: QueueItem): QueueItem {
+  return {
+    ...item,
+    claim: claim && {
+      ...claim,
+      dj: {...claim.dj, ...LONG_DJ},
+      claimant: {...claim.claimant, email: LONG_EMAIL},
+      note: 'I changed my artist name last spring. '.repeat(4),
+      competingClaimCount: 2,
+    },
+    report: report && {...report, name: LONG_DJ_NAME, imageUrl: null},
+    duplicate: duplicate && {
+      ...duplicate,
+      firstDj: {...duplicate.firstDj, ...LONG_DJ},
+    },
+  };
+}
 
 test('review queue', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('moderator')});
@@ -13,14 +43,22 @@ test('review queue', async ({page, phone, server}) => {
   await captureScreen(page, 'moderation/claim-review');
 
   await getButton(page, 'Reject').click();
+  await getButton(page, 'Reject claim').click();
+  await captureState(page, 'reason-invalid', 'Give a reason.');
   await page.getByRole('checkbox', {name: 'Not enough'}).click();
   await captureScreen(page, 'moderation/reason-sheet');
+  await phone.failRequests(/\/reject$/);
+  await getButton(page, 'Reject claim').click();
+  await captureState(page, 'reason-failed', 'Something went wrong');
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Back').click();
 
   await page.getByRole('radio', {name: /^Duplicates/}).click();
   await expect(getButton(page, 'Merge')).toBeVisible();
   await captureScreen(page, 'moderation/duplicates');
+  await getButton(page, 'Merge').click();
+  await captureState(page, 'merge-sheet', 'Merge into');
+  await getButton(page, 'Cancel').click();
 
   await page.getByRole('radio', {name: /^Reports/}).click();
   await expect(getButton(page, 'Dismiss')).toBeVisible();
@@ -31,79 +69,46 @@ test('review queue', async ({page, phone, server}) => {
   await captureScreen(page, 'moderation/content-review');
 });
 
-test('claim flow and log', async ({page, phone, server}) => {
-  const account = await server.createAccount();
-  const moderator = await server.getDemoAccount('moderator');
-  const djId = await server.getDemoId('djs', 'Otis Varrow');
-  await phone.launch({account, link: `setlight://djs/${djId}`});
-  await getButton(page, 'Claim this page').click();
-  await expect(getButton(page, /^Copy code/)).toBeVisible();
-  await captureScreen(page, 'claims/code');
-
-  await page.getByRole('radio', {name: 'Send evidence'}).click();
-  await getButton(page, 'Send claim').click();
-  await captureScreen(page, 'claims/evidence');
-
-  await page.getByRole('radio', {name: 'Post a code'}).click();
-  await page.getByLabel(/Link to where/).fill('giglist.example/otisvarrow');
-  await getButton(page, 'Send claim').click();
-  await expect(page.getByText('With a moderator')).toBeVisible();
-  await captureScreen(page, 'claims/pending');
-
-  const [claim] = (await account.api.get('/claims')).items;
-  await moderator.api.post(`/moderation/claims/${claim.id}/reject`, {
-    reason: 'We couldn’t find the code on that page.',
-  });
-  await expect(page.getByText('Not approved')).toBeVisible();
-  await captureScreen(page, 'claims/rejected');
-
-  await getButton(page, 'Send a new claim').click();
-  await page.getByRole('radio', {name: 'Send evidence'}).click();
-  await phone.pickFile(
-    getButton(page, 'Choose image'),
-    getDemoFilePath('flyers/low-tide.jpg'),
-  );
-  await expect(getButton(page, 'Replace image')).toBeVisible();
-  await captureScreen(page, 'claims/evidence-attached');
-  await getButton(page, 'Send claim').click();
-  await expect(page.getByText('With a moderator')).toBeVisible();
-  const [newClaim] = (await account.api.get('/claims')).items;
-  await moderator.api.post(`/moderation/claims/${newClaim.id}/approve`);
-  await expect(page.getByText('This page is yours now.')).toBeVisible();
-  await captureScreen(page, 'claims/approved');
-
-  await phone.launch({account: moderator});
-  await openFromProfile(page, 'Moderator queue');
-  await getButton(page, 'Moderation log').click();
-  await expect(getButton(page, 'Revoke')).toBeVisible();
-  await captureScreen(page, 'moderation/log');
-
-  // Other screenshots show this page as unclaimed.
-  await moderator.api.post(`/moderation/djs/${djId}/revoke-claim`, {
-    reason: 'The claim was approved by mistake.',
-  });
+test('review queue with long names', async ({page, phone, server}) => {
+  const account = await server.getDemoAccount('moderator');
+  for (const kind of ['claim', 'report', 'duplicate']) {
+    const {items} = await account.api.get('/moderation/queue', {kind});
+    await phone.stubRequests('/moderation/queue', {
+      ...EMPTY_PAGE,
+      items: [createLongItem(items[0])],
+    });
+    await phone.launch({account});
+    await openFromProfile(page, 'Moderator queue');
+    await captureState(page, `moderator-queue-long-${kind}`, LONG_DJ_NAME);
+  }
 });
 
-test('report and block', async ({page, phone, server}) => {
-  const account = await server.createAccount();
-  const eventId = await server.getDemoId('events', 'Madhouse Turns Five');
+test('log and removed content', async ({page, phone, server}) => {
+  const account = await server.getDemoAccount('moderator');
   const djId = await server.getDemoId('djs', 'Madra Vey');
-  await account.api.post('/blocks', {targetType: 'dj', targetId: djId});
-  await phone.launch({account, link: `setlight://events/${eventId}`});
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Report event').click();
-  await page.getByRole('radio', {name: 'Wrong information'}).click();
-  await captureScreen(page, 'safety/report');
+  const {items} = await account.api.get(`/djs/${djId}/clips`);
+  const clipPath = `/moderation/content/clip/${items[0].clip.id}`;
+  const body = {reason: 'Used without permission.'};
+  await account.api.post(`${clipPath}/remove`, body);
+  await account.api.post(`${clipPath}/restore`, body);
+  await account.api.post(`${clipPath}/remove`, body);
+  await phone.launch({account});
+  await openFromProfile(page, 'Moderator queue');
+  await getButton(page, 'Moderation log').click();
+  await expect(getButton(page, 'Restore')).toBeVisible();
+  await captureScreen(page, 'moderation/log');
 
-  await phone.restart(`setlight://events/${eventId}`);
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Block promoter').click();
-  await captureScreen(page, 'safety/block');
-  await getButton(page, 'Block').click();
-  await expect(page.getByText(/^Blocked the promoter/)).toBeVisible();
+  await getButton(page, 'View clip').click();
+  await expect(getButton(page, 'Play clip')).toBeVisible();
+  await captureScreen(page, 'moderation/removed-clip');
+  await page.getByText('Suspend account').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'moderation/removed-clip-end');
 
-  await phone.restart();
-  await openFromProfile(page, 'Blocked accounts');
-  await expect(getButton(page, 'Unblock Madra Vey')).toBeVisible();
-  await captureScreen(page, 'safety/blocked-accounts');
+  // Other screenshots show this clip.
+  await account.api.post(`${clipPath}/restore`, body);
+
+  await getButton(page, 'Back').click();
+  await phone.failRequests(clipPath, 404);
+  await getButton(page, 'View clip').click();
+  await captureState(page, 'content-review-not-found', 'Nothing to review');
 });

@@ -1,0 +1,115 @@
+import {createDjAccount, openDjStudio} from '../support/djStudio';
+import {expect, getDemoFilePath, test} from '../support/fixtures';
+import {getButton} from '../support/navigation';
+import {captureQueryStates, captureState} from '../support/queryStates';
+import {captureScreen} from '../support/screenshots';
+
+test('claim flow', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  const moderator = await server.getDemoAccount('moderator');
+  const djId = await server.getDemoId('djs', 'Otis Varrow');
+  await phone.launch({account, link: `setlight://djs/${djId}`});
+  await getButton(page, 'Claim this page').click();
+  await expect(getButton(page, /^Copy code/)).toBeVisible();
+  await captureScreen(page, 'claims/code');
+
+  await page.getByRole('radio', {name: 'Send evidence'}).click();
+  await getButton(page, 'Send claim').click();
+  await captureScreen(page, 'claims/evidence');
+
+  await page.getByRole('radio', {name: 'Post a code'}).click();
+  await page.getByLabel(/Link to where/).fill('@otisvarrow');
+  await getButton(page, 'Send claim').click();
+  await captureState(page, 'claim-invalid', 'Enter the https link');
+
+  await page.getByLabel(/Link to where/).fill('giglist.example/otisvarrow');
+  await getButton(page, 'Send claim').click();
+  await expect(page.getByText('With a moderator')).toBeVisible();
+  await captureScreen(page, 'claims/pending');
+
+  await getButton(page, 'Withdraw claim').click();
+  const restoreRequests = await phone.failRequests(/^\/claims\//);
+  await getButton(page, 'Withdraw').click();
+  await captureState(page, 'claim-withdraw-failed', 'Something went wrong');
+  await restoreRequests();
+  await getButton(page, 'Cancel').click();
+
+  const [claim] = (await account.api.get('/claims')).items;
+  await moderator.api.post(`/moderation/claims/${claim.id}/reject`, {
+    reason: 'We couldn’t find the code on that page.',
+  });
+  await expect(page.getByText('Not approved')).toBeVisible();
+  await captureScreen(page, 'claims/rejected');
+
+  await getButton(page, 'Send a new claim').click();
+  await page.getByRole('radio', {name: 'Send evidence'}).click();
+  await phone.pickFile(
+    getButton(page, 'Choose image'),
+    getDemoFilePath('flyers/low-tide.jpg'),
+  );
+  await expect(getButton(page, 'Replace image')).toBeVisible();
+  await captureScreen(page, 'claims/evidence-attached');
+  await getButton(page, 'Send claim').click();
+  await expect(page.getByText('With a moderator')).toBeVisible();
+  const [newClaim] = (await account.api.get('/claims')).items;
+  await moderator.api.post(`/moderation/claims/${newClaim.id}/approve`);
+  await expect(page.getByText('This page is yours now.')).toBeVisible();
+  await captureScreen(page, 'claims/approved');
+
+  await moderator.api.post(`/moderation/djs/${djId}/revoke-claim`, {
+    reason: 'The claim was approved by mistake.',
+  });
+  await captureState(page, 'claim-revoked', 'no longer linked');
+});
+
+test('claim form while its page or code loads', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount({roles: ['dj']});
+  await phone.launch({account});
+  await openDjStudio(page);
+  await page.getByRole('textbox').fill('Otis Varrow');
+  const claimButton = getButton(page, 'Claim Otis Varrow');
+  await claimButton.waitFor();
+  await captureQueryStates(
+    {page, phone},
+    {
+      name: 'claim-form',
+      apiPath: /^\/djs\/[\da-f-]{36}$/,
+      hasOfflineBanner: false,
+    },
+    () => claimButton.click(),
+  );
+
+  const djId = await server.getDemoId('djs', 'Otis Varrow');
+  await phone.launch({account, link: `setlight://djs/${djId}`});
+  await captureQueryStates(
+    {page, phone},
+    {name: 'claim-code', apiPath: '/claims/code', hasOfflineBanner: false},
+    () => getButton(page, 'Claim this page').click(),
+  );
+});
+
+test('claim by an account that has a page', async ({page, phone, server}) => {
+  const djId = await server.getDemoId('djs', 'Otis Varrow');
+  await phone.launch({
+    account: await createDjAccount(server),
+    link: `setlight://djs/${djId}`,
+  });
+  await getButton(page, 'Claim this page').click();
+  await captureState(page, 'claim-unavailable', 'You already have a page');
+});
+
+test('revoked ownership of a created page', async ({page, phone, server}) => {
+  const account = await createDjAccount(server);
+  const moderator = await server.getDemoAccount('moderator');
+  await moderator.api.post(`/moderation/djs/${account.djId}/revoke-claim`, {
+    reason: 'This page belongs to someone else.',
+  });
+  await phone.launch({account});
+  await getButton(page, /^Notifications/).click();
+  await getButton(page, /^Unread/).click();
+  await captureState(page, 'claim-revoked-creator', 'belongs to someone else');
+});
