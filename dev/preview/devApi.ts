@@ -11,6 +11,7 @@ export interface ReceivedEmail {
   recipient: string;
   subject: string;
   text: string;
+  html: string;
 }
 
 export interface DevSession {

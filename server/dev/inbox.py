@@ -4,6 +4,7 @@ from collections import deque
 from collections.abc import Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
+from email.message import EmailMessage
 from itertools import count
 
 from aiosmtpd.controller import Controller
@@ -21,6 +22,7 @@ class ReceivedEmail(ApiModel):
     recipient: str
     subject: str
     text: str
+    html: str
 
 
 class Inbox:
@@ -34,12 +36,12 @@ class Inbox:
 
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        text_part = message.get_body(preferencelist=["plain"])
         email = ReceivedEmail(
             id=next(self._ids),
             recipient=envelope.rcpt_tos[0],
             subject=str(message["Subject"]),
-            text=text_part.get_content() if text_part else "",
+            text=_read_part(message, "plain"),
+            html=_read_part(message, "html"),
         )
         self._emails.appendleft(email)
         return "250 OK"
@@ -54,3 +56,8 @@ class Inbox:
             yield
         finally:
             controller.stop()
+
+
+def _read_part(message: EmailMessage, subtype: str) -> str:
+    part = message.get_body(preferencelist=[subtype])
+    return part.get_content() if part else ""

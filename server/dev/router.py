@@ -21,6 +21,7 @@ from setlight.core.schemas import ApiModel
 from setlight.djs.models import Dj
 from setlight.events.models import Event
 from setlight.genres.reference_data import get_genre_id
+from setlight.notifications.models import Notification
 from setlight.venues.models import Venue
 
 
@@ -65,6 +66,19 @@ async def list_demo_accounts() -> list[AccountChoice]:
 async def list_emails(request: Request, recipient: str | None = None) -> list[ReceivedEmail]:
     emails = request.app.state.inbox.list_emails()
     return [email for email in emails if recipient in (None, email.recipient)]
+
+
+@router.post("/digests/{user_id}")
+async def enqueue_digest(context: RequestContext, user_id: UUID) -> None:
+    """Send the digest that the user would receive next, without waiting for its time of day."""
+    notification_ids = await context.session.scalars(
+        select(Notification.id).where(
+            Notification.user_id == user_id, Notification.is_digest_pending
+        )
+    )
+    context.task_queue.enqueue(
+        "send_digest_email", user_id=user_id, notification_ids=list(notification_ids)
+    )
 
 
 @router.get("/ids/{kind}")
