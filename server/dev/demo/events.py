@@ -6,7 +6,7 @@ from uuid import UUID
 from dev.demo.accounts import PROMOTER, get_user_id
 from dev.demo.catalog import Catalog, CatalogEvent, get_genre_ids, upload_files
 from dev.demo.djs import DemoDjs
-from dev.demo.schedule import OCCURRENCES, get_event_id, get_start_time
+from dev.demo.schedule import OCCURRENCES, get_event_id, get_start_and_end
 from setlight.accounts.models import Role
 from setlight.accounts.service import get_or_create_user, grant_role
 from setlight.brands.models import Brand
@@ -69,7 +69,7 @@ async def create_events(
     for entry in catalog.events:
         brand, venue = brands[entry.brand], venues[entry.venue]
         for occurrence in OCCURRENCES:
-            starts_at = get_start_time(entry, occurrence, context.now, venue.city.tz)
+            starts_at, ends_at = get_start_and_end(entry, occurrence, context.now, venue.city.tz)
             body = EventCreate(
                 id=get_event_id(entry.title, occurrence),
                 title=entry.title,
@@ -78,13 +78,13 @@ async def create_events(
                 brand_id=brand.id,
                 venue_id=venue.id,
                 starts_at=starts_at,
-                ends_at=starts_at + timedelta(hours=entry.duration_hours),
+                ends_at=ends_at,
                 flyer_media_id=flyer_ids[entry.flyer],
                 ticket_url=entry.price and f"https://tickets.example.com/{entry.slug}",
                 price_text=entry.price,
                 minimum_age=21 if venue.city.country == "US" else 18,
                 genre_ids=get_genre_ids(entry.genres),
-                lineup=_build_lineup(entry, occurrence, starts_at, djs.ids),
+                lineup=_build_lineup(entry, occurrence, starts_at, ends_at, djs.ids),
             )
             event = await create_event(context, brand.owner_id, body)
             event.published_at = event.published_at and context.now - _PUBLICATION_AGE
@@ -103,7 +103,11 @@ async def _create_venues(context: Context, catalog: Catalog) -> dict[str, Venue]
 
 
 def _build_lineup(
-    entry: CatalogEvent, occurrence: int, starts_at: datetime, dj_ids: dict[str, UUID]
+    entry: CatalogEvent,
+    occurrence: int,
+    starts_at: datetime,
+    ends_at: datetime,
+    dj_ids: dict[str, UUID],
 ) -> list[SlotInput]:
     is_misspelled = (entry.title, occurrence) == _EVENT_WITH_MISSPELLED_DJ
     names = _MISSPELLED_LINEUP if is_misspelled else entry.lineup
@@ -112,7 +116,6 @@ def _build_lineup(
     if occurrence > _LAST_OCCURRENCE_WITH_SET_TIMES:
         return [SlotInput(dj_id=dj_id) for dj_id in main_dj_ids + cellar_dj_ids]
 
-    ends_at = starts_at + timedelta(hours=entry.duration_hours)
     if not cellar_dj_ids:
         return _build_sets(main_dj_ids, starts_at, ends_at, room=None)
     return [

@@ -46,7 +46,7 @@ async def _create_rows(context: Context, catalog: Catalog) -> DemoDjs:
     djs = await create_djs(context, catalog)
     brands = await create_brands(context, catalog)
     await create_events(context, catalog, djs, brands)
-    # Announcing every event would bury each account in notifications.
+    # These tasks would create a notification for every event.
     await context.session.execute(delete(PendingTask))
 
     await create_audience(context, catalog, djs, brands)

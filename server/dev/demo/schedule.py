@@ -32,10 +32,15 @@ def list_event_ids(catalog: Catalog) -> list[UUID]:
     ]
 
 
-def get_start_time(entry: CatalogEvent, occurrence: int, now: datetime, time_zone: str) -> datetime:
+def get_start_and_end(
+    entry: CatalogEvent, occurrence: int, now: datetime, time_zone: str
+) -> tuple[datetime, datetime]:
+    """The end has the same local time on every night, also when the clocks change."""
     day_count = entry.day_offset + occurrence * _REPEAT_INTERVAL_DAYS
     start_date = get_night_date(now, time_zone) + timedelta(days=day_count)
-    return datetime.combine(start_date, time(entry.start_hour), ZoneInfo(time_zone)).astimezone(UTC)
+    local_start = datetime.combine(start_date, time(entry.start_hour), ZoneInfo(time_zone))
+    local_end = local_start + timedelta(hours=entry.duration_hours)
+    return local_start.astimezone(UTC), local_end.astimezone(UTC)
 
 
 async def advance_events(context: Context, catalog: Catalog) -> None:

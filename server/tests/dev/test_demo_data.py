@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from dev.demo.catalog import read_catalog
 from dev.demo.loader import load_demo_data
-from dev.demo.schedule import get_event_id, get_start_time
+from dev.demo.schedule import get_event_id, get_start_and_end
 from setlight.events.models import Event, EventStatus
 from setlight.events.nights import get_night_date
 
@@ -33,17 +33,16 @@ async def test_demo_events_are_upcoming_on_a_later_start(resources, context, fac
     ("city_name", "time_zone"),
     [("Berlin", "Europe/Berlin"), ("London", "Europe/London"), ("New York", "America/New_York")],
 )
-def test_each_city_has_an_event_tonight_at_every_hour(city_name, time_zone):
+def test_each_city_has_an_event_tonight_at_every_hour_of_a_year(city_name, time_zone):
     catalog = read_catalog()
     venue_names = {venue.name for venue in catalog.venues if venue.city == city_name}
     entries = [entry for entry in catalog.events if entry.venue in venue_names]
 
     def is_tonight(entry, now):
-        starts_at = get_start_time(entry, 0, now, time_zone)
-        has_ended = starts_at + timedelta(hours=entry.duration_hours) <= now
-        return not has_ended and get_night_date(starts_at, time_zone) == get_night_date(
-            now, time_zone
-        )
+        starts_at, ends_at = get_start_and_end(entry, 0, now, time_zone)
+        tonight = get_night_date(now, time_zone)
+        return ends_at > now and get_night_date(starts_at, time_zone) == tonight
 
-    instants = [datetime(2027, 1, 11, hour, 59, tzinfo=UTC) for hour in range(24)]
+    first_instant = datetime(2027, 1, 1, 0, 59, tzinfo=UTC)
+    instants = [first_instant + timedelta(hours=index) for index in range(365 * 24)]
     assert [now for now in instants if not any(is_tonight(entry, now) for entry in entries)] == []
