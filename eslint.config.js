@@ -1,4 +1,4 @@
-const {existsSync, readdirSync} = require('node:fs');
+const {readdirSync} = require('node:fs');
 const path = require('node:path');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
@@ -10,10 +10,7 @@ const LAYERS = [
   ['assets', 'services', 'theme', 'utils'],
 ];
 
-const featuresDirectory = path.join(__dirname, 'src/features');
-const featureNames = existsSync(featuresDirectory)
-  ? readdirSync(featuresDirectory)
-  : [];
+const featureNames = readdirSync(path.join(__dirname, 'src/features'));
 
 function forbidDirectories(directories, message) {
   return {regex: `^(\\.\\./)+(${directories.join('|')})(/|$)`, message};
@@ -91,10 +88,6 @@ module.exports = [
       '@typescript-eslint/no-explicit-any': 'error',
       'no-console': 'error',
     },
-  },
-  {
-    files: ['**/*.mjs'],
-    languageOptions: {globals: {AbortSignal: 'readonly', Buffer: 'readonly'}},
   },
   {
     // Playwright fixtures call a parameter named `use`, and its `expect` is not Jest's.

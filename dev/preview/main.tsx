@@ -15,8 +15,8 @@ async function renderPreview() {
     const {launchApp} = await import('./phone/launchApp');
     root.render(await launchApp());
   } else {
-    const {Workbench} = await import('./panel/Workbench');
-    root.render(<Workbench />);
+    const {DesktopPreview} = await import('./panel/DesktopPreview');
+    root.render(<DesktopPreview />);
   }
 }
 

@@ -22,19 +22,19 @@ export async function runPythonModule(moduleArguments, environment) {
   }
 }
 
-export function isAnswering(url) {
+export function isResponding(url) {
   return fetch(url).then(
     response => response.ok,
     () => false,
   );
 }
 
-/** Resolves once `url` answers with a success status. Aborting `signal` rejects. */
+/** Resolves once `url` responds with a success status. Aborting `signal` rejects. */
 export async function waitForUrl(url, signal) {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!(await isAnswering(url))) {
+  while (!(await isResponding(url))) {
     if (Date.now() > deadline) {
-      throw new Error(`${url} did not answer in ${STARTUP_TIMEOUT_MS} ms.`);
+      throw new Error(`${url} did not respond in ${STARTUP_TIMEOUT_MS} ms.`);
     }
     await sleep(POLL_INTERVAL_MS, null, {signal});
   }

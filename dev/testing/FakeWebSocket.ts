@@ -1,4 +1,4 @@
-/** A socket whose server side the test plays, with `accept`, `receive` and `close`. */
+/** A socket whose server side the test controls, with `accept`, `receive` and `close`. */
 export class FakeWebSocket extends EventTarget {
   static readonly OPEN = 1;
   static readonly CLOSED = 3;

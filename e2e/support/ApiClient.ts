@@ -4,13 +4,12 @@ import type {APIRequestContext, APIResponse} from '@playwright/test';
 
 type Query = Record<string, string | number | boolean>;
 
-/** Tests are not type-checked, so a body's type defaults to `any`. */
 async function readBody<Body>(response: APIResponse): Promise<Body> {
   const text = await response.text();
   if (!response.ok()) {
     throw new Error(`${response.url()} returned ${response.status()}: ${text}`);
   }
-  return text === '' ? (undefined as Body) : JSON.parse(text);
+  return JSON.parse(text || 'null');
 }
 
 /** Calls the API as one account, to arrange and inspect data. Throws on an error status. */

@@ -6,13 +6,6 @@ const IGNORED_MESSAGES = [
   /^WebSocket connection to .* failed/,
   // Reanimated announces the setting in development builds.
   /Reduced motion setting is enabled/,
-  // react-native-web reports these React Native APIs, which are correct on a phone.
-  /props\.pointerEvents is deprecated/,
-  /style props are deprecated/,
-  /`useNativeDriver` is not supported/,
-  /BackHandler is not supported on web/,
-  /^accessibility\w+ is deprecated/,
-  /TouchableWithoutFeedback is deprecated/,
 ];
 
 // A screenshot resizes the viewport. Under an open sheet, the new safe area

@@ -12,18 +12,25 @@ if (await findControlUrl()) {
 }
 
 const stack = new TestStack();
-let lastRefresh = Promise.allSettled([]);
+/** Resolves when every received refresh request has its response. */
+let refreshQueue = Promise.resolve();
+
+async function respondWithRefresh(response) {
+  try {
+    response.end(JSON.stringify(await stack.refresh()));
+  } catch (error) {
+    response.statusCode = 500;
+    response.end(error.message);
+  }
+}
 
 /** POST refreshes the stack, one refresh at a time. Other methods only confirm that it runs. */
-async function handleRequest(request, response) {
-  if (request.method !== 'POST') {
+function handleRequest(request, response) {
+  if (request.method === 'POST') {
+    refreshQueue = refreshQueue.then(() => respondWithRefresh(response));
+  } else {
     response.end();
-    return;
   }
-  lastRefresh = Promise.allSettled([lastRefresh.then(() => stack.refresh())]);
-  const [{value, reason}] = await lastRefresh;
-  response.statusCode = reason ? 500 : 200;
-  response.end(reason ? reason.message : JSON.stringify(value));
 }
 
 const controlServer = createServer(handleRequest).listen(0, '127.0.0.1');
@@ -41,6 +48,6 @@ await new Promise(resolve => {
   process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve);
 });
 rmSync(CONTROL_URL_PATH);
-await lastRefresh;
+await refreshQueue;
 await stack.stop();
 process.exit(0);

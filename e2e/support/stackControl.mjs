@@ -1,7 +1,7 @@
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {isAnswering} from '../../dev/scripts/server.mjs';
+import {isResponding} from '../../dev/scripts/server.mjs';
 import {STACK_DIRECTORY} from './TestStack.mjs';
 
 export const CONTROL_URL_PATH = path.join(STACK_DIRECTORY, 'control-url');
@@ -12,7 +12,7 @@ export async function findControlUrl() {
     return null;
   }
   const controlUrl = readFileSync(CONTROL_URL_PATH, 'utf8');
-  return (await isAnswering(controlUrl)) ? controlUrl : null;
+  return (await isResponding(controlUrl)) ? controlUrl : null;
 }
 
 export async function refreshRunningStack(controlUrl) {

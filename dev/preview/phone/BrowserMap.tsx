@@ -22,7 +22,7 @@ import {
   type Size,
 } from './mapCamera';
 
-const SETTLE_DELAY_MS = 120;
+const REGION_CHANGE_DEBOUNCE_MS = 120;
 const DRAG_THRESHOLD_PIXELS = 4;
 const MIN_TEXTURE_PIXELS = 600;
 
@@ -70,7 +70,7 @@ export function BrowserMap({
     onRegionChangeComplete?.(getVisibleRegion(camera, size)),
   );
   useEffect(() => {
-    const timer = setTimeout(() => reportRegion(), SETTLE_DELAY_MS);
+    const timer = setTimeout(() => reportRegion(), REGION_CHANGE_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [region]);
 

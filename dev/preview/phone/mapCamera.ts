@@ -19,12 +19,12 @@ export interface Camera extends Coordinates {
 const MIN_PIXELS_PER_LONGITUDE = 4;
 const MAX_PIXELS_PER_LONGITUDE = 750_000;
 
-function getLatitudeStretch(latitude: number): number {
+function getLatitudeScale(latitude: number): number {
   return 1 / Math.cos((latitude * Math.PI) / 180);
 }
 
 function getPixelsPerLatitude(camera: Camera): number {
-  return camera.pixelsPerLongitude * getLatitudeStretch(camera.latitude);
+  return camera.pixelsPerLongitude * getLatitudeScale(camera.latitude);
 }
 
 export function zoomCamera(camera: Camera, factor: number): Camera {
@@ -40,7 +40,7 @@ export function fitCamera(region: MapRegion, size: Size): Camera {
   const {latitude, longitude, latitudeDelta, longitudeDelta} = region;
   const pixelsPerLongitude = Math.min(
     size.width / longitudeDelta,
-    size.height / latitudeDelta / getLatitudeStretch(latitude),
+    size.height / latitudeDelta / getLatitudeScale(latitude),
   );
   return zoomCamera({latitude, longitude, pixelsPerLongitude}, 1);
 }

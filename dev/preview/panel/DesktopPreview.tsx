@@ -11,7 +11,7 @@ import {useFakeDevice} from './useFakeDevice';
 const queryClient = new QueryClient();
 
 /** The app in a phone frame, beside the controls for its fake device. */
-export function Workbench() {
+export function DesktopPreview() {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [isSmallPhone, setIsSmallPhone] = useState(false);
   const device = useFakeDevice(frameRef);
