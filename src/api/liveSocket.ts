@@ -39,7 +39,7 @@ interface LiveSocketOptions {
   onUpdate: (update: LiveUpdate) => void;
 }
 
-export interface LiveSocket {
+interface LiveSocket {
   /** Replaces the connection now, without waiting for the backoff. */
   reconnect(): void;
   close(): void;
@@ -103,10 +103,24 @@ export function openLiveSocket({
       `${apiBaseUrl.replace(/^http/, 'ws')}/socket`,
     );
     socket = current;
-    current.onopen = () =>
-      current.send(JSON.stringify({token, installationId}));
-    current.onmessage = ({data}) => current === socket && handleMessage(data);
-    current.onclose = ({code}) => current === socket && handleClose(code);
+    current.onopen = () => {
+      if (current === socket) {
+        current.send(JSON.stringify({token, installationId}));
+      } else {
+        // Android ignores `close` during the handshake.
+        current.close();
+      }
+    };
+    current.onmessage = ({data}) => {
+      if (current === socket) {
+        handleMessage(data);
+      }
+    };
+    current.onclose = ({code}) => {
+      if (current === socket) {
+        handleClose(code);
+      }
+    };
     restartSilenceTimer();
   }
 
