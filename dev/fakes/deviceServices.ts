@@ -94,7 +94,6 @@ export function createDeviceServices(
   return {
     appleSignIn: createFakeAppleSignIn(device),
     clipboard: {
-      getText: async () => device.state.clipboardText,
       setText: clipboardText => device.update({clipboardText}),
     },
     clock: {getNow: () => device.getNow()},

@@ -1,4 +1,4 @@
 export interface CrashReporter {
-  /** Records a non-fatal error. Never throws. */
-  recordError(error: Error): void;
+  /** Records any thrown value as a non-fatal error. Never throws. */
+  recordError(error: unknown): void;
 }

@@ -12,8 +12,8 @@ export interface Geolocation {
    */
   requestPermission(): Promise<PermissionStatus>;
   /**
-   * Call only after `requestPermission` returned `granted`. Rejects when the
-   * permission was revoked since, or when no position arrives in time.
+   * Never shows a prompt. Rejects without the permission, or when no position
+   * arrives in time.
    */
   getCurrentPosition(): Promise<Coordinates>;
 }

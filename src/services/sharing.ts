@@ -11,6 +11,5 @@ export interface Sharing {
 }
 
 export interface Clipboard {
-  getText(): Promise<string>;
   setText(text: string): void;
 }

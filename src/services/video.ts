@@ -28,7 +28,10 @@ export interface VideoProps {
   onProgress?: (progress: PlaybackProgress) => void;
   /** Not called while `isRepeating` is set. */
   onEnd?: () => void;
-  /** Called when another app takes the audio or headphones are unplugged. */
+  /**
+   * Called when headphones are unplugged and, on Android, when another app
+   * takes the audio focus.
+   */
   onInterrupt?: () => void;
   onError?: (error: Error) => void;
   style?: StyleProp<ViewStyle>;

@@ -1,3 +1,4 @@
+import get from 'lodash/get';
 import {TurboModuleRegistry} from 'react-native';
 
 import type {CrashReporter} from '../crashReporter';
@@ -15,6 +16,13 @@ function isFirebaseConfigured(): boolean {
   return getApps().length > 0;
 }
 
+/** Crashlytics ignores other values, such as a native module's plain object. */
+function convertToError(value: unknown): Error {
+  return value instanceof Error
+    ? value
+    : new Error(String(get(value, 'message', value)));
+}
+
 /** Without Firebase, the returned reporter drops every report. */
 export function createCrashReporter(): CrashReporter {
   if (!isFirebaseConfigured()) {
@@ -26,5 +34,7 @@ export function createCrashReporter(): CrashReporter {
   }: Crashlytics = require('@react-native-firebase/crashlytics');
   // The first call installs the handlers for uncaught JavaScript errors.
   const crashlytics = getCrashlytics();
-  return {recordError: error => recordError(crashlytics, error)};
+  return {
+    recordError: error => recordError(crashlytics, convertToError(error)),
+  };
 }

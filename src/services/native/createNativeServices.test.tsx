@@ -1,3 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import SystemClipboard from '@react-native-clipboard/clipboard';
 import {render, screen} from '@testing-library/react-native';
 
@@ -16,12 +17,9 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(),
 }));
 jest.mock('@react-native-clipboard/clipboard', () => ({
-  getString: async () => 'Copied text',
   setString: jest.fn(),
 }));
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration: jest.fn(),
-}));
+jest.mock('@react-native-community/geolocation', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({configure: jest.fn()}));
 jest.mock('@react-native-documents/picker', () => ({types: {}}));
 jest.mock('react-native-compressor', () => ({}));
@@ -55,8 +53,10 @@ test('a build without a map key shows a notice instead', async () => {
   expect(screen.getByText(/The map isn’t available/)).toBeOnTheScreen();
 });
 
-test('clipboard.getText reads the system clipboard', async () => {
-  expect(await createServices().clipboard.getText()).toBe('Copied text');
+test('storage uses the database name of version 1.0.0', () => {
+  createServices();
+
+  expect(createAsyncStorage).toHaveBeenCalledWith('setlight');
 });
 
 test('clipboard.setText writes to the system clipboard', () => {

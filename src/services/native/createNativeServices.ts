@@ -9,7 +9,7 @@ import {createConnectivity} from './connectivity';
 import {createCrashReporter} from './crashReporter';
 import {documentPicker} from './documentPicker';
 import {files} from './files';
-import {createGeolocation} from './geolocation';
+import {geolocation} from './geolocation';
 import {links} from './links';
 import {createLocalNotifications} from './localNotifications';
 import {mediaPicker} from './mediaPicker';
@@ -22,7 +22,7 @@ import {UnavailableMap} from './UnavailableMap';
 import {videoCompressor} from './videoCompressor';
 
 /** The root component's props, from SceneDelegate.swift or MainActivity.kt. */
-export interface BuildSettings {
+interface BuildSettings {
   /** The value of SETLIGHT_API_URL; empty when it is not set. */
   apiUrl: string;
   isMapAvailable: boolean;
@@ -44,7 +44,7 @@ export function createNativeServices({
     sharing,
     clipboard,
     links,
-    geolocation: createGeolocation(),
+    geolocation,
     appleSignIn,
     notifications: createLocalNotifications(crashReporter.recordError),
     crashReporter,

@@ -10,15 +10,26 @@ const POSITION_TIMEOUT_MS = 15_000;
 const PROMPT_TIMEOUT_MS = 60_000;
 const MAX_POSITION_AGE_MS = 5 * 60_000;
 
+/** Only its message tells an iOS restriction from an unavailable position. */
+const IOS_RESTRICTION_PATTERN = /not authorized/;
+
+/** Applies to the position requests that follow. */
+function setPromptEnabled(isEnabled: boolean): void {
+  SystemGeolocation.setRNConfiguration({
+    skipPermissionRequests: !isEnabled,
+    authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
+  });
+}
+
 function getIosPermissionStatus(error: GeolocationError): PermissionStatus {
-  switch (error.code) {
-    case error.PERMISSION_DENIED:
-      return 'blocked';
-    case error.TIMEOUT:
-      return 'denied';
-    default:
-      return 'granted';
+  if (
+    error.code === error.PERMISSION_DENIED ||
+    IOS_RESTRICTION_PATTERN.test(error.message)
+  ) {
+    return 'blocked';
   }
+  return error.code === error.TIMEOUT ? 'denied' : 'granted';
 }
 
 /**
@@ -27,6 +38,7 @@ function getIosPermissionStatus(error: GeolocationError): PermissionStatus {
  * always settles.
  */
 function requestIosPermission(): Promise<PermissionStatus> {
+  setPromptEnabled(true);
   return new Promise(resolve => {
     SystemGeolocation.getCurrentPosition(
       () => resolve('granted'),
@@ -44,6 +56,8 @@ async function requestAndroidPermission(): Promise<PermissionStatus> {
 }
 
 function getCurrentPosition(): Promise<Coordinates> {
+  // After "Allow Once" has expired, iOS would otherwise prompt again.
+  setPromptEnabled(false);
   return new Promise((resolve, reject) => {
     SystemGeolocation.getCurrentPosition(
       ({coords}) =>
@@ -55,16 +69,8 @@ function getCurrentPosition(): Promise<Coordinates> {
   });
 }
 
-export function createGeolocation(): Geolocation {
-  const isIos = Platform.OS === 'ios';
-  SystemGeolocation.setRNConfiguration({
-    skipPermissionRequests: !isIos,
-    authorizationLevel: 'whenInUse',
-    enableBackgroundLocationUpdates: false,
-  });
-
-  return {
-    requestPermission: isIos ? requestIosPermission : requestAndroidPermission,
-    getCurrentPosition,
-  };
-}
+export const geolocation: Geolocation = {
+  requestPermission:
+    Platform.OS === 'ios' ? requestIosPermission : requestAndroidPermission,
+  getCurrentPosition,
+};

@@ -95,7 +95,7 @@ function isAuthorized(status: AuthorizationStatus): boolean {
 }
 
 export function createLocalNotifications(
-  onError: (error: Error) => void,
+  onError: (error: unknown) => void,
 ): LocalNotifications {
   notifee.onForegroundEvent(handleNotificationEvent);
   dispatchLaunchingPress().catch(onError);
