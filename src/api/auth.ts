@@ -11,7 +11,7 @@ import {
   type SessionCreated,
 } from './generated';
 
-export type SignInAttempt =
+type SignInAttempt =
   | {method: 'link'; token: string}
   | {method: 'code'; email: string; code: string}
   | {method: 'apple'};

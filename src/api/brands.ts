@@ -12,9 +12,7 @@ import {
 } from './generated';
 import {invalidateResources} from './queryClient';
 import {queryKeys} from './queryKeys';
-import {usePagedQuery} from './usePagedQuery';
-
-const MAX_PAGE_SIZE = 100;
+import {MAX_PAGE_SIZE, usePagedQuery} from './usePagedQuery';
 
 export function useBrand(brandId: string) {
   return useQuery({

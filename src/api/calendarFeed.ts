@@ -5,6 +5,7 @@ import {
   getCalendarFeed,
   revokeCalendarFeed,
 } from './generated';
+import {replaceQueryData} from './queryClient';
 import {queryKeys} from './queryKeys';
 
 export function useCalendarFeed() {
@@ -20,6 +21,6 @@ export function useSetCalendarFeedEnabled() {
     mutationFn: (isEnabled: boolean) =>
       isEnabled ? enableCalendarFeed() : revokeCalendarFeed(),
     onSuccess: feed =>
-      queryClient.setQueryData(queryKeys.calendarFeed.all, feed),
+      replaceQueryData(queryClient, queryKeys.calendarFeed.all, feed),
   });
 }

@@ -25,7 +25,7 @@ import {
   type OwnDjCreate,
   type TrackCreate,
 } from './generated';
-import {invalidateResources} from './queryClient';
+import {invalidateResources, replaceQueryData} from './queryClient';
 import {queryKeys, type ResourceName} from './queryKeys';
 import {usePagedQuery} from './usePagedQuery';
 
@@ -58,9 +58,7 @@ function useStudioMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess: async studio => {
-      // A read that started before the write would restore the old values.
-      await queryClient.cancelQueries({queryKey: STUDIO_KEY});
-      queryClient.setQueryData(STUDIO_KEY, studio);
+      await replaceQueryData(queryClient, STUDIO_KEY, studio);
       invalidateResources(queryClient, ['me', 'djs', 'feed', 'events']);
     },
   });

@@ -31,6 +31,8 @@ export type {LinkedSource};
 const SYNC_POLL_INTERVAL_MS = 4000;
 const FLYER_POLL_INTERVAL_MS = 700;
 const MAX_FLYER_POLL_COUNT = 90;
+/** Unlike a media upload, this one has no Cancel button. */
+const CALENDAR_UPLOAD_TIMEOUT_MS = 120_000;
 
 export function useLinkedSources(djId: string) {
   return useQuery({
@@ -72,7 +74,9 @@ interface CalendarUpload {
 export function useUploadCalendarFile() {
   const {files} = useServices();
   return useSourceMutation(async ({file, ...params}: CalendarUpload) =>
-    uploadCalendarFile({file: await files.createUploadPart(file)}, params),
+    uploadCalendarFile({file: await files.createUploadPart(file)}, params, {
+      timeoutMs: CALENDAR_UPLOAD_TIMEOUT_MS,
+    }),
   );
 }
 
@@ -102,7 +106,7 @@ export function useRemoveSource(
   });
 }
 
-export interface FlyerLineup {
+interface FlyerLineup {
   /** The known DJs on the flyer, one a line. */
   lineupText: string;
   /** Legible text that matches no DJ: a newcomer, the party or the venue. */

@@ -22,7 +22,7 @@ const EMPTY_LIBRARY: Library = {
   savedEventIds: [],
 };
 
-export interface ToggleState {
+interface ToggleState {
   isActive: boolean;
   /** True while the last toggle has not reached the server. */
   isPending: boolean;

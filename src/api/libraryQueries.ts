@@ -7,8 +7,7 @@ import {
   type EventDetail,
 } from './generated';
 import {queryKeys} from './queryKeys';
-
-const MAX_PAGE_SIZE = 100;
+import {MAX_PAGE_SIZE} from './usePagedQuery';
 
 export const userLibraryQuery = queryOptions({
   queryKey: queryKeys.userLibrary.all,

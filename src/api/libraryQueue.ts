@@ -115,9 +115,12 @@ function invalidateAffectedQueries(
 }
 
 function describeRefusal(write: LibraryWrite, error: ApiError): string {
-  const action =
-    write.targetType === 'event'
-      ? `${write.isActive ? 'save' : 'remove'} ${write.event.title}`
-      : `${write.isActive ? 'follow' : 'unfollow'}`;
-  return `Couldn’t ${action}. ${error.message}`;
+  return `Couldn’t ${describeAction(write)}. ${error.message}`;
+}
+
+function describeAction(write: LibraryWrite): string {
+  if (write.targetType === 'event') {
+    return `${write.isActive ? 'save' : 'remove'} ${write.event.title}`;
+  }
+  return write.isActive ? 'follow' : 'unfollow';
 }

@@ -9,21 +9,19 @@ export type LibraryWrite = {targetId: string; isActive: boolean} & (
   | {targetType: 'event'; event: EventCard}
 );
 
-export type LibraryTargetType = LibraryWrite['targetType'];
-
 export const LIBRARY_FIELDS = {
   dj: 'followedDjIds',
   brand: 'followedBrandIds',
   event: 'savedEventIds',
-} as const satisfies Record<LibraryTargetType, keyof Library>;
+} as const satisfies Record<LibraryWrite['targetType'], keyof Library>;
 
 export function applyWriteToLibrary(
-  ids: Library,
+  library: Library,
   {targetType, targetId, isActive}: LibraryWrite,
 ): Library {
   const field = LIBRARY_FIELDS[targetType];
-  const otherIds = ids[field].filter(id => id !== targetId);
-  return {...ids, [field]: isActive ? [...otherIds, targetId] : otherIds};
+  const otherIds = library[field].filter(id => id !== targetId);
+  return {...library, [field]: isActive ? [...otherIds, targetId] : otherIds};
 }
 
 /** Returns `events` with the write's event added or removed, soonest first. */

@@ -8,7 +8,7 @@ import {
   type AccountDeleted,
   type MeUpdate,
 } from './generated';
-import {invalidateResources} from './queryClient';
+import {invalidateResources, replaceQueryData} from './queryClient';
 import {queryKeys} from './queryKeys';
 
 export function useMe() {
@@ -25,9 +25,7 @@ export function useUpdateMe() {
     scope: {id: 'me'},
     mutationFn: (update: MeUpdate) => updateMe(update),
     onSuccess: async (me, update) => {
-      // A read that started before the update would restore the old values.
-      await queryClient.cancelQueries({queryKey: queryKeys.me.all});
-      queryClient.setQueryData(queryKeys.me.all, me);
+      await replaceQueryData(queryClient, queryKeys.me.all, me);
       if (update.genreIds) {
         invalidateResources(queryClient, ['events', 'suggestions']);
       }

@@ -27,13 +27,13 @@ import {useInvalidatingMutation} from './useInvalidatingMutation';
 import {usePagedQuery} from './usePagedQuery';
 
 // Other moderators work on the same queue, so every visit refetches.
-const staleTime = 0;
+const STALE_TIME_MS = 0;
 
 export function useReviewQueue(kind: QueueKind | undefined) {
   return usePagedQuery({
     queryKey: queryKeys.moderation.list({name: 'queue', kind}),
     fetchPage: (cursor, signal) => listQueueItems({kind, cursor}, {signal}),
-    staleTime,
+    staleTime: STALE_TIME_MS,
   });
 }
 
@@ -41,7 +41,7 @@ export function useQueueCounts() {
   return useQuery({
     queryKey: queryKeys.moderation.list({name: 'counts'}),
     queryFn: ({signal}) => getQueueCounts({signal}),
-    staleTime,
+    staleTime: STALE_TIME_MS,
   });
 }
 
@@ -49,7 +49,7 @@ export function useModerationLog() {
   return usePagedQuery({
     queryKey: queryKeys.moderation.list({name: 'log'}),
     fetchPage: (cursor, signal) => listModerationActions({cursor}, {signal}),
-    staleTime,
+    staleTime: STALE_TIME_MS,
   });
 }
 
@@ -57,7 +57,7 @@ export function useClaimReview(claimId: string) {
   return useQuery({
     queryKey: queryKeys.moderation.detail(claimId),
     queryFn: ({signal}) => getClaimReview(claimId, {signal}),
-    staleTime,
+    staleTime: STALE_TIME_MS,
   });
 }
 
@@ -76,7 +76,7 @@ export function useContentReview({targetType, targetId}: ContentReference) {
   return useQuery({
     queryKey: queryKeys.moderation.detail(targetId),
     queryFn: ({signal}) => getContentReview(targetType, targetId, {signal}),
-    staleTime,
+    staleTime: STALE_TIME_MS,
   });
 }
 

@@ -15,7 +15,7 @@ import {
   type InboxItem,
   type NotificationSettings,
 } from './generated';
-import {invalidateResources} from './queryClient';
+import {invalidateResources, replaceQueryData} from './queryClient';
 import {queryKeys} from './queryKeys';
 import {usePagedQuery, type Page} from './usePagedQuery';
 
@@ -75,9 +75,6 @@ export function useUpdateNotificationSetting(name: keyof NotificationSettings) {
     // Updates run in order, so the last response holds every change.
     scope: {id: 'notificationSettings'},
     mutationFn: (isOn: boolean) => updateNotificationSettings({[name]: isOn}),
-    onSuccess: async settings => {
-      await queryClient.cancelQueries({queryKey});
-      queryClient.setQueryData(queryKey, settings);
-    },
+    onSuccess: settings => replaceQueryData(queryClient, queryKey, settings),
   });
 }

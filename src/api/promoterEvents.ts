@@ -18,7 +18,7 @@ import {
   type ListManagedEventsGroup,
   type ManagedEvent,
 } from './generated';
-import {invalidateResources} from './queryClient';
+import {invalidateResources, replaceQueryData} from './queryClient';
 import {queryKeys} from './queryKeys';
 import {usePagedQuery} from './usePagedQuery';
 
@@ -62,9 +62,7 @@ function useEventMutation<Variables>(
     mutationFn,
     onSuccess: async event => {
       const queryKey = queryKeys.promoterEvents.detail(event.id);
-      // A read that started before the write would restore the old values.
-      await queryClient.cancelQueries({queryKey});
-      queryClient.setQueryData(queryKey, event);
+      await replaceQueryData(queryClient, queryKey, event);
       invalidateEventLists(queryClient);
     },
   });

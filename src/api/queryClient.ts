@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type QueryKey} from '@tanstack/react-query';
 
 import {ApiError} from './apiError';
 import {queryKeys, type ResourceName} from './queryKeys';
@@ -38,4 +38,17 @@ export async function invalidateResources(
       queryClient.invalidateQueries({queryKey: queryKeys[resource].all}),
     ),
   );
+}
+
+/**
+ * Caches the response of a write. It cancels the query's pending read, which
+ * started before the write and would restore the old values.
+ */
+export async function replaceQueryData(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  data: unknown,
+): Promise<void> {
+  await queryClient.cancelQueries({queryKey});
+  queryClient.setQueryData(queryKey, data);
 }

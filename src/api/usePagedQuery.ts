@@ -7,6 +7,9 @@ import {
 } from '@tanstack/react-query';
 import {useMemo} from 'react';
 
+/** The largest `limit` that the API accepts. */
+export const MAX_PAGE_SIZE = 100;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor?: string | null;

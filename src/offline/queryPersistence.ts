@@ -16,9 +16,9 @@ import type {AccountStore} from './accountStore';
 /** Increase this when the shape of a persisted response changes. */
 const CACHE_VERSION = 1;
 
-/** Per resource and kind (list, detail, part), the number of queries kept. */
-export const MAX_QUERIES_PER_GROUP = 40;
-const MAX_PERSISTED_LISTS_PER_RESOURCE = 4;
+// Both limits apply per resource and kind of key (list, detail, part).
+const MAX_CACHED_QUERIES = 40;
+const MAX_PERSISTED_LISTS = 4;
 
 const PERSISTED_RESOURCES: ResourceName[] = [
   'brands',
@@ -130,18 +130,25 @@ function findQueries(
   return orderBy(queries, query => query.state.dataUpdatedAt, 'desc');
 }
 
+/** Returns the unobserved queries after the first `maxCount` of each kind. */
+function findExcessQueries(queries: Query[], maxCount: number): Query[] {
+  const queriesByKind = groupBy(
+    queries,
+    ({queryKey}) => `${queryKey[1]}/${queryKey.length}`,
+  );
+  return Object.values(queriesByKind)
+    .flatMap(queriesOfKind => queriesOfKind.slice(maxCount))
+    .filter(query => query.getObserversCount() === 0);
+}
+
 function evictOldestQueries(
   queryClient: QueryClient,
   resource: ResourceName,
 ): void {
-  const groups = groupBy(
+  findExcessQueries(
     findQueries(queryClient, resource),
-    ({queryKey}) => `${queryKey[1]}/${queryKey.length}`,
-  );
-  Object.values(groups)
-    .flatMap(queries => queries.slice(MAX_QUERIES_PER_GROUP))
-    .filter(query => query.getObserversCount() === 0)
-    .forEach(query => queryClient.getQueryCache().remove(query));
+    MAX_CACHED_QUERIES,
+  ).forEach(query => queryClient.getQueryCache().remove(query));
 }
 
 function dehydrateResource(
@@ -151,10 +158,10 @@ function dehydrateResource(
   const loadedQueries = findQueries(queryClient, resource).filter(
     query => query.state.data !== undefined,
   );
-  const excessLists = loadedQueries
-    .filter(query => query.queryKey[1] === 'list' || isPaged(query.state.data))
-    .slice(MAX_PERSISTED_LISTS_PER_RESOURCE)
-    .filter(query => query.getObserversCount() === 0);
+  const excessLists = findExcessQueries(
+    loadedQueries.filter(isList),
+    MAX_PERSISTED_LISTS,
+  );
   const {queries} = dehydrate(queryClient, {
     shouldDehydrateMutation: () => false,
     shouldDehydrateQuery: query =>
@@ -172,6 +179,10 @@ function dehydrateResource(
       fetchFailureReason: null,
     },
   }));
+}
+
+function isList(query: Query): boolean {
+  return query.queryKey[1] === 'list' || isPaged(query.state.data);
 }
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {

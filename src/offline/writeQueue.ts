@@ -30,7 +30,7 @@ export interface WriteQueue<Write> {
    * that keeps getting a 500 response is skipped and stays queued.
    */
   flush(): Promise<void>;
-  /** Stops sending for good. The remaining writes stay in the store. */
+  /** Stops sending permanently. The remaining writes stay in the store. */
   stop(): void;
 }
 

@@ -14,14 +14,11 @@ import {useServices} from '../services/ServicesProvider';
 import {createSessionManager} from './sessionManager';
 import {SessionContext, type Session} from './useSession';
 
-interface SessionProviderProps {
-  /** Rendered while the stored session and its cache are read. */
-  fallback?: ReactNode;
-  /** Remounted at each sign-in and sign-out, with that account's cache. */
-  children: ReactNode;
-}
-
-export function SessionProvider({fallback, children}: SessionProviderProps) {
+/**
+ * Renders nothing until the stored session and its cache are read. `children`
+ * remount at each sign-in and sign-out, with that account's cache.
+ */
+export function SessionProvider({children}: {children: ReactNode}) {
   const services = useServices();
   const [manager] = useState(() => createSessionManager(services));
   const [signedOutQueryClient] = useState(createQueryClient);
@@ -34,7 +31,6 @@ export function SessionProvider({fallback, children}: SessionProviderProps) {
   const session = useMemo<Session>(
     () => ({
       status: account ? 'signedIn' : 'signedOut',
-      userId: account?.userId ?? null,
       token: account?.token ?? null,
       hasExpired,
       signIn: manager.signIn,
@@ -45,7 +41,7 @@ export function SessionProvider({fallback, children}: SessionProviderProps) {
   );
 
   if (state.status === 'restoring') {
-    return fallback;
+    return null;
   }
   return (
     <SessionContext value={session} key={account?.token}>

@@ -14,12 +14,12 @@ import {
   writeStoredSession,
 } from './storedSession';
 
-export type SessionState =
+type SessionState =
   | {status: 'restoring'}
   | {status: 'signedOut'; hasExpired: boolean}
   | {status: 'signedIn'; account: Account};
 
-export interface SignInResult {
+interface SignInResult {
   token: string;
   user: {id: string};
 }
@@ -71,7 +71,7 @@ export function createSessionManager(services: Services): SessionManager {
         return {status: 'signedIn', account};
       }
     } catch (error) {
-      crashReporter.recordError(error as Error);
+      crashReporter.recordError(error);
     }
     return {status: 'signedOut', hasExpired: false};
   }

@@ -7,7 +7,6 @@ export interface Session extends Pick<
   'signIn' | 'signOut' | 'eraseAccount'
 > {
   status: 'signedOut' | 'signedIn';
-  userId: string | null;
   token: string | null;
   /** True when the last session ended because the server answered 401. */
   hasExpired: boolean;
