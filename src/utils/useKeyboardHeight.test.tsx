@@ -4,7 +4,10 @@ import {DeviceEventEmitter, Platform} from 'react-native';
 import {TestSafeArea} from '../../dev/testing/TestSafeArea';
 import {useKeyboardHeight} from './useKeyboardHeight';
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(async () => {
+  await act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+  jest.restoreAllMocks();
+});
 
 test.each([
   ['ios', 'keyboardWillShow', 300],
@@ -24,3 +27,14 @@ test.each([
     expect(result.current).toBe(expectedHeight);
   },
 );
+
+test('on Android, a hardware keyboard has no height', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const {result} = await renderHook(useKeyboardHeight, {wrapper: TestSafeArea});
+
+  await act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {endCoordinates: {height: -34}}),
+  );
+
+  expect(result.current).toBe(0);
+});

@@ -1,7 +1,9 @@
-import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../../theme';
+import {useKeyboardHeight} from '../../utils';
 import {MiniPlayer} from '../player/MiniPlayer';
 
 export type ScreenProps = {
@@ -25,12 +27,11 @@ export function Screen({
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  // `KeyboardAvoidingView` would miss a keyboard that the previous screen opened.
+  const paddingBottom = Math.max(useKeyboardHeight() - tabBarHeight, 0);
   return (
-    // Android draws edge to edge and does not resize for the keyboard either.
-    <KeyboardAvoidingView
-      behavior="padding"
-      testID={testID}
-      style={styles.screen}>
+    <View testID={testID} style={[styles.screen, {paddingBottom}]}>
       {backdrop}
       <View
         style={[
@@ -43,7 +44,7 @@ export function Screen({
       <View style={styles.content}>{children}</View>
       <MiniPlayer isAboveFooter={Boolean(footer)} />
       {footer}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

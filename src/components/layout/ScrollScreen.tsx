@@ -1,6 +1,8 @@
+import {useRef} from 'react';
 import {
   ScrollView,
   StyleSheet,
+  type ScrollViewInstance,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -8,6 +10,7 @@ import {spacing} from '../../theme';
 import {PullToRefresh} from '../lists/PullToRefresh';
 import {Screen, type ScreenProps} from './Screen';
 import {useBottomPadding} from './useBottomPadding';
+import {useRevealFocusedInput} from './useRevealFocusedInput';
 
 export type ScrollScreenProps = ScreenProps & {
   onRefresh?: () => Promise<unknown>;
@@ -22,9 +25,12 @@ export function ScrollScreen({
   ...screenProps
 }: ScrollScreenProps) {
   const bottomPadding = useBottomPadding();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  useRevealFocusedInput(scrollViewRef);
   return (
     <Screen {...screenProps}>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
