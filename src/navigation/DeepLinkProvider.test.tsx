@@ -1,4 +1,4 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 
 import {createFakeServices} from '../../dev/testing/fakeServices';
@@ -54,7 +54,7 @@ test('the launching link replaces a stored link to the same route', async () => 
 test('an opened link is not restored', async () => {
   const launchApp = createLauncher();
   await launchApp('setlight://events/first');
-  await act(() => screen.getByTestId('link').props.onPress());
+  await fireEvent.press(screen.getByTestId('link'));
 
   await launchApp();
 

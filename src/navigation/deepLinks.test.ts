@@ -16,6 +16,8 @@ test.each([
   'setlight://',
   'setlight://events',
   'setlight://events/%E0%A4%A',
+  'setlight://events/..%2Fme',
+  'setlight://events/e1/lineup',
   'https://setlight.example/terms',
 ])('%s opens no screen', url => {
   expect(parseDeepLink(url)).toBeNull();

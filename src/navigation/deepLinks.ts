@@ -2,13 +2,16 @@ import {getStateFromPath} from '@react-navigation/native';
 
 export type DeepLink = {name: string; params?: object};
 
+/** An id becomes part of an API path, so it must not contain `/`, `.` or `?`. */
+const ID = '([A-Za-z0-9-]+)';
+
 /** Each alias is the path of the matching public page. */
 const LINKING_CONFIG = {
   screens: {
     Welcome: 'sign-in',
-    EventDetail: {path: 'events/:eventId', alias: ['e/:eventId']},
-    DjProfile: {path: 'djs/:djId', alias: ['d/:djId']},
-    BrandProfile: {path: 'brands/:brandId', alias: ['b/:brandId']},
+    EventDetail: {path: `events/:eventId${ID}`, alias: [`e/:eventId${ID}`]},
+    DjProfile: {path: `djs/:djId${ID}`, alias: [`d/:djId${ID}`]},
+    BrandProfile: {path: `brands/:brandId${ID}`, alias: [`b/:brandId${ID}`]},
   },
 };
 
