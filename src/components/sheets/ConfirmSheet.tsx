@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {getErrorMessage} from '../../api/apiError';
 import {spacing} from '../../theme';
 import {Banner} from '../feedback/Banner';
 import {Button} from '../controls/Button';
@@ -13,7 +14,7 @@ type ConfirmSheetProps = Omit<SheetProps, 'children'> & {
   onConfirm: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
-  error?: string;
+  error?: Error | string | null;
   children?: ReactNode;
 };
 
@@ -30,7 +31,12 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       {children}
-      {error ? <Banner tone="danger" title={error} /> : null}
+      {error ? (
+        <Banner
+          tone="danger"
+          title={typeof error === 'string' ? error : getErrorMessage(error)}
+        />
+      ) : null}
       <View style={styles.buttons}>
         <Button
           label={confirmLabel}

@@ -4,7 +4,6 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import {ConfirmSheet} from './ConfirmSheet';
 
 type DiscardChangesSheetProps = {
@@ -21,10 +20,9 @@ export function DiscardChangesSheet({
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasUnsavedChanges, ({data}) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({data}) =>
+    setBlockedAction(data.action),
+  );
 
   function discardChanges() {
     setBlockedAction(undefined);

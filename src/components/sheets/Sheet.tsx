@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useRef, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, motion, radii, spacing} from '../../theme';
 import {useAndroidBack, useKeyboardHeight} from '../../utils';
@@ -15,7 +15,7 @@ import {useHideBackground} from './SheetProvider';
 
 export type SheetProps = {
   isOpen: boolean;
-  /** Called on a drag down, a press on the backdrop and Android's back. */
+  /** Called on a drag down, a press on the backdrop, Android's back and navigation. */
   onClose: () => void;
   title?: string;
   message?: string;
@@ -59,12 +59,20 @@ export function Sheet({isOpen, onClose, title, message, children}: SheetProps) {
 
   useEffect(() => {
     if (isOpen && !isPresentedRef.current) {
+      Keyboard.dismiss();
       sheetRef.current?.present();
     } else if (!isOpen && isPresentedRef.current) {
       sheetRef.current?.dismiss();
     }
     isPresentedRef.current = isOpen;
   }, [isOpen]);
+
+  // A deep link or a notification can open another screen under the sheet.
+  useEffect(
+    () =>
+      isOpen ? navigation?.addListener('blur', () => onClose()) : undefined,
+    [isOpen, navigation, onClose],
+  );
 
   function handleDismiss() {
     // A dismissal that `isOpen` caused must not close the sheet that follows it.
