@@ -1,6 +1,12 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Icon, Touchable, type IconName} from '../components';
+import {
+  AppText,
+  Icon,
+  tabListProps,
+  Touchable,
+  type IconName,
+} from '../components';
 import {colors, sizes} from '../theme';
 
 const TAB_ICONS: Record<string, {idle: IconName; selected: IconName}> = {
@@ -13,7 +19,9 @@ const TAB_ICONS: Record<string, {idle: IconName; selected: IconName}> = {
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      {...tabListProps}
+      style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'accentText' : 'textMuted';
@@ -35,6 +43,8 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             role="tab"
             aria-selected={isSelected}
             accessibilityLabel={route.name}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={route.name}
             onPress={selectTab}
             style={styles.tab}>
             <Icon

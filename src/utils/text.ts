@@ -9,13 +9,13 @@ export function formatCompactNumber(value: number): string {
     : `${Math.round(value / 100_000) / 10}M`;
 }
 
-/** "1 follower", "24.8k followers" */
+/** "1 follower", "24.8k followers", with a no-break space. */
 export function formatCount(
   count: number,
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${formatCompactNumber(count)} ${count === 1 ? singular : plural}`;
+  return `${formatCompactNumber(count)}\u00A0${count === 1 ? singular : plural}`;
 }
 
 /** Joins the parts that have a value: "23:00 · Kesselwerk". */

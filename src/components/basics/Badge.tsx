@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 24,
+    paddingVertical: 2,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.badge,
   },

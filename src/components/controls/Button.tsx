@@ -149,7 +149,7 @@ const styles = StyleSheet.create({
   button: {
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
   },
   small: {paddingHorizontal: 14},

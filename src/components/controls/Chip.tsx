@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, getHitSlop, radii, type ColorName} from '../../theme';
+import {colors, getHitSlop, radii, spacing, type ColorName} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Icon, type IconName} from '../basics/Icon';
 import {Touchable, type TouchableProps} from '../basics/Touchable';
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
     minHeight: HEIGHT,
+    paddingVertical: spacing.xs,
     paddingHorizontal: 14,
     borderRadius: radii.full,
     borderWidth: 1,

@@ -3,6 +3,7 @@ import {colors, getHitSlop, radii} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Touchable} from '../basics/Touchable';
 import {SelectionFill} from './SelectionFill';
+import {tabListProps} from './tabListProps';
 
 const SEGMENT_HEIGHT = 32;
 /** A larger label would break inside a word, since segments have equal widths. */
@@ -22,7 +23,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SingleChoiceProps<Value>) {
   return (
-    <View role="tablist" style={[styles.track, style]}>
+    <View {...tabListProps} style={[styles.track, style]}>
       {options.map(option => (
         <Touchable
           key={option.value}

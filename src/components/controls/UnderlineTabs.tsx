@@ -3,6 +3,7 @@ import {colors, sizes, spacing} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Touchable} from '../basics/Touchable';
 import type {SingleChoiceProps} from './SegmentedControl';
+import {tabListProps} from './tabListProps';
 
 export function UnderlineTabs<Value extends string>({
   options,
@@ -12,26 +13,29 @@ export function UnderlineTabs<Value extends string>({
 }: SingleChoiceProps<Value>) {
   return (
     <View style={[styles.bar, style]}>
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}>
-        {options.map(option => (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={option.value === value}
-            hitSlop={spacing.sm}
-            onPress={() => onChange(option.value)}
-            style={[styles.tab, option.value === value && styles.selectedTab]}>
-            <AppText
-              variant="label"
-              color={option.value === value ? 'textPrimary' : 'textSecondary'}>
-              {option.label}
-            </AppText>
-          </Touchable>
-        ))}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View {...tabListProps} style={styles.tabs}>
+          {options.map(option => (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={option.value === value}
+              hitSlop={spacing.sm}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.tab,
+                option.value === value && styles.selectedTab,
+              ]}>
+              <AppText
+                variant="label"
+                color={
+                  option.value === value ? 'textPrimary' : 'textSecondary'
+                }>
+                {option.label}
+              </AppText>
+            </Touchable>
+          ))}
+        </View>
       </ScrollView>
     </View>
   );
@@ -39,7 +43,7 @@ export function UnderlineTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   bar: {borderBottomWidth: 1, borderBottomColor: colors.border},
-  tabs: {gap: spacing.xxl},
+  tabs: {flexDirection: 'row', gap: spacing.xxl},
   tab: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

@@ -11,6 +11,7 @@ import {AppText} from '../basics/AppText';
 import {FadeIn} from '../basics/FadeIn';
 import {Icon, type IconName} from '../basics/Icon';
 import {Button} from '../controls/Button';
+import {useIsLargeText} from '../layout/useIsLargeText';
 import {useIosAnnouncement} from './useIosAnnouncement';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
@@ -40,20 +41,28 @@ export function Banner({
   style,
 }: BannerProps) {
   const {text, tint} = tones[tone];
-  useIosAnnouncement(tone === 'danger' ? title : undefined);
+  const isLargeText = useIsLargeText();
+  useIosAnnouncement(
+    tone === 'danger' || tone === 'warning' ? title : undefined,
+  );
   return (
     <FadeIn
       slideDistance={-12}
       style={[
         styles.banner,
+        isLargeText ? styles.column : styles.row,
         {
           backgroundColor: colors[tint],
           borderColor: applyOpacity(colors[text], 0.22),
         },
         style,
       ]}>
-      <Icon name={icon} size={22} color={text} />
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
+      {!isLargeText && <Icon name={icon} size={22} color={text} />}
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={!isLargeText && styles.text}>
         <AppText variant="buttonMedium" color={text}>
           {title}
         </AppText>
@@ -66,13 +75,12 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingVertical: spacing.md,
     paddingHorizontal: 14,
     borderRadius: radii.card,
     borderWidth: 1,
   },
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  column: {gap: spacing.sm},
   text: {flex: 1},
 });

@@ -26,7 +26,7 @@ export type EmptyStateProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** Below this many points at 100% text, the full size would hide the button. */
+/** In a shorter window, the full size would hide the button. */
 const MIN_FULL_SIZE_HEIGHT = 700;
 
 export function EmptyState({
@@ -39,8 +39,7 @@ export function EmptyState({
   isCompact = false,
   style,
 }: EmptyStateProps) {
-  const {height, fontScale} = useWindowDimensions();
-  const isShortScreen = height / fontScale < MIN_FULL_SIZE_HEIGHT;
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   const isFullSize = !isCompact && !isShortScreen;
   const titleVariant = isShortScreen ? 'title' : 'display';
   return (
@@ -56,7 +55,7 @@ export function EmptyState({
         (isCompact ? (
           <IconTile icon={icon} tone={tone} size={48} />
         ) : (
-          <IconArtwork icon={icon} tone={tone} scale={isFullSize ? 1 : 0.6} />
+          <IconArtwork icon={icon} tone={tone} scale={isFullSize ? 1 : 0.7} />
         ))}
       <AppText
         role="heading"

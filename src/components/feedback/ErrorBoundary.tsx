@@ -1,5 +1,7 @@
 import {Component, type ReactNode} from 'react';
-import {Screen} from '../layout/Screen';
+import {ScrollView, StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {spacing} from '../../theme';
 import {ErrorState} from './ErrorState';
 
 type ErrorBoundaryProps = {
@@ -27,14 +29,22 @@ export class ErrorBoundary extends Component<
     if (!this.state.hasError) {
       return this.props.children;
     }
+    // Not a `Screen`: its mini-player could be the source of the error.
     return (
-      <Screen>
-        <ErrorState
-          title="Something went wrong"
-          message="Your saves and follows are safe."
-          onRetry={() => this.setState({hasError: false})}
-        />
-      </Screen>
+      <SafeAreaView style={styles.screen}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <ErrorState
+            title="Something went wrong"
+            message="Your saves and follows are safe."
+            onRetry={() => this.setState({hasError: false})}
+          />
+        </ScrollView>
+      </SafeAreaView>
     );
   }
 }
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter},
+});

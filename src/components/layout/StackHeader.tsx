@@ -52,7 +52,11 @@ export function StackHeader({
           role="heading"
           variant="heading"
           numberOfLines={1}
-          style={isTitleWide ? styles.wideTitle : styles.title}>
+          style={[
+            styles.title,
+            isTitleWide && styles.wideTitle,
+            Boolean(trailing) && !isTitleWide && styles.narrowTitle,
+          ]}>
           {title}
         </AppText>
       ) : null}
@@ -82,6 +86,7 @@ const styles = StyleSheet.create({
   balancedSide: {flexGrow: 1, flexBasis: 0, minWidth: sizes.roundButton},
   trailing: {justifyContent: 'flex-end'},
   center: {flex: 1, pointerEvents: 'box-none'},
-  title: {maxWidth: '50%'},
+  title: {flexShrink: 1},
+  narrowTitle: {maxWidth: '50%'},
   wideTitle: {flex: 1},
 });

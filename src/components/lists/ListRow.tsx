@@ -4,10 +4,15 @@ import {spacing, type ColorName} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Icon, type IconName} from '../basics/Icon';
 import {Touchable, type TouchableProps} from '../basics/Touchable';
+import {useIsLargeText} from '../layout/useIsLargeText';
 
 export type ListRowProps = Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'accessibilityLabel' | 'testID'
+  | 'role'
+  | 'aria-checked'
+  | 'accessibilityLabel'
+  | 'accessibilityHint'
+  | 'testID'
 > & {
   title: ReactNode;
   subtitle?: ReactNode;
@@ -48,6 +53,8 @@ export function ListRow({
   style,
   ...accessibilityProps
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
+  const contentStyle = [styles.content, isLargeText && styles.wideContent];
   const titleColor = isDestructive ? 'dangerText' : 'textPrimary';
   const content = (
     <>
@@ -62,7 +69,7 @@ export function ListRow({
         <AppText
           variant="label"
           color={isDisabled ? 'textMuted' : titleColor}
-          numberOfLines={2}>
+          numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </AppText>
         {subtitle ? (
@@ -70,8 +77,11 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {value && isLargeText ? (
+          <AppText color="textSecondary">{value}</AppText>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <AppText color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </AppText>
@@ -86,17 +96,23 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, !isFlush && styles.padded, style]}>
+    <View
+      style={[
+        styles.row,
+        !isFlush && styles.padded,
+        isLargeText && styles.wrappingRow,
+        style,
+      ]}>
       {onPress ? (
         <Touchable
           {...accessibilityProps}
           disabled={isDisabled}
           onPress={onPress}
-          style={styles.content}>
+          style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View {...accessibilityProps} style={styles.content}>
+        <View {...accessibilityProps} style={contentStyle}>
           {content}
         </View>
       )}
@@ -107,15 +123,24 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  wrappingRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    paddingBottom: spacing.sm,
+  },
   padded: {paddingHorizontal: 14},
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 50,
     paddingVertical: spacing.sm,
   },
+  // Leaves room for icon buttons; a labelled one wraps to its own line.
+  wideContent: {flexBasis: '70%'},
   text: {flex: 1, minWidth: 72},
   value: {flexShrink: 1, maxWidth: '55%'},
   chevron: {marginLeft: -spacing.sm, marginRight: -spacing.xs},

@@ -65,6 +65,7 @@ export function PagedList<Item>({
       }
       contentContainerStyle={StyleSheet.flatten([
         styles.content,
+        !items?.length && styles.emptyContent,
         {paddingBottom},
         contentContainerStyle,
       ])}
@@ -97,5 +98,6 @@ export function NextPageFooter({query}: {query: PagedQueryState}) {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: spacing.gutter},
+  emptyContent: {flexGrow: 1},
   footer: {alignItems: 'center', justifyContent: 'center', minHeight: 64},
 });

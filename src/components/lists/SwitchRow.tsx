@@ -1,11 +1,9 @@
 import {Switch} from '../controls/Switch';
 import {ListRow, type ListRowProps} from './ListRow';
 
-type SwitchRowProps = Pick<
-  ListRowProps,
-  'icon' | 'subtitle' | 'isDisabled' | 'isFlush'
-> & {
+type SwitchRowProps = Pick<ListRowProps, 'icon' | 'isDisabled'> & {
   title: string;
+  subtitle?: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
 };
@@ -17,6 +15,7 @@ export function SwitchRow({value, onValueChange, ...rowProps}: SwitchRowProps) {
       role="switch"
       aria-checked={value}
       accessibilityLabel={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       accessory={<Switch isOn={value} />}
       onPress={() => onValueChange(!value)}
     />
