@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  queryOptions,
   useMutation,
   useQuery,
   useQueryClient,
@@ -109,11 +110,11 @@ export function useDeleteMix() {
 }
 
 export function getTrackPreviewsQuery(djId: string) {
-  return {
+  return queryOptions({
     queryKey: queryKeys.tracks.list({djId}),
-    queryFn: async ({signal}: {signal: AbortSignal}) =>
+    queryFn: async ({signal}) =>
       (await listTrackPreviews(djId, {signal})).items,
-  };
+  });
 }
 
 export function useTrackPreviews(djId: string) {

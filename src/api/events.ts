@@ -3,13 +3,13 @@ import {useMemo} from 'react';
 import {getEpochMs, useNow} from '../utils';
 import {findCachedEventCard} from './cachedEventCard';
 import {
-  getEvent,
   listEvents,
   recordTicketClick,
   type EventCard,
   type EventView,
   type ListedEvent,
 } from './generated';
+import {getEventDetailQuery} from './libraryQueries';
 import {queryKeys} from './queryKeys';
 import {useSavedEventCard} from './savedEvents';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
@@ -35,10 +35,7 @@ export function useCityEvents(
 /** Until `query` has data, `event` is the card from any cached response. */
 export function useEventDetail(eventId: string) {
   const queryClient = useQueryClient();
-  const query = useQuery({
-    queryKey: queryKeys.events.detail(eventId),
-    queryFn: ({signal}) => getEvent(eventId, {signal}),
-  });
+  const query = useQuery(getEventDetailQuery(eventId));
   const savedCard = useSavedEventCard(eventId);
   const cachedCard = useMemo(
     () => findCachedEventCard(queryClient, eventId),

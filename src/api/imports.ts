@@ -7,14 +7,11 @@ import {
 
 import type {LocalFile} from '../services/files';
 import {useServices} from '../services/ServicesProvider';
-import {ApiError} from './apiError';
 import {
   createLinkedSource,
   deleteLinkedSource,
-  getFlyerReading,
   listLinkedSourceEvents,
   listLinkedSources,
-  startFlyerReading,
   syncLinkedSource,
   updateLinkedSource,
   uploadCalendarFile,
@@ -29,8 +26,6 @@ export type {LinkedSource};
 
 // The socket announces a finished sync; polling covers a lost message.
 const SYNC_POLL_INTERVAL_MS = 4000;
-const FLYER_POLL_INTERVAL_MS = 700;
-const MAX_FLYER_POLL_COUNT = 90;
 /** Unlike a media upload, this one has no Cancel button. */
 const CALENDAR_UPLOAD_TIMEOUT_MS = 120_000;
 
@@ -104,45 +99,6 @@ export function useRemoveSource(
       );
     },
   });
-}
-
-interface FlyerLineup {
-  /** The known DJs on the flyer, one a line. */
-  lineupText: string;
-  /** Legible text that matches no DJ: a newcomer, the party or the venue. */
-  otherNames: string[];
-}
-
-/** Takes the media id of a flyer, and resolves when the worker has read it. */
-export function useReadFlyerLineup() {
-  return useMutation({mutationFn: readFlyerLineup});
-}
-
-async function readFlyerLineup(mediaId: string): Promise<FlyerLineup> {
-  let reading = await startFlyerReading({mediaId});
-  for (
-    let pollCount = 0;
-    reading.state === 'pending' && pollCount < MAX_FLYER_POLL_COUNT;
-    pollCount++
-  ) {
-    await new Promise<void>(resolve =>
-      setTimeout(resolve, FLYER_POLL_INTERVAL_MS),
-    );
-    reading = await getFlyerReading(mediaId);
-  }
-  if (reading.state !== 'done') {
-    throw new ApiError({
-      code: 'flyer_unreadable',
-      message:
-        reading.errorMessage ??
-        'Reading the flyer is taking too long. Try again, or type the lineup.',
-      status: 422,
-    });
-  }
-  return {
-    lineupText: reading.djNames.join('\n'),
-    otherNames: reading.otherNames,
-  };
 }
 
 function useSourceMutation<Variables>(

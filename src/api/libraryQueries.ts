@@ -1,10 +1,10 @@
 import {queryOptions, type QueryClient} from '@tanstack/react-query';
 
 import {
+  getEvent,
   getLibrary,
   listSavedEvents,
   type EventCard,
-  type EventDetail,
 } from './generated';
 import {queryKeys} from './queryKeys';
 import {MAX_PAGE_SIZE} from './usePagedQuery';
@@ -13,6 +13,13 @@ export const userLibraryQuery = queryOptions({
   queryKey: queryKeys.userLibrary.all,
   queryFn: ({signal}) => getLibrary({signal}),
 });
+
+export function getEventDetailQuery(eventId: string) {
+  return queryOptions({
+    queryKey: queryKeys.events.detail(eventId),
+    queryFn: ({signal}) => getEvent(eventId, {signal}),
+  });
+}
 
 /** One query for all pages, so that the cache holds every upcoming save. */
 export const upcomingSavedEventsQuery = queryOptions({
@@ -35,8 +42,8 @@ export const upcomingSavedEventsQuery = queryOptions({
 
 /** Otherwise an old detail would hide a cancellation or new set times offline. */
 function updateCachedDetail(queryClient: QueryClient, event: EventCard): void {
-  const queryKey = queryKeys.events.detail(event.id);
-  const state = queryClient.getQueryState<EventDetail>(queryKey);
+  const {queryKey} = getEventDetailQuery(event.id);
+  const state = queryClient.getQueryState(queryKey);
   if (state?.data) {
     // The fields that a card lacks are no newer, so the detail stays stale.
     queryClient.setQueryData(

@@ -5,15 +5,13 @@ import type {AccountStore} from '../offline/accountStore';
 import type {QueryPersistence} from '../offline/queryPersistence';
 import {createWriteQueue, type WriteQueue} from '../offline/writeQueue';
 import type {ApiError} from './apiError';
-import {
-  createFollow,
-  deleteFollow,
-  getEvent,
-  saveEvent,
-  unsaveEvent,
-} from './generated';
+import {createFollow, deleteFollow, saveEvent, unsaveEvent} from './generated';
 import {READ_TIMEOUT_MS} from './httpClient';
-import {userLibraryQuery, upcomingSavedEventsQuery} from './libraryQueries';
+import {
+  getEventDetailQuery,
+  upcomingSavedEventsQuery,
+  userLibraryQuery,
+} from './libraryQueries';
 import {
   applyWriteToEvents,
   applyWriteToLibrary,
@@ -107,10 +105,7 @@ function invalidateAffectedQueries(
     invalidateResources(queryClient, ['saved']);
   }
   for (const {targetId} of eventWrites.filter(write => write.isActive)) {
-    queryClient.prefetchQuery({
-      queryKey: queryKeys.events.detail(targetId),
-      queryFn: ({signal}) => getEvent(targetId, {signal}),
-    });
+    queryClient.prefetchQuery(getEventDetailQuery(targetId));
   }
 }
 

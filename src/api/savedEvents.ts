@@ -2,10 +2,12 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
 import {useNow} from '../utils/useNow';
-import type {EventCard} from './generated';
-import {useQueuedWrites} from './library';
+import {listSavedEvents, type EventCard} from './generated';
+import {useLibrary, useQueuedWrites} from './library';
 import {upcomingSavedEventsQuery} from './libraryQueries';
 import {applyWriteToEvents} from './libraryWrites';
+import {queryKeys} from './queryKeys';
+import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 
 type SavedEventsQuery = UseQueryResult<EventCard[]> & {events: EventCard[]};
 
@@ -21,6 +23,25 @@ export function useUpcomingSavedEvents(): SavedEventsQuery {
     [query.events, now],
   );
   return {...query, events};
+}
+
+/** Newest first. `items` omits an event whose removal is still queued. */
+export function usePastSavedEvents(isEnabled: boolean): PagedQuery<EventCard> {
+  const {savedEventIds, isLoaded} = useLibrary();
+  const query = usePagedQuery({
+    queryKey: queryKeys.saved.list({period: 'past'}),
+    fetchPage: (cursor, signal) =>
+      listSavedEvents({period: 'past', cursor}, {signal}),
+    enabled: isEnabled,
+  });
+  const items = useMemo(
+    () =>
+      isLoaded
+        ? query.items.filter(event => savedEventIds.includes(event.id))
+        : query.items,
+    [isLoaded, query.items, savedEventIds],
+  );
+  return {...query, items};
 }
 
 /** Returns the cached card of a saved event, which is available offline. */

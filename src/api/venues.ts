@@ -8,18 +8,30 @@ import {
 import {
   createVenue,
   getVenue,
+  listEvents,
   listSimilarVenues,
   searchVenues,
   type ListSimilarVenuesParams,
   type VenueCreate,
+  type VenueDetail,
 } from './generated';
 import {invalidateResources} from './queryClient';
 import {queryKeys} from './queryKeys';
+import {usePagedQuery} from './usePagedQuery';
 
 export function useVenue(venueId: string) {
   return useQuery({
     queryKey: queryKeys.venues.detail(venueId),
     queryFn: ({signal}) => getVenue(venueId, {signal}),
+  });
+}
+
+/** The upcoming events at the venue. */
+export function useVenueEvents({id: venueId, cityId}: VenueDetail) {
+  return usePagedQuery({
+    queryKey: queryKeys.venues.part(venueId, 'events'),
+    fetchPage: (cursor, signal) =>
+      listEvents({cityId, venueId, view: 'all', cursor}, {signal}),
   });
 }
 

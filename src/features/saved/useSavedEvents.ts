@@ -1,8 +1,10 @@
 import differenceBy from 'lodash/differenceBy';
 
 import {useLibrary} from '../../api/library';
-import {usePastSavedEvents} from '../../api/saved';
-import {useUpcomingSavedEvents} from '../../api/savedEvents';
+import {
+  usePastSavedEvents,
+  useUpcomingSavedEvents,
+} from '../../api/savedEvents';
 
 /**
  * The library gives `pastCount`, so only `upcomingQuery` is needed for the

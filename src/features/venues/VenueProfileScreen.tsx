@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import type {VenueDetail} from '../../api/generated';
-import {useVenueEvents} from '../../api/venueEvents';
-import {useVenue} from '../../api/venues';
+import {useVenue, useVenueEvents} from '../../api/venues';
 import {
   AppText,
   Button,

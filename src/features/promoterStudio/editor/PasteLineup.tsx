@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../../api/apiError';
-import {useReadFlyerLineup} from '../../../api/imports';
+import {useReadFlyerLineup} from '../../../api/flyerReadings';
 import {useParseLineup} from '../../../api/lineups';
 import {
   Banner,
