@@ -5,7 +5,7 @@ stored hash of the moderator's session token: ending the session also ends its a
 """
 
 import hmac
-from datetime import timedelta
+from datetime import datetime, timedelta
 from urllib.parse import urlencode
 from uuid import UUID
 
@@ -28,22 +28,15 @@ class MediaSignature(ApiModel):
     digest: str
 
 
-def sign_media_url(
-    context: Context,
-    moderator_id: UUID,
-    session_token: str,
-    media_id: UUID | None,
-    variant: MediaVariant,
-) -> str | None:
-    if media_id is None:
-        return None
+def sign_media_path(
+    now: datetime, moderator_id: UUID, session_token: str, media_id: UUID, variant: MediaVariant
+) -> str:
     # The address stays the same within an hour, so that a refetch does not restart a video.
-    start_of_hour = context.now.replace(minute=0, second=0, microsecond=0)
+    start_of_hour = now.replace(minute=0, second=0, microsecond=0)
     expires_at = int((start_of_hour + MAX_LIFETIME).timestamp())
     digest = _calculate_digest(hash_token(session_token), media_id, expires_at)
     signature = MediaSignature(moderator_id=moderator_id, expires_at=expires_at, digest=digest)
-    query = urlencode(signature.model_dump())
-    return f"{context.settings.public_base_url}/moderation/media/{media_id}/{variant}?{query}"
+    return f"/moderation/media/{media_id}/{variant}?{urlencode(signature.model_dump())}"
 
 
 async def is_signature_valid(context: Context, media_id: UUID, signature: MediaSignature) -> bool:

@@ -2,7 +2,6 @@
 
 import asyncio
 from base64 import b64encode
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import and_, func, select
@@ -31,7 +30,7 @@ from setlight.media.models import Media
 from setlight.media.service import get_media_path
 from setlight.media.urls import MediaVariant, build_media_url
 from setlight.moderation.content import CONTENT, Content
-from setlight.moderation.media_links import sign_media_url
+from setlight.moderation.media_links import sign_media_path
 from setlight.moderation.models import DuplicatePair, ModerationAction, Report
 from setlight.moderation.schemas import ContentReview
 from setlight.moderation.visibility import is_event_public, is_slot_confirmed
@@ -165,7 +164,13 @@ async def fetch_content_review(
     if row is None:
         raise NotFoundError(content.target_type)
     review_json, image_media_id, video_media_id = row
-    sign_url = partial(sign_media_url, context, moderator_id, session_token)
+
+    def sign_url(media_id: UUID | None, variant: MediaVariant) -> str | None:
+        if media_id is None:
+            return None
+        path = sign_media_path(context.now, moderator_id, session_token, media_id, variant)
+        return context.settings.public_base_url + path
+
     review = ContentReview.model_validate_json(review_json)
     review.image_url = sign_url(image_media_id, MediaVariant.FULL)
     review.video_url = sign_url(video_media_id, MediaVariant.VIDEO)
