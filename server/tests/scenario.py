@@ -31,7 +31,6 @@ class Scenario:
             "variant": "full.jpg",
             "email_list": "updates",
             "token": "unknown",
-            "malformed_id": "unknown",
             "account_id": self._owner.id,
             # These routes change only the caller's own rows, and ignore any other id.
             "block_id": uuid4(),

@@ -1,10 +1,10 @@
-"""Renders every failure as an `ErrorResponse`."""
+"""Renders every failure as an `ErrorResponse`, or as a page when a browser asks for one."""
 
 from http import HTTPStatus
 
 import asyncpg
 import structlog
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic.alias_generators import to_snake
@@ -13,6 +13,7 @@ from starlette.exceptions import HTTPException
 
 from setlight.core.errors import ApiError, ConflictError, ServiceUnavailableError
 from setlight.core.schemas import ErrorResponse
+from setlight.core.templates import render_page
 
 _DATA_EXCEPTION_CLASS = "22"
 _DEFECT_CLASSES = {"23", "42"}  # integrity violations, syntax and access errors
@@ -23,38 +24,45 @@ logger = structlog.get_logger()
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        return _render_error(error if isinstance(error, ApiError) else _convert_http_error(error))
+    async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        api_error = error if isinstance(error, ApiError) else _convert_http_error(error)
+        return _render_error(request, api_error)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        return _render_error(_convert_validation_error(error))
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        return _render_error(request, _convert_validation_error(error))
 
     @app.exception_handler(database_errors.DBAPIError)
-    async def handle_query_error(_: Request, error: database_errors.DBAPIError) -> JSONResponse:
-        return _render_error(_convert_query_error(error, getattr(error.orig, "sqlstate", None)))
+    async def handle_query_error(request: Request, error: database_errors.DBAPIError) -> Response:
+        sql_state = getattr(error.orig, "sqlstate", None)
+        return _render_error(request, _convert_query_error(error, sql_state))
 
     @app.exception_handler(asyncpg.PostgresError)
-    async def handle_driver_error(_: Request, error: asyncpg.PostgresError) -> JSONResponse:
-        return _render_error(_convert_query_error(error, getattr(error, "sqlstate", None)))
+    async def handle_driver_error(request: Request, error: asyncpg.PostgresError) -> Response:
+        sql_state = getattr(error, "sqlstate", None)
+        return _render_error(request, _convert_query_error(error, sql_state))
 
     @app.exception_handler(OSError)
     @app.exception_handler(asyncpg.InterfaceError)
     @app.exception_handler(asyncpg.InternalClientError)
     @app.exception_handler(database_errors.TimeoutError)
-    async def handle_outage(_: Request, error: Exception) -> JSONResponse:
+    async def handle_outage(request: Request, error: Exception) -> Response:
         logger.error("dependency_unavailable", exc_info=error)
-        return _render_error(ServiceUnavailableError())
+        return _render_error(request, ServiceUnavailableError())
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+    async def handle_unexpected_error(request: Request, _: Exception) -> Response:
         # This handler runs outside `RequestLogMiddleware`. uvicorn logs the exception.
-        response = _render_error(_create_internal_error())
+        response = _render_error(request, _create_internal_error())
         response.headers["X-Request-ID"] = structlog.contextvars.get_contextvars()["request_id"]
         return response
 
 
-def _render_error(error: ApiError) -> JSONResponse:
+def _render_error(request: Request, error: ApiError) -> Response:
+    if request.headers.get("accept", "").startswith("text/html"):
+        settings = request.app.state.resources.settings
+        is_outage = error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR
+        return render_page(settings, "error_page.html", error.status_code, is_outage=is_outage)
     body = ErrorResponse(code=error.code, message=error.message, field_errors=error.field_errors)
     return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 

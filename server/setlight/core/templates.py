@@ -12,6 +12,8 @@ PAGE_HEADERS = {
     "X-Content-Type-Options": "nosniff",
 }
 
+_GRADIENT_COUNT = 4
+
 _environment = Environment(
     loader=PackageLoader("setlight"),
     autoescape=select_autoescape(["html"]),
@@ -19,6 +21,14 @@ _environment = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+
+
+def _get_gradient_index(row_id: object) -> int:
+    """Pick the gradient of missing artwork as the app's `getFallbackGradient` does."""
+    return sum(map(ord, str(row_id))) % _GRADIENT_COUNT
+
+
+_environment.filters["gradient_index"] = _get_gradient_index
 
 
 def render_email(settings: Settings, template_stem: str, /, **values: object) -> tuple[str, str]:

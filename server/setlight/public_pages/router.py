@@ -7,7 +7,6 @@ from fastapi import APIRouter, Response
 from fastapi.responses import RedirectResponse
 
 from setlight.core.context import RequestContext
-from setlight.core.errors import NotFoundError
 from setlight.core.templates import render_page
 from setlight.djs.lookup import get_public_dj
 from setlight.media.urls import MediaVariant, get_media_url
@@ -24,9 +23,7 @@ router.include_router(app_links.router)
 
 @router.api_route("/e/{event_id:uuid}", methods=PAGE_METHODS)
 async def show_event_page(context: RequestContext, event_id: UUID) -> Response:
-    event = await service.find_event(context, event_id)
-    if event is None:
-        return await show_not_found_page(context)
+    event = await service.get_event(context, event_id)
     return render_page(
         context.settings,
         "public_pages/event.html",
@@ -41,10 +38,7 @@ async def show_event_page(context: RequestContext, event_id: UUID) -> Response:
 
 @router.api_route("/d/{dj_id:uuid}", methods=PAGE_METHODS)
 async def show_dj_page(context: RequestContext, dj_id: UUID) -> Response:
-    try:
-        dj = await get_public_dj(context, dj_id)
-    except NotFoundError:
-        return await show_not_found_page(context)
+    dj = await get_public_dj(context, dj_id)
     base_url = context.settings.public_base_url
     page_url = f"{base_url}/d/{dj.id}"
     if dj.id != dj_id:
@@ -54,6 +48,7 @@ async def show_dj_page(context: RequestContext, dj_id: UUID) -> Response:
     return render_page(
         context.settings,
         "public_pages/profile.html",
+        profile_id=dj.id,
         badges=genre_names,
         events=events,
         follower_count=dj.follower_count,
@@ -73,14 +68,13 @@ async def show_dj_page(context: RequestContext, dj_id: UUID) -> Response:
 
 @router.api_route("/b/{brand_id:uuid}", methods=PAGE_METHODS)
 async def show_brand_page(context: RequestContext, brand_id: UUID) -> Response:
-    brand = await service.find_brand(context, brand_id)
-    if brand is None:
-        return await show_not_found_page(context)
+    brand = await service.get_brand(context, brand_id)
     base_url = context.settings.public_base_url
     events = await service.list_upcoming_brand_events(context, brand.id)
     return render_page(
         context.settings,
         "public_pages/profile.html",
+        profile_id=brand.id,
         badges=[brand.kind.capitalize()],
         events=events,
         follower_count=brand.follower_count,
@@ -97,11 +91,9 @@ async def show_brand_page(context: RequestContext, brand_id: UUID) -> Response:
     )
 
 
-@router.api_route("/e/{malformed_id}", methods=PAGE_METHODS)
-@router.api_route("/d/{malformed_id}", methods=PAGE_METHODS)
-@router.api_route("/b/{malformed_id}", methods=PAGE_METHODS)
-async def show_not_found_page(context: RequestContext) -> Response:
-    return render_page(context.settings, "public_pages/not_found.html", HTTPStatus.NOT_FOUND)
+@router.api_route("/", methods=PAGE_METHODS)
+async def show_home_page(context: RequestContext) -> Response:
+    return render_page(context.settings, "public_pages/home.html")
 
 
 @router.api_route("/terms", methods=PAGE_METHODS)

@@ -1,5 +1,7 @@
 """The content of the public pages. Drafts and removed content are never returned."""
 
+from collections import defaultdict
+from typing import Self
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -8,9 +10,10 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from setlight.brands.models import Brand
 from setlight.core.context import Context
+from setlight.core.errors import NotFoundError
 from setlight.core.json_queries import NOW, fetch_rows, serialize_json
 from setlight.core.prepared_queries import PreparedQuery
-from setlight.events.card import EventCard, build_event_card
+from setlight.events.card import CardSlot, EventCard, build_event_card
 from setlight.events.models import Event, LineupSlot
 from setlight.events.timeline import is_event_upcoming
 from setlight.genres.models import Genre
@@ -52,7 +55,7 @@ class PublicEvent(EventCard):
     minimum_age: int | None
 
     @model_validator(mode="after")
-    def convert_to_venue_time(self) -> "PublicEvent":
+    def convert_to_venue_time(self) -> Self:
         zone = ZoneInfo(self.time_zone)
         self.starts_at = self.starts_at.astimezone(zone)
         self.ends_at = self.ends_at.astimezone(zone)
@@ -60,15 +63,27 @@ class PublicEvent(EventCard):
             slot.set_start = slot.set_start and slot.set_start.astimezone(zone)
         return self
 
+    @property
+    def sets(self) -> list[list[CardSlot]]:
+        """The lineup, with the DJs who play back to back in one list."""
+        slots_by_set: dict[int | UUID, list[CardSlot]] = defaultdict(list)
+        for slot in self.lineup:
+            slots_by_set[slot.id if slot.b2b_group is None else slot.b2b_group].append(slot)
+        return list(slots_by_set.values())
 
-async def find_event(context: Context, event_id: UUID) -> PublicEvent | None:
-    return next(iter(await _fetch_events(context, _SELECT_EVENT, event_id)), None)
+
+async def get_event(context: Context, event_id: UUID) -> PublicEvent:
+    events = await _fetch_events(context, _SELECT_EVENT, event_id)
+    if not events:
+        raise NotFoundError("event")
+    return events[0]
 
 
-async def find_brand(context: Context, brand_id: UUID) -> Brand | None:
-    return await context.session.scalar(
-        select(Brand).where(Brand.id == brand_id, Brand.removed_at.is_(None))
-    )
+async def get_brand(context: Context, brand_id: UUID) -> Brand:
+    brand = await context.session.get(Brand, brand_id)
+    if brand is None or brand.removed_at is not None:
+        raise NotFoundError("brand")
+    return brand
 
 
 async def list_upcoming_dj_events(context: Context, dj_id: UUID) -> list[PublicEvent]:

@@ -91,6 +91,10 @@ h1 {
   line-height: 1.12;
 }
 
+h1.long {
+  font-size: 26px;
+}
+
 h2 {
   margin-top: 12px;
   font-size: 22px;
@@ -131,6 +135,10 @@ form {
 .notice {
   max-width: 400px;
   margin: 8vh auto 0;
+}
+
+.notice .lead {
+  font-size: 17px;
 }
 
 .prose {
@@ -174,6 +182,11 @@ input {
   transform: scale(0.97);
 }
 
+:focus-visible {
+  outline: 2px solid var(--accent-text);
+  outline-offset: 2px;
+}
+
 .button.neutral {
   background: var(--surface-raised);
 }
@@ -186,7 +199,13 @@ input {
 
 .actions {
   display: flex;
+  flex-wrap: wrap;
   gap: 10px;
+}
+
+.actions .button {
+  flex: 1 0 auto;
+  width: auto;
 }
 
 label {
@@ -249,7 +268,7 @@ input {
   width: 100%;
   aspect-ratio: 1;
   border-radius: 16px;
-  background: linear-gradient(150deg, #2b4fb0, #16224a);
+  background: var(--surface-raised);
   color: #fff;
   font:
     900 120px 'Inter Display',
@@ -258,12 +277,45 @@ input {
   object-fit: cover;
 }
 
+.gradient-0 {
+  background: linear-gradient(160deg, #2b4fb0, #16224a);
+}
+
+.gradient-1 {
+  background: linear-gradient(160deg, #7a2e8e, #2a1440);
+}
+
+.gradient-2 {
+  background: linear-gradient(160deg, #136b6b, #0c2a33);
+}
+
+.gradient-3 {
+  background: linear-gradient(160deg, #9c3a1b, #36140c);
+}
+
 .artwork.flyer {
   aspect-ratio: 4 / 5;
 }
 
+/* A `div` is the fallback for a missing image. */
+div.flyer {
+  place-items: start;
+  align-content: space-between;
+  padding: 0.24em;
+  line-height: 1;
+  white-space: nowrap;
+}
+
+div.flyer small {
+  font:
+    700 max(10px, 0.28em) / 1 Inter,
+    system-ui,
+    sans-serif;
+  letter-spacing: 0.08em;
+  text-transform: uppercase;
+}
+
 @media (max-width: 719px) {
-  /* A `div` is the fallback for a missing image. */
   .profile > div.artwork,
   .artwork.logo {
     width: 112px;
@@ -309,12 +361,38 @@ input {
 .row .artwork {
   width: 56px;
   border-radius: 10px;
-  font-size: 20px;
+  font-size: 26px;
 }
 
 .row .avatar {
   width: 44px;
   border-radius: 50%;
+  font-size: 15px;
+}
+
+.avatars {
+  display: grid;
+  flex: none;
+  width: 44px;
+}
+
+/* Two DJs who play back to back overlap in the space of one avatar. */
+.avatars .avatar:not(:only-child) {
+  width: 30px;
+  font-size: 11px;
+}
+
+.avatars .avatar + .avatar {
+  margin: -16px 0 0 14px;
+  outline: 2px solid var(--background);
+}
+
+.set-names {
+  color: var(--text-secondary);
+}
+
+.set-names a {
+  padding: 13px 0;
 }
 
 .set-time {

@@ -46,6 +46,7 @@ _DRAFT = {"event_id": "draft_id"}
 _CONTENT = "/moderation/content/{target_type}/{target_id}"
 
 _PUBLIC_PAGES = [
+    "/",
     "/sign-in",
     "/delete-account/confirm",
     "/terms",
@@ -53,9 +54,6 @@ _PUBLIC_PAGES = [
     "/e/{event_id}",
     "/d/{dj_id}",
     "/b/{brand_id}",
-    "/e/{malformed_id}",
-    "/d/{malformed_id}",
-    "/b/{malformed_id}",
     "/calendar/feeds/{token}.ics",
     "/media/{media_id}/{variant}",
 ]

@@ -125,6 +125,16 @@ async def test_claimant_sees_the_reason_of_a_rejection(client, moderator_client,
     assert (detail.state, detail.decision_reason) == ("rejected", REASON["reason"])
 
 
+@pytest.mark.parametrize("subtype", ["plain", "html"])
+async def test_rejection_email_gives_the_reason(
+    moderator_client, claim, run_pending_tasks, mailbox, subtype
+):
+    await moderator_client.post(f"/moderation/claims/{claim.id}/reject", json=REASON)
+    await run_pending_tasks()
+
+    assert REASON["reason"] in mailbox.messages[0].get_body([subtype]).get_content()
+
+
 async def test_rejection_needs_a_reason(moderator_client, claim):
     path = f"/moderation/claims/{claim.id}/reject"
 

@@ -1,12 +1,17 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import AsyncMock
+from uuid import uuid4
 
 import extruct
 import pytest
+from bs4 import BeautifulSoup
 
+from setlight.core.prepared_queries import ReadPool
 from setlight.djs.models import DjRedirect
 from setlight.events.models import EventStatus, SlotState
 
 MARKUP = '"></script><img src=x>'
+BROWSER_HEADERS = {"Accept": "text/html,application/xhtml+xml,*/*;q=0.8"}
 
 
 def extract_json_ld(page):
@@ -104,15 +109,36 @@ async def test_drafts_and_removed_content_are_not_found(anonymous_client, factor
         ("d", await factory.create_dj(removed_at=now)),
         ("b", await factory.create_brand(removed_at=now)),
     ]:
-        page = await anonymous_client.get(f"/{prefix}/{row.id}")
+        page = await anonymous_client.get(f"/{prefix}/{row.id}", headers=BROWSER_HEADERS)
 
         assert (page.status_code, "Page not found" in page.text) == (404, True)
 
 
-async def test_truncated_link_shows_the_not_found_page(anonymous_client):
-    page = await anonymous_client.get("/e/3f2a")
+@pytest.mark.parametrize("path", ["/e/3f2a", "/unsubscribe/digest", "/calendar/feeds/revoked.ics"])
+async def test_broken_link_shows_the_not_found_page(anonymous_client, path):
+    page = await anonymous_client.get(path, headers=BROWSER_HEADERS)
 
     assert (page.status_code, "Page not found" in page.text) == (404, True)
+
+
+async def test_outage_shows_a_page_that_says_to_try_again(anonymous_client, monkeypatch):
+    monkeypatch.setattr(ReadPool, "fetch_rows", AsyncMock(side_effect=ConnectionRefusedError))
+
+    page = await anonymous_client.get(f"/e/{uuid4()}", headers=BROWSER_HEADERS)
+
+    assert (page.status_code, "Try again" in page.text) == (503, True)
+
+
+async def test_back_to_back_djs_share_a_set(anonymous_client, factory):
+    event = await factory.create_event()
+    for sort_index, (name, b2b_group) in enumerate([("Juno", 1), ("Tamsin", 1), ("Nova", None)]):
+        dj = await factory.create_dj(name)
+        await factory.create_slot(event, dj, sort_index=sort_index, b2b_group=b2b_group)
+
+    page = BeautifulSoup((await anonymous_client.get(f"/e/{event.id}")).text, "html.parser")
+
+    set_names = [" ".join(element.text.split()) for element in page.select(".set-names")]
+    assert set_names == ["Juno b2b Tamsin", "Nova"]
 
 
 async def test_profiles_list_only_upcoming_public_events(anonymous_client, factory):
@@ -139,7 +165,9 @@ async def test_merged_dj_redirects_to_the_surviving_page(anonymous_client, facto
     assert response.headers["Location"] == f"{settings.public_base_url}/d/{dj.id}"
 
 
-@pytest.mark.parametrize("path", ["/terms", "/privacy", "/delete-account", "/static/pages.css"])
+@pytest.mark.parametrize(
+    "path", ["/", "/terms", "/privacy", "/delete-account", "/static/pages.css"]
+)
 async def test_static_page_needs_no_account(anonymous_client, path):
     assert (await anonymous_client.get(path)).status_code == 200
 

@@ -2,6 +2,7 @@
 {% block title %}Delete your account{% endblock %}
 {% block content %}
 <section class="notice">
+  <img class="app-icon" src="/static/icon.png" alt="">
   {% if result == "email_sent" %}
   <h1>Check your email</h1>
   <p>We sent a link to <strong>{{ email }}</strong>. Nothing is deleted until you open it and confirm.</p>

@@ -13,7 +13,7 @@
   <table role="presentation" width="100%" cellpadding="0" cellspacing="0" bgcolor="#0B0E14">
     <tr>
       <td align="center" style="padding:32px 20px">
-        <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:480px;font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;font-size:15px;line-height:22px;color:#F0F2F5">
+        <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width:480px;table-layout:fixed;overflow-wrap:break-word;font-family:Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;font-size:15px;line-height:22px;color:#F0F2F5">
           <tr>
             <td style="padding-bottom:24px">
               <img src="{{ base_url }}/static/wordmark.png" alt="Setlight" width="126" height="24" style="display:block;color:#F0F2F5;font-size:20px;font-weight:800">

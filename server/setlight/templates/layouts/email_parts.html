@@ -13,3 +13,7 @@
 {% macro code_box(code) %}
 <p style="margin:0 0 16px;padding:16px 0 16px 8px;border-radius:16px;background:#252A34;font-size:32px;line-height:36px;font-weight:800;letter-spacing:8px;text-align:center">{{ code }}</p>
 {% endmacro %}
+
+{% macro quote(label, text) %}
+<p style="margin:0 0 16px;padding:14px 16px;border-radius:16px;background:#252A34"><span style="font-size:13px;color:#AEB5C2">{{ label }}</span><br>{{ text }}</p>
+{% endmacro %}

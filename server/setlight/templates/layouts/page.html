@@ -14,7 +14,7 @@
 </head>
 <body>
   <header class="site-header">
-    <img src="/static/wordmark.png" alt="Setlight" width="126" height="24">
+    <a href="/"><img src="/static/wordmark.png" alt="Setlight" width="126" height="24"></a>
   </header>
   <main>
     {% block content required %}{% endblock %}

@@ -1,11 +1,11 @@
 {% extends "public_pages/shared_page.html" %}
-{% from "public_pages/parts.html" import artwork, backdrop, badge_list, hours, night %}
+{% from "public_pages/parts.html" import backdrop, badge_list, flyer, hours, night, portrait %}
 {% set is_cancelled = event.status == "cancelled" %}
 {% block summary %}{{ "Cancelled · " if is_cancelled }}{{ night(event) }} · {{ event.venue.name }}, {{ event.venue.city_name }}{% if event.lineup %} · {{ event.lineup | map(attribute="name") | unique | join(", ") | truncate(140) }}{% endif %}{% endblock %}
 {% block content %}
 {{ backdrop(event.flyer_url) }}
 <article class="profile">
-  {{ artwork(event.flyer_url, event.night_date.day, "flyer") }}
+  {{ flyer(event, event.flyer_url) }}
   <div class="stack">
     {% if is_cancelled %}
     <p class="banner">This event is cancelled</p>
@@ -13,7 +13,7 @@
     {% if event.brand %}
     <div class="caption"><a href="/b/{{ event.brand.id }}">{{ event.brand.name }}</a> presents</div>
     {% endif %}
-    <h1>{{ event.title }}</h1>
+    <h1 class="{{ 'long' if event.title | length > 32 }}">{{ event.title }}</h1>
     {{ badge_list(genre_names) }}
     <p><strong>{{ night(event) }}</strong><br>{{ [hours(event), event.price_text, event.minimum_age and event.minimum_age ~ "+", has_ended and "Ended"] | select | join(" · ") }}</p>
     <p><strong>{{ event.venue.name }}</strong><br>{{ address }}</p>
@@ -33,17 +33,26 @@
     <h2>Lineup</h2>
     <div>
       {% set has_set_times = event.lineup | selectattr("set_start") | list %}
-      {% for slot in event.lineup %}
-      <a class="row" href="/d/{{ slot.dj_id }}">
+      {% for slots in event.sets %}
+      {% set first_slot = slots[0] %}
+      <div class="row">
         {% if has_set_times %}
-        <span class="set-time">{{ slot.set_start.strftime("%H:%M") if slot.set_start }}</span>
+        <span class="set-time">{{ first_slot.set_start.strftime("%H:%M") if first_slot.set_start else "TBA" }}</span>
         {% endif %}
-        {{ artwork(slot.photo_thumb_url, slot.name[:1], "avatar") }}
-        <div>
-          <strong>{{ slot.name }}</strong>
-          <div class="caption">{{ slot.room or "" }}</div>
+        <div class="avatars">
+          {% for slot in slots[:2] %}
+          {{ portrait(slot.dj_id, slot.name, slot.photo_thumb_url, "avatar") }}
+          {% endfor %}
         </div>
-      </a>
+        <div>
+          <div class="set-names">
+            {% for slot in slots %}
+            <a href="/d/{{ slot.dj_id }}"><strong>{{ slot.name }}</strong></a>{{ " b2b" if not loop.last }}
+            {% endfor %}
+          </div>
+          <div class="caption">{{ first_slot.room or "" }}</div>
+        </div>
+      </div>
       {% endfor %}
     </div>
     {% endif %}

@@ -1,9 +1,18 @@
-{% macro artwork(url, fallback_text, shape="") %}
+{# Without `url`, the caller's content is shown on the gradient that the app picks for `id`. #}
+{% macro artwork(id, url, shape) %}
 {% if url %}
-<img class="artwork {{ shape }}" src="{{ url }}" alt="">
+<img class="artwork {{ shape }}" src="{{ url }}" alt="" loading="lazy">
 {% else %}
-<div class="artwork {{ shape }}" aria-hidden="true">{{ fallback_text }}</div>
+<div class="artwork {{ shape }} gradient-{{ id | gradient_index }}" aria-hidden="true">{{ caller() }}</div>
 {% endif %}
+{% endmacro %}
+
+{% macro flyer(event, url) %}
+{% call artwork(event.id, url, "flyer") %}<small>{{ event.night_date.strftime("%b") }}</small>{{ event.night_date.strftime("%d") }}{% endcall %}
+{% endmacro %}
+
+{% macro portrait(id, name, url, shape) %}
+{% call artwork(id, url, shape) %}{{ name.split()[:2] | map("first") | join | upper }}{% endcall %}
 {% endmacro %}
 
 {% macro backdrop(url) %}

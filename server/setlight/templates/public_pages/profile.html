@@ -1,13 +1,13 @@
 {# The page of a DJ or a brand. #}
 {% extends "public_pages/shared_page.html" %}
-{% from "public_pages/parts.html" import artwork, backdrop, badge_list, night %}
+{% from "public_pages/parts.html" import backdrop, badge_list, flyer, night, portrait %}
 {% block summary %}{{ json_ld.description | default("Upcoming events of " ~ json_ld.name ~ " on Setlight.") | truncate(200) }}{% endblock %}
 {% block content %}
 {{ backdrop(json_ld.get("image")) }}
 <article class="profile">
-  {{ artwork(json_ld.get("image"), json_ld.name[:1], "logo" if json_ld["@type"] == "Organization" else "") }}
+  {{ portrait(profile_id, json_ld.name, json_ld.get("image"), "logo" if json_ld["@type"] == "Organization" else "") }}
   <div class="stack">
-    <h1>{{ json_ld.name }}</h1>
+    <h1 class="{{ 'long' if json_ld.name | length > 32 }}">{{ json_ld.name }}</h1>
     {{ badge_list(badges) }}
     {% if follower_count %}
     <p class="caption">{{ "{:,}".format(follower_count) }} follower{{ "s" if follower_count > 1 }}</p>
@@ -20,7 +20,7 @@
     <div>
       {% for event in events %}
       <a class="row" href="/e/{{ event.id }}">
-        {{ artwork(event.flyer_thumb_url, event.night_date.day, "flyer") }}
+        {{ flyer(event, event.flyer_thumb_url) }}
         <div>
           <strong>{{ event.title }}</strong>
           <div class="caption">{{ night(event) }}{{ " · Cancelled" if event.status == "cancelled" }}</div>
