@@ -8,6 +8,7 @@ import {
   createFakeServices,
   createTestEnvironment,
   failToConnect,
+  neverRespond,
   renderScreen,
 } from '../dev/testing';
 import fixture from '../dev/testing/storage-1.0.0.json';
@@ -155,6 +156,7 @@ describe('drafts', () => {
       routes: {
         'GET /me': failToConnect,
         'POST /saved': failToConnect,
+        'GET /djs': neverRespond,
         'GET /djs/:id': DJ,
         'GET /me/dj': {dj: null},
         'GET /claims': buildPage([]),

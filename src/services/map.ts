@@ -39,8 +39,6 @@ export interface MapProps {
   isStatic?: boolean;
   /** Set only when the location permission is granted. */
   showsUserPosition?: boolean;
-  /** Height covered by overlays; the provider's logo stays above it. */
-  bottomInset?: number;
   /** Called when a gesture or an animation ends. */
   onRegionChangeComplete?: (region: MapRegion) => void;
   /** Called for a press on the map outside every marker. */

@@ -13,7 +13,6 @@ export function NativeMap({
   markers = [],
   isStatic = false,
   showsUserPosition = false,
-  bottomInset = 0,
   onRegionChangeComplete,
   onPress,
   style,
@@ -52,7 +51,6 @@ export function NativeMap({
         moveOnMarkerPress={false}
         rotateEnabled={false}
         pitchEnabled={false}
-        mapPadding={{top: 0, right: 0, bottom: bottomInset, left: 0}}
         onRegionChangeComplete={region => onRegionChangeComplete?.(region)}
         onPress={handlePress}
         accessibilityLabel={accessibilityLabel}
