@@ -66,6 +66,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await waitForImages(page);
     await page.screenshot({
       path: `screenshots/${name}-${display.fileSuffix}.png`,
+      // A picture in CSS pixels takes a quarter of the time.
+      scale: display === DEFAULT_DISPLAY ? 'device' : 'css',
     });
   }
   await applyDisplay(page, DEFAULT_DISPLAY);

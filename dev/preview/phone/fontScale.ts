@@ -104,10 +104,22 @@ function patchDimensions(device: FakeDevice): void {
 }
 
 export function emulateFontScale(device: FakeDevice): void {
-  const applyFontScale = () => scaleText(device.state.fontScale);
+  let isUpdateScheduled = false;
+
+  /** Scales once a frame at most, because `scaleText` reads every text's style. */
+  function scheduleUpdate() {
+    if (!isUpdateScheduled) {
+      isUpdateScheduled = true;
+      requestAnimationFrame(() => {
+        isUpdateScheduled = false;
+        scaleText(device.state.fontScale);
+      });
+    }
+  }
+
   patchDimensions(device);
-  device.stateChanges.subscribe(applyFontScale);
-  new MutationObserver(applyFontScale).observe(document.body, {
+  device.stateChanges.subscribe(scheduleUpdate);
+  new MutationObserver(scheduleUpdate).observe(document.body, {
     subtree: true,
     childList: true,
     attributeFilter: ['class'],
