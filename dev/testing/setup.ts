@@ -11,6 +11,14 @@ import {abortPendingRequests} from './FakeApi';
 setUpTests();
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
+// @gorhom/bottom-sheet warns for each scroll view, because Jest has no native view handles.
+const logWarning = console.warn;
+console.warn = (...values) => {
+  if (values[0] !== "Couldn't find the scrollable node handle id!") {
+    logWarning(...values);
+  }
+};
+
 // The default of 1 s is too short for a screen's first render on a busy machine.
 configure({asyncUtilTimeout: 10_000});
 
