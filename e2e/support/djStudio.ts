@@ -4,14 +4,28 @@ import {expect, test, type Page} from '@playwright/test';
 
 import type {Account, TestServer} from './TestServer';
 
+interface DjAccount extends Account {
+  djId: string;
+}
+
 /** Creates an account that owns a new page, whose name no other test uses. */
 export async function createDjAccount(
   server: TestServer,
   name = `Resident ${randomUUID().slice(0, 6)}`,
-): Promise<Account & {djId: string}> {
+): Promise<DjAccount> {
   const account = await server.createAccount({roles: ['dj']});
   const {dj} = await account.api.post('/me/dj', {name});
   return {...account, djId: dj.id};
+}
+
+/** Posts a short clip, and returns its id once it is live. */
+export async function postClip({api, djId}: DjAccount): Promise<string> {
+  const media = await api.uploadMedia('clip', writeVideo(3));
+  const clip = await api.post('/clips', {djId, mediaId: media.id});
+  await expect
+    .poll(() => api.get('/me/clips'))
+    .toMatchObject({items: [{status: 'live'}]});
+  return clip.id;
 }
 
 /** Opens DJ Studio from any tab. */

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-/** Ignores the screens that lie under the current one. */
+/** Ignores the hidden screens of the navigation stack. */
 export function getButton(page: Page, name: string | RegExp) {
   return page
     .getByRole('button', {name, exact: true})

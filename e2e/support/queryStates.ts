@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
-import {getButton} from './navigation';
+import {getButton, openTab} from './navigation';
 import type {ApiPath, Phone} from './Phone';
 import {captureScreen} from './screenshots';
 import type {DemoAccountName, TestServer} from './TestServer';
@@ -90,7 +90,7 @@ export async function captureRoutedScreen(
       link: link && `setlight://${link[0]}/${await server.getDemoId(...link)}`,
     });
     if (tabName) {
-      await page.getByRole('tab', {name: tabName}).click();
+      await openTab(page, tabName);
     }
     for (const buttonName of buttonNames) {
       await getButton(page, buttonName).click();
