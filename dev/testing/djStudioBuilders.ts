@@ -12,6 +12,7 @@ export function buildOwnDj(overrides: Partial<OwnDj> = {}): OwnDj {
     liveClipCount: 0,
     trackCount: 0,
     mixCount: 0,
+    upcomingEventCount: 0,
     ...overrides,
   };
 }
