@@ -4,13 +4,14 @@ from sqlalchemy import Uuid, bindparam, select
 
 from setlight.brands.models import Brand
 from setlight.brands.summary import build_brand_summary
-from setlight.clips.models import Clip, ClipStatus
-from setlight.core.json_queries import NOW, USER_ID, Expression, inline_text, serialize_json
+from setlight.clips.models import Clip
+from setlight.core.json_queries import NOW, USER_ID, Expression, serialize_json
 from setlight.core.pagination import paginate_by_time
+from setlight.djs.lookup import REMOVED_DJ_IDS
 from setlight.events.models import Event
 from setlight.events.timeline import EventTimeline
 from setlight.media.urls import MediaVariant, build_media_url
-from setlight.moderation.visibility import is_event_public, is_not_blocked
+from setlight.moderation.visibility import is_clip_live, is_event_public, is_not_blocked
 
 _BRAND_ID = bindparam("brand_id", type_=Uuid)
 # Bounds the search for a cover, so that it does not slow as the brand's history grows.
@@ -27,7 +28,9 @@ def _build_cover_url() -> Expression:
     )
     return (
         select(build_media_url(Clip.media_id, MediaVariant.THUMB))
-        .where(Clip.event_id.in_(latest_event_ids), Clip.status == inline_text(ClipStatus.LIVE))
+        .where(
+            Clip.event_id.in_(latest_event_ids), is_clip_live(), Clip.dj_id.not_in(REMOVED_DJ_IDS)
+        )
         .order_by(Clip.posted_at.desc())
         .limit(1)
         .scalar_subquery()

@@ -105,3 +105,11 @@ async def test_city_is_the_most_frequent_one_of_the_brands_events(client, factor
         await factory.create_event(brand_id=brand.id, venue=venue)
 
     assert (await client.get(f"/brands/{brand.id}")).json()["cityName"] == "London"
+
+
+async def test_clip_of_a_removed_dj_is_not_the_cover(client, factory):
+    brand = await factory.create_brand()
+    event = await factory.create_event(brand_id=brand.id, starts_at=factory.now - timedelta(days=7))
+    await factory.create_clip(await factory.create_dj(removed_at=factory.now), event_id=event.id)
+
+    assert (await client.get(f"/brands/{brand.id}")).json()["coverUrl"] is None
