@@ -23,8 +23,10 @@ class RateLimit:
     max_per_hour: int
 
 
-async def enforce_rate_limit(context: Context, limit: RateLimit, key: object) -> None:
-    """Count one use by `key` (an account id or an address) and raise 429 past `limit`.
+async def enforce_rate_limit(
+    context: Context, limit: RateLimit, key: object, use_count: int = 1
+) -> None:
+    """Count `use_count` uses by `key` (an account id or an address) and raise 429 past `limit`.
 
     During a Redis outage each process counts in its own memory, so that the limits still hold
     and sign-in and publishing still work.
@@ -32,16 +34,16 @@ async def enforce_rate_limit(context: Context, limit: RateLimit, key: object) ->
     resources = context.resources
     if not resources.redis_breaker.is_open:
         try:
-            return await _count_use(resources.rate_limiter, limit, str(key))
+            return await _count_uses(resources.rate_limiter, limit, str(key), use_count)
         except RedisError as error:
             resources.redis_breaker.record_failure()
             logger.warning("rate_limit_unavailable", error=str(error))
-    return await _count_use(resources.fallback_rate_limiter, limit, str(key))
+    return await _count_uses(resources.fallback_rate_limiter, limit, str(key), use_count)
 
 
-async def _count_use(limiter: RateLimiter, limit: RateLimit, key: str) -> None:
+async def _count_uses(limiter: RateLimiter, limit: RateLimit, key: str, use_count: int) -> None:
     item = RateLimitItemPerHour(limit.max_per_hour)
-    if await limiter.hit(item, limit.plural_name, key):
+    if await limiter.hit(item, limit.plural_name, key, cost=use_count):
         return
     window = await limiter.get_window_stats(item, limit.plural_name, key)
     raise ApiError(

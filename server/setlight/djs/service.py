@@ -1,5 +1,6 @@
 """Creation and editing of DJ pages."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
@@ -32,27 +33,38 @@ async def create_unlisted_dj(context: Context, user_id: UUID, request: DjCreate)
         if existing_dj.name != request.name or existing_dj.draft_owner_id not in (None, user_id):
             raise ConflictError("That DJ was already added under another name.")
         return existing_dj
-    draft_owner_id = user_id if request.is_for_draft else None
-    return await _insert_dj(context, user_id, request, draft_owner_id=draft_owner_id)
+    dj = Dj(
+        id=request.id,
+        name=request.name,
+        draft_owner_id=user_id if request.is_for_draft else None,
+        created_at=context.now,
+    )
+    await insert_djs(context, user_id, [dj])
+    return dj
 
 
 async def create_own_dj(context: Context, user: User, request: OwnDjCreate) -> Dj:
     """Create a page that `user` owns at once. A name that is in use needs a claim instead."""
     search_name = normalize_name(request.name)
-    # Serializes concurrent requests for one name, which no unique constraint can do.
+    # Concurrent requests of one user, or for one name, must see each other's pages.
+    await acquire_lock(context, user.id)
     await acquire_lock(context, search_name)
     own_dj = await context.session.scalar(select(Dj).where(Dj.claimed_by == user.id))
     if own_dj is not None:
         if own_dj.search_name == search_name:
             return own_dj
         raise ConflictError(f"You already have a DJ page: {own_dj.name}.", "dj_already_owned")
-    namesake = await _find_namesake(context, request.name, excluded_id=request.id)
+    namesake = await _find_namesake(context, request.name)
     if namesake is not None:
         raise ConflictError(
             f"{namesake.name} already has a page. If that’s you, claim it.", "dj_name_taken"
         )
+    if await find_created_row(context, Dj, request.id):
+        raise ConflictError("That DJ was already added under another name.")
     grant_role(user, Role.DJ)
-    return await _insert_dj(context, user.id, request, claimed_by=user.id)
+    dj = Dj(id=request.id, name=request.name, claimed_by=user.id, created_at=context.now)
+    await insert_djs(context, user.id, [dj])
+    return dj
 
 
 async def update_dj(context: Context, user_id: UUID, dj_id: UUID, changes: DjUpdate) -> Dj:
@@ -68,19 +80,15 @@ async def update_dj(context: Context, user_id: UUID, dj_id: UUID, changes: DjUpd
     return dj
 
 
-async def _insert_dj(
-    context: Context, user_id: UUID, request: OwnDjCreate, **owner_ids: UUID | None
-) -> Dj:
-    await enforce_rate_limit(context, NEW_DJ_LIMIT, user_id)
-    dj = Dj(id=request.id, name=request.name, created_at=context.now, **owner_ids)
-    context.session.add(dj)
+async def insert_djs(context: Context, user_id: UUID, djs: Collection[Dj]) -> None:
+    """Store `djs` with one statement, and count each against the rate limit of `user_id`."""
+    await enforce_rate_limit(context, NEW_DJ_LIMIT, user_id, use_count=len(djs))
+    context.session.add_all(djs)
     await context.session.flush()
-    return dj
 
 
-async def _find_namesake(context: Context, name: str, *, excluded_id: UUID) -> Dj | None:
-    condition = has_name(normalize_name(name))
-    statement = select(Dj).where(condition, is_dj_public(), Dj.id != excluded_id).limit(1)
+async def _find_namesake(context: Context, name: str) -> Dj | None:
+    statement = select(Dj).where(has_name(normalize_name(name)), is_dj_public()).limit(1)
     return await context.session.scalar(statement)
 
 
@@ -89,7 +97,7 @@ async def _validate_aliases(context: Context, dj: Dj, aliases: list[str]) -> lis
     distinct_aliases = dj.get_distinct_aliases(aliases)
     for alias in distinct_aliases:
         is_new = normalize_name(alias) not in dj.search_aliases
-        if is_new and await _find_namesake(context, alias, excluded_id=dj.id):
+        if is_new and await _find_namesake(context, alias):
             raise InvalidFieldError(
                 "aliases", f"“{alias}” has its own page. If it’s yours, flag it as a duplicate."
             )

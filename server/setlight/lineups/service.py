@@ -1,14 +1,17 @@
 """An event owner's changes to a lineup. Each `event` has its slots loaded."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm.attributes import flag_modified
 
 from setlight.core.context import Context
 from setlight.core.errors import InvalidFieldError
 from setlight.djs.models import Dj
+from setlight.djs.service import insert_djs
 from setlight.events.models import Event, LineupSlot, SlotState
 from setlight.events.wall_clock import WallClockShift
 from setlight.lineups.schemas import SlotInput
@@ -18,7 +21,7 @@ from setlight.lineups.slot_djs import (
     resolve_slot_djs,
 )
 from setlight.notifications.changes import SlotChange
-from setlight.notifications.triggers import notify_event_published, notify_slot_changed
+from setlight.notifications.triggers import notify_event_published, notify_slots_changed
 
 
 def list_confirmed_slots(event: Event) -> list[LineupSlot]:
@@ -30,26 +33,29 @@ async def replace_lineup(
 ) -> None:
     """Make `slot_inputs` the confirmed slots. Other DJs' requests and refusals are kept."""
     djs = await resolve_slot_djs(context, user_id, event, slot_inputs)
-    unmatched_slots = list(event.slots)
-    for index, (slot_input, dj) in enumerate(zip(slot_inputs, djs, strict=True)):
+    entries = list(enumerate(zip(slot_inputs, djs, strict=True)))
+    slots_by_dj_id: defaultdict[UUID, list[LineupSlot]] = defaultdict(list)
+    for slot in event.slots:
+        slots_by_dj_id[slot.dj_id].append(slot)
+    # Validation comes first, because a rollback does not refund the rate limit of new pages.
+    for index, (slot_input, dj) in entries:
         _validate_set_times(event, slot_input, dj, f"lineup.{index}")
-        slot = next((slot for slot in unmatched_slots if slot.dj_id == dj.id), None)
-        if slot is None:
-            slot = LineupSlot(dj_id=dj.id)
-            event.slots.append(slot)
-        elif slot.state is SlotState.DECLINED:
+        if any(slot.state is SlotState.DECLINED for slot in slots_by_dj_id[dj.id]):
             raise InvalidFieldError(
                 f"lineup.{index}.djId", f"{dj.name} declined this event and can’t be added again."
             )
+    if new_djs := {dj for dj in djs if dj not in context.session}:
+        await insert_djs(context, user_id, new_djs)
+    for index, (slot_input, dj) in entries:
+        if slots_by_dj_id[dj.id]:
+            slot = slots_by_dj_id[dj.id].pop(0)
         else:
-            unmatched_slots.remove(slot)
-        slot.state = SlotState.CONFIRMED
-        slot.sort_index = index
-        slot.set_start = slot_input.set_start
-        slot.set_end = slot_input.set_end
-        slot.room = slot_input.room or None
-        slot.b2b_group = slot_input.b2b_group
-    await _delete_confirmed_slots(context, event, unmatched_slots)
+            slot = LineupSlot(dj_id=dj.id)
+            event.slots.append(slot)
+        _assign_slot(slot, slot_input, index)
+    if unmatched_slots := [slot for slots in slots_by_dj_id.values() for slot in slots]:
+        await _delete_confirmed_slots(context, event, unmatched_slots)
+    await context.session.flush()
 
 
 def move_set_times(event: Event, shift: WallClockShift) -> None:
@@ -78,19 +84,34 @@ async def announce_lineup(
     requesting_dj_ids: Collection[UUID] = (),
 ) -> None:
     """Publish the pages of the DJs not in `announced_dj_ids`, and notify them and followers."""
-    new_slots = {
-        slot.dj_id: slot
-        for slot in list_confirmed_slots(event)
-        if slot.dj_id not in announced_dj_ids
-    }
-    await publish_draft_djs(context, new_slots.keys())
-    claimed_dj_ids = await context.session.scalars(
-        select(Dj.id).where(Dj.id.in_(new_slots), Dj.claimed_by != event.created_by)
+    new_dj_ids = {slot.dj_id for slot in list_confirmed_slots(event)} - set(announced_dj_ids)
+    await publish_draft_djs(context, new_dj_ids)
+    claimed_dj_ids = set(
+        await context.session.scalars(
+            select(Dj.id).where(Dj.id.in_(new_dj_ids), Dj.claimed_by != event.created_by)
+        )
     )
-    for dj_id in claimed_dj_ids:
-        change = SlotChange.CONFIRMED if dj_id in requesting_dj_ids else SlotChange.ADDED
-        notify_slot_changed(context, new_slots[dj_id], change)
+    if added_dj_ids := claimed_dj_ids.difference(requesting_dj_ids):
+        notify_slots_changed(context, event, added_dj_ids, SlotChange.ADDED)
+    if accepted_dj_ids := claimed_dj_ids.intersection(requesting_dj_ids):
+        notify_slots_changed(context, event, accepted_dj_ids, SlotChange.CONFIRMED)
     notify_event_published(context, event)
+
+
+def _assign_slot(slot: LineupSlot, slot_input: SlotInput, sort_index: int) -> None:
+    values = {
+        "state": SlotState.CONFIRMED,
+        "sort_index": sort_index,
+        "set_start": slot_input.set_start,
+        "set_end": slot_input.set_end,
+        "room": slot_input.room or None,
+        "b2b_group": slot_input.b2b_group,
+    }
+    if any(getattr(slot, name) != value for name, value in values.items()):
+        for name, value in values.items():
+            setattr(slot, name, value)
+            # SQLAlchemy batches only the UPDATE statements that set the same columns.
+            flag_modified(slot, name)
 
 
 def _validate_set_times(event: Event, slot: SlotInput, dj: Dj, field_path: str) -> None:

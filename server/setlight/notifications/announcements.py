@@ -92,6 +92,13 @@ async def announce_slot_change(
     await deliver_notification(context, content, User.id == recipient_id, ~is_actor_blocked)
 
 
+async def announce_slot_changes(
+    context: Context, event_id: UUID, dj_ids: list[UUID], change: SlotChange
+) -> None:
+    for dj_id in dj_ids:
+        await announce_slot_change(context, event_id, dj_id, change)
+
+
 async def announce_claim_decision(context: Context, claim_id: UUID) -> None:
     claim = await context.session.get(Claim, claim_id)
     if claim is None or claim.state is ClaimState.PENDING:

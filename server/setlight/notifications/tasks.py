@@ -7,6 +7,7 @@ TASKS: list[Task | PeriodicTask] = [
     Task("announce_event", announcements.announce_event),
     Task("announce_event_change", announcements.announce_event_change),
     Task("announce_slot_change", announcements.announce_slot_change),
+    Task("announce_slot_changes", announcements.announce_slot_changes),
     Task("announce_claim_decision", announcements.announce_claim_decision),
     Task("announce_clip_result", announcements.announce_clip_result),
     Task("announce_source_sync", announcements.announce_source_sync),

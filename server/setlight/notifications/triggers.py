@@ -5,7 +5,8 @@ number of recipients. The rows passed in must have their ids. The task ignores d
 events and past events.
 """
 
-from uuid import uuid4
+from collections.abc import Collection
+from uuid import UUID, uuid4
 
 from setlight.claims.models import Claim
 from setlight.clips.models import Clip
@@ -31,6 +32,15 @@ def notify_slot_changed(context: Context, slot: LineupSlot, change: SlotChange) 
     """Tell the party that did not make the change: the DJ or the event's owner."""
     context.task_queue.enqueue(
         "announce_slot_change", event_id=slot.event_id, dj_id=slot.dj_id, change=change
+    )
+
+
+def notify_slots_changed(
+    context: Context, event: Event, dj_ids: Collection[UUID], change: SlotChange
+) -> None:
+    """Like `notify_slot_changed`, with one task for any number of DJs."""
+    context.task_queue.enqueue(
+        "announce_slot_changes", event_id=event.id, dj_ids=sorted(dj_ids), change=change
     )
 
 

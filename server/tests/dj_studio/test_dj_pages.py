@@ -102,6 +102,23 @@ async def test_simultaneous_requests_for_one_name_leave_one_owner(factory, sign_
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 
+async def test_simultaneous_requests_of_one_account_leave_one_page(client):
+    responses = await asyncio.gather(
+        *(client.post("/me/dj", json={"name": name}) for name in ("Nova", "Oku", "Pia"))
+    )
+
+    assert sorted(response.status_code for response in responses) == [201, 409, 409]
+
+
+@pytest.mark.parametrize("name", ["Nova", "Pia Halden"])
+async def test_id_of_an_existing_page_cannot_become_the_own_page(client, factory, name):
+    existing_dj = await factory.create_dj("Nova")
+
+    response = await client.post("/me/dj", json={"id": str(existing_dj.id), "name": name})
+
+    assert response.status_code == 409
+
+
 async def test_update_changes_only_the_given_fields(client, factory, dj):
     await factory.update_row(dj, bio="Resident", aliases=["MV"])
     genre_ids = get_genre_ids("Techno")

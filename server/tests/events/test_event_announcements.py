@@ -2,12 +2,8 @@
 
 import pytest
 
+from setlight.events.models import SlotState
 from tests.event_requests import build_slot_body, get_berlin_instant, post_event
-
-
-@pytest.fixture
-async def venue(factory):
-    return await factory.create_venue()
 
 
 @pytest.fixture
@@ -49,6 +45,18 @@ async def test_dj_is_told_of_a_slot_when_the_draft_is_published(
     await client.patch(f"/events/{draft['id']}", json={"status": "published"})
 
     assert (kinds_before, await list_notification_kinds()) == ([], ["slot_added"])
+
+
+async def test_dj_whose_request_the_new_lineup_includes_is_told_that_it_is_confirmed(
+    client, user, factory, recipient, list_notification_kinds
+):
+    event = await factory.create_event(created_by=user.id)
+    dj = await factory.create_dj(claimed_by=recipient.id)
+    await factory.create_slot(event, dj, SlotState.REQUESTED)
+
+    await client.patch(f"/events/{event.id}", json={"lineup": [build_slot_body(dj)]})
+
+    assert await list_notification_kinds() == ["slot_confirmed"]
 
 
 @pytest.mark.parametrize(

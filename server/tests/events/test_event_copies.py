@@ -1,14 +1,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-import pytest
-
 from tests.event_requests import build_slot_body, format_berlin_time, post_event
-
-
-@pytest.fixture
-async def venue(factory):
-    return await factory.create_venue()
 
 
 async def repeat_event(client, event, week_count):

@@ -19,11 +19,6 @@ from tests.event_requests import (
 from tests.factories import get_genre_ids
 
 
-@pytest.fixture
-async def venue(factory):
-    return await factory.create_venue()
-
-
 async def count_rows(context, model):
     return await context.session.scalar(select(func.count()).select_from(model))
 

@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+async def venue(factory):
+    return await factory.create_venue()
