@@ -4,6 +4,8 @@ import asyncio
 import json
 from collections import defaultdict
 from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime
 from typing import TypeVar
 from zoneinfo import ZoneInfo
 
@@ -27,6 +29,13 @@ from setlight.models import register_models
 ResultT = TypeVar("ResultT")
 
 _MAX_LABELS_PER_REASON = 10
+_LOCATION_HINT = " --venue and --city supply a venue or a city that the file leaves out."
+
+
+@dataclass(frozen=True)
+class LocationOptions:
+    venue_name: str | None
+    city_name: str | None
 
 
 def run_command(operation: Callable[[Context], Awaitable[ResultT]]) -> ResultT:
@@ -48,17 +57,33 @@ def run_command(operation: Callable[[Context], Awaitable[ResultT]]) -> ResultT:
         raise typer.Exit(1) from error
 
 
-async def import_file(
-    context: Context,
-    parse_result: ParseResult,
+def run_import(
+    parse_input: Callable[[datetime], ParseResult],
+    location: LocationOptions | None = None,
     *,
     is_dry_run: bool,
-    venue_name: str | None = None,
-    city_name: str | None = None,
-    failure_hint: str = "",
+) -> None:
+    """Import `parse_input(now)`. `location` is None for a command without those options."""
+    run_command(
+        lambda context: _import_result(
+            context, parse_input(context.now), location, is_dry_run=is_dry_run
+        )
+    )
+
+
+async def _import_result(
+    context: Context,
+    parse_result: ParseResult,
+    location: LocationOptions | None,
+    *,
+    is_dry_run: bool,
 ) -> None:
     """Import with a progress bar and a summary on stderr. A dry run prints to stdout."""
-    defaults = LocationDefaults(venue_name, await _find_city(context, city_name))
+    defaults = LocationDefaults()
+    if location:
+        defaults = LocationDefaults(
+            location.venue_name, await _find_city(context, location.city_name)
+        )
     json_lines = []
     with typer.progressbar(
         length=len(parse_result.events), label="Importing", file=typer.get_text_stream("stderr")
@@ -76,9 +101,9 @@ async def import_file(
         typer.echo(line)
     typer.echo(_format_summary(report, is_dry_run=is_dry_run), err=True)
     if report.skipped_items and not report.event_count:
-        raise ImportFileError(
-            f"No event could be imported, for the reasons above. {failure_hint}".strip()
-        )
+        has_unused_option = location and not (location.venue_name and location.city_name)
+        hint = _LOCATION_HINT if has_unused_option else ""
+        raise ImportFileError(f"No event could be imported, for the reasons above.{hint}")
 
 
 async def _find_city(context: Context, name: str | None) -> City | None:

@@ -1,7 +1,7 @@
 """Operator commands that create events and unclaimed DJ pages from files."""
 
 import json
-from datetime import timedelta
+from datetime import datetime, timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
@@ -9,17 +9,16 @@ from typing import Annotated
 import typer
 
 from setlight.core.context import Context
-from setlight.imports.command_runner import import_file, run_command
+from setlight.imports.command_runner import LocationOptions, run_command, run_import
 from setlight.imports.flyers.name_matching import FlyerNames
 from setlight.imports.flyers.reading import read_flyer_names
 from setlight.imports.parsers.calendar import RecurrenceWindow
 from setlight.imports.parsers.lineup_csv import parse_lineup_csv
 from setlight.imports.parsers.listing import NoEventDataError, parse_listing
 from setlight.imports.parsers.setlists import parse_setlists
-from setlight.imports.parsers.spreadsheet_dates import DateOrder, detect_date_order, parse_start
+from setlight.imports.parsers.spreadsheet_dates import DateOrder, parse_unambiguous_start
 from setlight.imports.parsers.types import (
     ImportFileError,
-    InvalidItemError,
     ParsedEvent,
     ParsedSet,
     ParseResult,
@@ -30,7 +29,6 @@ from setlight.media.urls import MediaVariant
 app = typer.Typer()
 
 _RECURRENCE_HISTORY = timedelta(days=10 * 365)
-_LOCATION_HINT = "--venue and --city supply a venue or a city that the file leaves out."
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 DryRun = Annotated[
@@ -49,21 +47,14 @@ def import_listing(
 ) -> None:
     """Import a saved web page, a JSON-LD document or an iCalendar file, past events included."""
 
-    async def run_import(context: Context) -> None:
-        window = RecurrenceWindow.from_now(context.now, history=_RECURRENCE_HISTORY)
+    def parse_file(now: datetime) -> ParseResult:
+        window = RecurrenceWindow.from_now(now, history=_RECURRENCE_HISTORY)
         result = parse_listing(file.read_bytes(), window)
-        if not (result.events or result.skipped_items or result.is_exhaustive):
+        if not result.has_event_data:
             raise NoEventDataError
-        await import_file(
-            context,
-            result,
-            is_dry_run=dry_run,
-            venue_name=venue,
-            city_name=city,
-            failure_hint=_LOCATION_HINT,
-        )
+        return result
 
-    run_command(run_import)
+    run_import(parse_file, LocationOptions(venue, city), is_dry_run=dry_run)
 
 
 @app.command()
@@ -71,12 +62,7 @@ def import_lineups(
     file: InputFile, date_order: DateOrderOption = None, dry_run: DryRun = False
 ) -> None:
     """Import a CSV with the columns Event, Date, Venue, City, Room, Artist, Set start, Set end."""
-
-    async def run_import(context: Context) -> None:
-        result = parse_lineup_csv(file.read_bytes(), date_order)
-        await import_file(context, result, is_dry_run=dry_run)
-
-    run_command(run_import)
+    run_import(lambda _: parse_lineup_csv(file.read_bytes(), date_order), is_dry_run=dry_run)
 
 
 @app.command()
@@ -88,19 +74,10 @@ def import_setlists(
     dry_run: DryRun = False,
 ) -> None:
     """Import setlist titles ("date - DJ @ venue, city") or a cue sheet."""
-
-    async def run_import(context: Context) -> None:
-        result = parse_setlists(file.read_bytes(), date_order)
-        await import_file(
-            context,
-            result,
-            is_dry_run=dry_run,
-            venue_name=venue,
-            city_name=city,
-            failure_hint=_LOCATION_HINT,
-        )
-
-    run_command(run_import)
+    location = LocationOptions(venue, city)
+    run_import(
+        lambda _: parse_setlists(file.read_bytes(), date_order), location, is_dry_run=dry_run
+    )
 
 
 @app.command()
@@ -115,23 +92,21 @@ def import_flyer(
     """List the names on a flyer. With --start, --venue and --city, confirm and store them."""
     if any((start, venue, city)) and not (start and venue and city):
         raise typer.BadParameter("--start, --venue and --city are needed together.")
+    starts_at = parse_unambiguous_start(start) if start else None
+    if start and starts_at is None:
+        raise typer.BadParameter('--start needs the form "2027-02-05 23:00".')
     names = run_command(lambda context: _read_image(context, image))
-    if start is None:
+    if starts_at is None:
         _print_names(names, title, is_dry_run=dry_run)
         return
     lineup = names.known_names if dry_run else _confirm_names(names)
 
-    async def run_import(context: Context) -> None:
-        try:
-            starts_at = parse_start(start, detect_date_order([(1, start)]))
-        except (InvalidItemError, ImportFileError) as error:
-            raise ImportFileError('--start needs the form "2027-02-05 23:00".') from error
+    def build_result(_: datetime) -> ParseResult:
         if not lineup:
             raise ImportFileError("The lineup is empty, so nothing was stored.")
-        result = ParseResult([ParsedEvent(title, starts_at, sets=tuple(map(ParsedSet, lineup)))])
-        await import_file(context, result, is_dry_run=dry_run, venue_name=venue, city_name=city)
+        return ParseResult([ParsedEvent(title, starts_at, sets=tuple(map(ParsedSet, lineup)))])
 
-    run_command(run_import)
+    run_import(build_result, LocationOptions(venue, city), is_dry_run=dry_run)
 
 
 async def _read_image(context: Context, image_path: Path) -> FlyerNames:

@@ -32,7 +32,7 @@ async def read_page(
             continue
         except (FetchError, ImportFileError) as error:
             result.skipped_items.append(SkippedItem(link, str(error)))
-    if not (result.events or result.skipped_items or result.is_exhaustive):
+    if not result.has_event_data:
         raise NoEventDataError
     if len(result.event_links) > MAX_FOLLOWED_LINKS:
         reason = f"We follow the first {MAX_FOLLOWED_LINKS} event links of a page."

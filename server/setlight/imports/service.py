@@ -11,9 +11,9 @@ from setlight.core.rate_limits import RateLimit, enforce_rate_limit
 from setlight.djs.models import Dj
 from setlight.djs.ownership import get_own_dj
 from setlight.imports.models import LinkedSource
-from setlight.imports.parsers.listing import is_calendar
-from setlight.imports.parsers.text import clean_text
+from setlight.imports.parsers.text import clean_text, is_calendar
 from setlight.imports.schemas import LinkedSourceCreate
+from setlight.moderation.visibility import is_dj_public
 
 SYNC_SOURCE_TASK = "sync_linked_source"
 MAX_SOURCES_PER_DJ = 10
@@ -23,18 +23,14 @@ _MAX_FILE_NAME_LENGTH = 120
 
 
 async def list_sources(context: Context, user_id: UUID, dj_id: UUID) -> Sequence[LinkedSource]:
-    dj = await get_own_dj(context, user_id, dj_id)
-    statement = (
-        select(LinkedSource)
-        .where(LinkedSource.dj_id == dj.id)
-        .order_by(LinkedSource.created_at, LinkedSource.id)
-    )
-    return (await context.session.scalars(statement)).all()
+    return await _list_dj_sources(context, await get_own_dj(context, user_id, dj_id))
 
 
 async def get_own_source(context: Context, user_id: UUID, source_id: UUID) -> LinkedSource:
     source = await context.session.scalar(
-        select(LinkedSource).join(Dj).where(LinkedSource.id == source_id, Dj.claimed_by == user_id)
+        select(LinkedSource)
+        .join(Dj)
+        .where(LinkedSource.id == source_id, Dj.claimed_by == user_id, is_dj_public())
     )
     if source is None:
         raise NotFoundError("source")
@@ -77,6 +73,15 @@ async def request_sync(context: Context, user_id: UUID, source: LinkedSource) ->
     await _enqueue_sync(context, user_id, source)
 
 
+async def _list_dj_sources(context: Context, dj: Dj) -> Sequence[LinkedSource]:
+    statement = (
+        select(LinkedSource)
+        .where(LinkedSource.dj_id == dj.id)
+        .order_by(LinkedSource.created_at, LinkedSource.id)
+    )
+    return (await context.session.scalars(statement)).all()
+
+
 async def _enqueue_sync(context: Context, user_id: UUID, source: LinkedSource) -> None:
     await enforce_rate_limit(context, _SYNC_RATE_LIMIT, user_id)
     source.is_syncing = True
@@ -94,7 +99,7 @@ async def _find_or_add_source(
 ) -> LinkedSource:
     # Its row lock serializes the duplicate check and the limit.
     dj = await get_own_dj(context, user_id, dj_id)
-    sources = await list_sources(context, user_id, dj.id)
+    sources = await _list_dj_sources(context, dj)
     for source in sources:
         if (source.url, source.file_name) == (url, file_name):
             return source

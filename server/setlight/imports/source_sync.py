@@ -12,7 +12,7 @@ from setlight.accounts.models import User
 from setlight.cities.models import City
 from setlight.core.context import Context
 from setlight.djs.models import Dj
-from setlight.imports.fetching.downloader import DownloadedPage, PageDownloader
+from setlight.imports.fetching.downloader import PageDownloader
 from setlight.imports.fetching.page_fetcher import FetchError, SiteRefusedError
 from setlight.imports.models import LinkedSource, SourceState
 from setlight.imports.page_reader import read_page
@@ -22,6 +22,7 @@ from setlight.imports.parsers.types import ImportFileError, ParseResult, Skipped
 from setlight.imports.pipeline.importer import import_events
 from setlight.imports.pipeline.venue_resolver import LocationDefaults
 from setlight.imports.service import SYNC_SOURCE_TASK
+from setlight.moderation.visibility import is_dj_public
 from setlight.notifications.triggers import notify_source_synced
 
 SYNC_INTERVAL = timedelta(hours=6)
@@ -33,7 +34,11 @@ _MAX_VALIDATOR_AGE = timedelta(days=7)
 
 
 async def enqueue_periodic_syncs(context: Context) -> None:
-    active_dj_ids = select(Dj.id).where(Dj.claimed_by.is_not(None), Dj.removed_at.is_(None))
+    active_dj_ids = (
+        select(Dj.id)
+        .join(User, User.id == Dj.claimed_by)
+        .where(is_dj_public(), User.suspended_at.is_(None))
+    )
     source_ids = await context.session.scalars(
         update(LinkedSource)
         .where(
@@ -76,7 +81,7 @@ async def record_sync_failure(
 async def _sync_url(context: Context, source: LinkedSource, url: str) -> None:
     downloader = PageDownloader(context.dependencies.page_fetcher)
     is_conditional = source.imported_at and context.now - source.imported_at < _MAX_VALIDATOR_AGE
-    page: DownloadedPage | None = await downloader.download_page(
+    page = await downloader.download_page(
         url,
         etag=source.etag if is_conditional else None,
         last_modified=source.last_modified if is_conditional else None,

@@ -81,3 +81,12 @@ async def test_flyer_stores_only_the_confirmed_names(run_command, list_events, f
     await run_command("import-flyer", flyer, *FLYER_OPTIONS, answers="y\nn\n")
 
     assert [event.lineup for event in await list_events()] == [["Madra Vey"]]
+
+
+async def test_flyer_with_an_ambiguous_start_is_refused_before_any_question(run_command):
+    options = ["--start", "03/04/2019", "--venue", "Tiefbau", "--city", "Berlin"]
+
+    result = await run_command("import-flyer", build_flyer("LOW ORBIT"), *options)
+
+    assert "--start needs the form" in result.stderr
+    assert "on the lineup?" not in result.stderr

@@ -4,10 +4,12 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import select
 
+from setlight.accounts.models import User
 from setlight.core.context import open_context
 from setlight.events.models import EventStatus, SlotState
 from setlight.imports.fetching.page_fetcher import PageResponse
 from setlight.imports.models import LinkedSource
+from setlight.imports.parsers import calendar as calendar_parser
 from setlight.imports.source_sync import enqueue_periodic_syncs
 from setlight.notifications.models import Notification
 from setlight.saved_events.models import SavedEvent
@@ -125,6 +127,16 @@ async def test_entry_deleted_from_a_calendar_deletes_its_event(driver, list_even
     assert await list_events() == []
 
 
+async def test_series_past_the_cpu_budget_keeps_its_events(driver, list_events, monkeypatch):
+    calendar = build_calendar(build_entry("RRULE:FREQ=WEEKLY;COUNT=2"))
+    await driver.sync_content(calendar)
+    monkeypatch.setattr(calendar_parser, "_MAX_EXPANSION_SECONDS", -1)
+
+    await driver.sync_content(calendar)
+
+    assert len(await list_events()) == 2
+
+
 async def test_saved_event_outlives_its_entry_without_the_dj(driver, list_events, factory, user):
     await driver.sync_content(CALENDAR)
     await factory.create_save(user, (await list_events())[0])
@@ -180,7 +192,7 @@ async def test_cancellation_by_a_second_dj_removes_only_that_dj(driver, create_d
     assert (event.status, event.lineup) == (EventStatus.PUBLISHED, ["Madra Vey"])
 
 
-async def test_follower_hears_once_of_a_new_gig_and_not_of_a_past_one(
+async def test_follower_is_notified_once_and_only_of_an_upcoming_gig(
     driver, factory, user, context
 ):
     await factory.create_follow(user, driver.dj)
@@ -192,7 +204,7 @@ async def test_follower_hears_once_of_a_new_gig_and_not_of_a_past_one(
     assert await list_notified_user_ids(context) == [user.id]
 
 
-async def test_fan_who_saved_a_gig_hears_of_its_cancellation(
+async def test_fan_who_saved_a_gig_is_notified_of_its_cancellation(
     driver, list_events, factory, user, context
 ):
     await driver.sync_content(CALENDAR)
@@ -216,6 +228,28 @@ async def test_periodic_sync_is_conditional(driver, resources, clock):
     assert driver.fetcher.requests[-1][1]["If-None-Match"] == '"v1"'
     assert datetime.fromisoformat(source["lastSyncAt"]) == clock.current_time
     assert (source["state"], source["eventCount"]) == ("ok", 1)
+
+
+async def test_periodic_sync_skips_a_suspended_account(driver, factory, context, list_events):
+    await driver.sync_content(build_calendar())
+    driver.serve_content(CALENDAR)
+    owner = await context.session.get(User, driver.dj.claimed_by)
+    await factory.update_row(owner, suspended_at=factory.now)
+
+    await enqueue_periodic_syncs(context)
+    await context.commit()
+    await driver.run_pending_tasks()
+
+    assert await list_events() == []
+
+
+async def test_source_of_a_removed_page_cannot_be_synced(driver, factory):
+    source = await driver.sync_content(CALENDAR)
+    await factory.update_row(driver.dj, removed_at=factory.now)
+
+    response = await driver.client.post(f"/linked-sources/{source['id']}/sync")
+
+    assert response.status_code == 404
 
 
 @pytest.mark.parametrize(("content", "status_code"), [(b"", 403), (b"<p>Friday</p>", 200)])

@@ -3,6 +3,7 @@ from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
+from setlight.imports.parsers import schema_org
 from setlight.imports.parsers.calendar import RecurrenceWindow
 from setlight.imports.parsers.listing import parse_listing
 from setlight.imports.parsers.types import ImportFileError, ParsedVenue
@@ -16,13 +17,15 @@ MICRODATA = """<div itemscope itemtype="https://schema.org/Event"><b itemprop="n
 BERLIN_START = "DTSTART;TZID=Europe/Berlin:20270326T230000"
 
 
-def parse_one(content, page_url=None):
+def parse_single_event(content, page_url=None):
     [event] = parse_listing(content, WINDOW, page_url).events
     return event
 
 
 def parse_node(**overrides):
-    return parse_one(build_page(build_event_node(**overrides)), "https://gigs.example/dates")
+    return parse_single_event(
+        build_page(build_event_node(**overrides)), "https://gigs.example/dates"
+    )
 
 
 @pytest.mark.parametrize(
@@ -36,23 +39,23 @@ def parse_node(**overrides):
     ],
 )
 def test_event_is_found_once_at_any_depth(document):
-    assert parse_one(build_page(document)).title == "Low Orbit"
+    assert parse_single_event(build_page(document)).title == "Low Orbit"
 
 
 def test_bare_json_ld_document_is_read():
-    assert parse_one(json.dumps(build_event_node()).encode()).title == "Low Orbit"
+    assert parse_single_event(json.dumps(build_event_node()).encode()).title == "Low Orbit"
 
 
 def test_reference_resolves_across_blocks():
     page = build_page(build_event_node(performer={"@id": "#dj"}), {"@id": "#dj", "name": "Røza"})
 
-    assert parse_one(page).sets[0].artists == "Røza"
+    assert parse_single_event(page).sets[0].artists == "Røza"
 
 
 def test_nested_event_inherits_its_venue():
     venue = {"name": "Tiefbau", "address": "Berlin", "event": [build_event_node(location=None)]}
 
-    assert parse_one(build_page(venue)).venue.name == "Tiefbau"
+    assert parse_single_event(build_page(venue)).venue.name == "Tiefbau"
 
 
 def test_malformed_block_is_reported_and_the_others_are_read():
@@ -64,13 +67,13 @@ def test_malformed_block_is_reported_and_the_others_are_read():
 
 
 def test_microdata_is_read():
-    event = parse_one(MICRODATA)
+    event = parse_single_event(MICRODATA)
 
     assert (event.venue.name, event.sets[0].artists) == ("Tiefbau", "Røza")
 
 
 def test_json_ld_wins_over_microdata_for_the_same_event():
-    assert parse_one(MICRODATA + build_page(build_event_node())).venue.name == "Kesselwerk"
+    assert parse_single_event(MICRODATA + build_page(build_event_node())).venue.name == "Kesselwerk"
 
 
 def test_page_without_structured_data_names_the_alternatives():
@@ -88,9 +91,20 @@ def test_page_without_structured_data_names_the_alternatives():
         ("2027-02-05T23:00+01:00[Europe/Berlin]", "2027-02-05T23:00:00+01:00"),
         ("February 5, 2027 11:00 PM", "2027-02-05T23:00:00"),
         ("2027-02-05", "2027-02-05"),
+        ("20270205T2300", "2027-02-05T23:00:00"),
+        ("Fri, 05 Feb 2027 23:00:00 +0100", "2027-02-05T23:00:00+01:00"),
+        ("Fri, 05 Feb 2027 23:00:00 -0000", "2027-02-05T23:00:00+00:00"),
+        ("5 Feb 2027 23:00 EST", "2027-02-05T23:00:00-05:00"),
+        ("Fri, 5 Feb 2027 11:00 PM", "2027-02-05T23:00:00"),
+        ("Thurs 4th Feb 2027", "2027-02-04"),
+        ("Freitag, 5. Februar 2027 um 23 Uhr", "2027-02-05T23:00:00"),
+        ("mar. 5 janv. 2027 à 23h30", "2027-01-05T23:30:00"),
+        ("viernes, 5 de febrero de 2027, 23:00", "2027-02-05T23:00:00"),
+        ("5 lutego 2027", "2027-02-05"),
+        ("25/02/2027 23:00", "2027-02-25T23:00:00"),
     ],
 )
-def test_start_formats(text, expected):
+def test_start_is_read_in_each_format(text, expected):
     assert parse_node(startDate=text).start.isoformat() == expected
 
 
@@ -125,10 +139,32 @@ def test_false_zero_offset_is_dropped_for_a_site_known_to_write_it():
     assert event.start.tzinfo is None
 
 
-def test_unreadable_date_is_skipped_with_its_text():
-    [item] = parse_listing(build_page(build_event_node(startDate="soon")), WINDOW).skipped_items
+@pytest.mark.parametrize(
+    "text",
+    [
+        "soon",
+        "2027-11",
+        "202711",
+        "46000",
+        "5. Februar",
+        "03/04/2027",
+        "Mardi 03/04/2027",
+        "5 listopada 2027",
+        "5 Feb 2027 23:00 IST",
+        "5 Feb 2027 23:00 +01",
+    ],
+)
+def test_incomplete_or_ambiguous_date_is_skipped_with_its_text(text):
+    [item] = parse_listing(build_page(build_event_node(startDate=text)), WINDOW).skipped_items
 
-    assert "“soon”" in item.reason
+    assert f"“{text}”" in item.reason
+
+
+def test_page_past_the_cpu_budget_is_refused(monkeypatch):
+    monkeypatch.setattr(schema_org, "_MAX_PARSE_SECONDS", -1)
+
+    with pytest.raises(ImportFileError, match="too many events"):
+        parse_node()
 
 
 def test_placeholders_are_not_names():
@@ -145,7 +181,7 @@ def test_placeholders_are_not_names():
         {"name": "CANCELLED Low Orbit"},
     ],
 )
-def test_cancellation(overrides):
+def test_status_or_title_mark_cancels_the_event(overrides):
     event = parse_node(**overrides)
 
     assert (event.title, event.is_cancelled) == ("Low Orbit", True)
@@ -180,18 +216,18 @@ def test_url_shared_by_several_events_identifies_none():
         ("TBC", ParsedVenue()),
     ],
 )
-def test_calendar_location(location, expected):
-    assert parse_one(build_calendar(build_entry(LOCATION=location))).venue == expected
+def test_calendar_location_is_split_into_its_parts(location, expected):
+    assert parse_single_event(build_calendar(build_entry(LOCATION=location))).venue == expected
 
 
 def test_calendar_duration_gives_the_end():
-    event = parse_one(build_calendar(build_entry("DURATION:PT3H")))
+    event = parse_single_event(build_calendar(build_entry("DURATION:PT3H")))
 
     assert event.end - event.start == timedelta(hours=3)
 
 
 def test_all_day_entry_has_a_date_and_no_end():
-    event = parse_one(build_calendar(build_entry(DTSTART="20270205", DTEND="20270206")))
+    event = parse_single_event(build_calendar(build_entry(DTSTART="20270205", DTEND="20270206")))
 
     assert (event.start, event.end) == (date(2027, 2, 5), None)
 
@@ -239,7 +275,7 @@ def test_unusable_entry_is_skipped_and_the_others_are_read(entry, expected_reaso
 def test_blank_lines_and_trailing_spaces_change_nothing():
     calendar = build_calendar(build_entry("STATUS:CANCELLED"))
 
-    assert parse_one(calendar.replace(b"\r\n", b"  \n\n")) == parse_one(calendar)
+    assert parse_single_event(calendar.replace(b"\r\n", b"  \n\n")) == parse_single_event(calendar)
 
 
 def test_truncated_calendar_is_refused():

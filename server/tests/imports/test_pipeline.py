@@ -76,7 +76,9 @@ async def test_time_without_offset_is_in_the_venue_zone(
         ("2027-02-08", 24, True),
     ],
 )
-async def test_end_time(import_node, list_events, end, expected_hours, is_estimated):
+async def test_end_is_stated_estimated_or_capped(
+    import_node, list_events, end, expected_hours, is_estimated
+):
     await import_node(endDate=end)
 
     [event] = await list_events()
@@ -97,6 +99,9 @@ async def test_date_without_time_starts_at_22_and_is_marked(import_node, list_ev
         {"name": "THE KESSELWERK, Berlin", "address": "Berlin"},
         {"geo": {"latitude": 52.5058, "longitude": 13.4392}},
         {"name": "Kesselwerk", "address": {"addressCountry": "Germany"}},
+        "Kesselwerk Berlin",
+        "Kesselwerk Kreuzberg",
+        "Kesselwerk, Kesselufer 18, 10997",
     ],
 )
 async def test_known_venue_is_reused(import_node, list_events, factory, location):
@@ -112,6 +117,7 @@ async def test_known_venue_is_reused(import_node, list_events, factory, location
     [
         ({"location": {"name": "TBA", "address": "Berlin"}}, "names no venue"),
         ({"location": {"name": "Tiefbau"}}, "which city Tiefbau is in"),
+        ({"location": "Café Berlin"}, "which city Café Berlin is in"),
         ({"location": {"name": "Tiefbau", "address": "Berlin, Japan"}}, "which city"),
         ({"location": {"name": "Tiefbau", "address": "Hyderabad"}}, "could be"),
         ({"startDate": "0001-01-01"}, "year"),
@@ -125,6 +131,48 @@ async def test_skipped_event_has_a_reason_and_stores_nothing(
 
     assert expected_reason in report.skipped_items[0].reason
     assert (await count_rows(context, Dj), await count_rows(context, Venue)) == (0, 0)
+
+
+@pytest.mark.parametrize("location", ["Kesselwerk", "Kesselwerk London", "Kesselwerk, Uferstr. 2"])
+async def test_name_alone_does_not_identify_a_known_venue(
+    import_node, list_events, factory, location
+):
+    await factory.create_venue("Kesselwerk")
+
+    await import_node(location=location)
+
+    assert await list_events() == []
+
+
+async def test_name_that_ends_with_a_city_and_exists_elsewhere_is_skipped(
+    import_node, list_events, factory
+):
+    await factory.create_venue("Studio")
+    await factory.create_venue("Studio Berlin", city_name="London")
+
+    await import_node(location="Studio Berlin")
+
+    assert await list_events() == []
+
+
+async def test_page_created_for_a_draft_is_no_namesake(import_node, list_events, factory, user):
+    await factory.create_dj("Nova", draft_owner_id=user.id)
+    public_dj = await factory.create_dj("Nova")
+
+    await import_node(performer="Nova")
+
+    [event] = await list_events()
+    assert [slot.dj_id for slot in event.slots] == [public_dj.id]
+
+
+async def test_page_created_for_a_draft_is_published_by_its_first_import(
+    import_node, factory, user
+):
+    dj = await factory.create_dj("Nova", draft_owner_id=user.id)
+
+    await import_node(performer="Nova")
+
+    assert (await factory.reload_row(dj)).draft_owner_id is None
 
 
 async def test_name_shared_by_two_djs_attaches_neither(import_node, list_events, factory):

@@ -35,6 +35,9 @@ def parse_sets(*times):
         CLEAN_TEXT.replace("2019-03-15", "3/15/19").replace("23:00", "11:00:00 PM").encode(),
         CLEAN_TEXT.replace("2019-03-15", "Fri 15 March 2019").encode(),
         CLEAN_TEXT.replace("2019-03-15", "Fr. 15.03.2019").encode(),
+        CLEAN_TEXT.replace("2019-03-15", "15.03.2019 (Fr)", 1).encode(),
+        CLEAN_TEXT.replace("2019-03-15", "15. März 2019").encode(),
+        CLEAN_TEXT.replace("2019-03-15", "15-Mar-19").encode(),
         build_lineup_csv("Säule,2019-03-15,Tiefbau,Berlin,Hall,Røza,23h,0130"),
         build_lineup_csv("Säule,43539,Tiefbau,Berlin,Hall,Røza,43539.958333,43540.0625"),
         build_lineup_csv("Säule,2019-03-15,Tiefbau,Berlin,Hall,Røza,23:00,1:30"),
@@ -59,9 +62,16 @@ def test_open_end_keeps_the_set():
     assert (event.sets[0].start.hour, event.sets[0].end) == (23, None)
 
 
-def test_ambiguous_date_names_its_line_and_the_option():
-    with pytest.raises(ImportFileError, match=r"“03/04/2019” on line 2 .*--date-order"):
-        parse_lineup_csv(build_lineup_csv("Night,03/04/2019,Tiefbau,Berlin,,Røza,,"))
+@pytest.mark.parametrize("text", ["03/04/2019", "03 04 2019"])
+def test_ambiguous_date_names_its_line_and_the_option(text):
+    with pytest.raises(ImportFileError, match=rf"“{text}” on line 2 .*--date-order"):
+        parse_lineup_csv(build_lineup_csv(f"Night,{text},Tiefbau,Berlin,,Røza,,"))
+
+
+def test_month_name_that_differs_between_languages_is_skipped():
+    result = parse_lineup_csv(build_lineup_csv("Night,5 listopada 2019,Tiefbau,Berlin,,Røza,,"))
+
+    assert "depends on its language" in result.skipped_items[0].reason
 
 
 def test_date_order_resolves_an_ambiguous_date():
@@ -125,8 +135,9 @@ def test_country_after_the_city_is_not_the_city(location, expected_locality):
     assert event.venue == ParsedVenue("Tiefbau", locality=expected_locality)
 
 
-def test_setlist_title_with_a_partial_date_is_skipped():
-    [item] = parse_setlists("2019-03 - Røza @ Tiefbau, Berlin".encode()).skipped_items
+@pytest.mark.parametrize("text", ["2019-03", "2019-11", "201911", "2019"])
+def test_setlist_title_with_a_partial_date_is_skipped(text):
+    [item] = parse_setlists(f"{text} - Røza @ Tiefbau, Berlin".encode()).skipped_items
 
     assert "isn’t a complete date" in item.reason
 

@@ -56,6 +56,8 @@ def parse_calendar(text: str, window: RecurrenceWindow) -> ParseResult:
         try:
             if any(name in item for item in components for name in _RECURRENCE_PROPERTIES):
                 if expansion_seconds > _MAX_EXPANSION_SECONDS:
+                    # The events that this series imported earlier must not be withdrawn.
+                    result.is_exhaustive = False
                     raise InvalidItemError("The calendar has too many repeating events.")
                 started_at = time.thread_time()
                 events = _expand_series(components, window)

@@ -1,16 +1,12 @@
 """Entry point for listings: picks the parser from the content, whatever the file is called."""
 
-import re
 from collections import Counter
 from dataclasses import replace
 
 from setlight.imports.parsers.calendar import RecurrenceWindow, parse_calendar
 from setlight.imports.parsers.schema_org import parse_json_ld_document, parse_web_page
-from setlight.imports.parsers.text import decode_text
+from setlight.imports.parsers.text import decode_text, is_calendar
 from setlight.imports.parsers.types import ImportFileError, ParsedEvent, ParseResult
-
-_CALENDAR_START = re.compile(r"\s*BEGIN:VCALENDAR", re.IGNORECASE)
-_CALENDAR_PREFIX_BYTES = 1024
 
 
 class NoEventDataError(ImportFileError):
@@ -19,12 +15,6 @@ class NoEventDataError(ImportFileError):
             "This page has no event data that we can read (schema.org or iCalendar). "
             "Link a calendar feed or upload an .ics file instead."
         )
-
-
-def is_calendar(content: bytes) -> bool:
-    """Check the first line only. Dropping null bytes makes UTF-16 comparable too."""
-    prefix = content[:_CALENDAR_PREFIX_BYTES].replace(b"\0", b"").decode("ascii", errors="ignore")
-    return _CALENDAR_START.match(prefix) is not None
 
 
 def parse_listing(
@@ -38,7 +28,7 @@ def parse_listing(
         result = parse_json_ld_document(text, page_url)
     else:
         result = parse_web_page(text, page_url)
-    if not (result.events or result.skipped_items or result.event_links or result.is_exhaustive):
+    if not (result.has_event_data or result.event_links):
         raise NoEventDataError
     result.events = deduplicate_events(result.events)
     return result

@@ -39,7 +39,9 @@ def split_sets(dated_sets: list[ParsedSet]) -> list[list[ParsedSet]]:
     remaining_sets = dated_sets
     while remaining_sets:
         first_set, *later_sets = remaining_sets
-        limit = (first_set.start or datetime.max - _DAY) + MAX_EVENT_DURATION  # noqa: DTZ901
+        if first_set.start is None:
+            return [*parts, remaining_sets]
+        limit = first_set.start + MAX_EVENT_DURATION
         parts.append([first_set, *(item for item in later_sets if _ends_by(item, limit))])
         remaining_sets = [item for item in later_sets if not _ends_by(item, limit)]
     return parts

@@ -1,13 +1,12 @@
 """Parser for schema.org events in a web page or a JSON-LD document."""
 
 import re
-from datetime import date, datetime, timedelta
+import time
+from datetime import datetime
 from urllib.parse import urlsplit
 
-from dateutil.parser import isoparse
-
 from setlight.imports.fetching.urls import MAX_URL_LENGTH
-from setlight.imports.parsers.spreadsheet_dates import DateOrder, parse_start
+from setlight.imports.parsers.listing_dates import parse_listing_date
 from setlight.imports.parsers.structured_data import (
     Node,
     NodeGraph,
@@ -32,12 +31,9 @@ from setlight.imports.parsers.types import (
 )
 from setlight.imports.parsers.values import clean_url, parse_coordinates, parse_location_text
 
-# These sites write the venue's local time with the offset +00:00.
-_FALSE_UTC_HOSTS = {"skiddle.com"}
+# A date that is spelled out takes milliseconds to read, and a page can hold thousands.
+_MAX_PARSE_SECONDS = 30
 _EVENT_TYPE = re.compile(r"(?!Broadcast|Delivery|OnDemand|Publication)\w*Event|Festival")
-_ISO_DATE = re.compile(r"(\d{4})-?(\d{1,2})-?(\d{1,2})(?:[T ]+(\d[^\[]*)(?:\[.+\])?)?")
-_MONTH_NAME = re.compile("jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec", re.IGNORECASE)
-_SINGLE_DIGIT_HOUR = re.compile(r"(?<![\d:])(?=\d:\d\d)")
 
 
 def parse_json_ld_document(text: str, page_url: str | None = None) -> ParseResult:
@@ -66,8 +62,9 @@ def parse_web_page(html: str, page_url: str | None = None) -> ParseResult:
 
 def _parse_graph(graph: NodeGraph, page_url: str | None) -> ParseResult:
     result = ParseResult()
+    deadline = time.thread_time() + _MAX_PARSE_SECONDS
     # An event inside `Place.event` or `Event.subEvent` may leave out its location.
-    hosts_by_event_identity = {
+    parents_by_event_identity = {
         id(event): node
         for node in graph.nodes
         for event in graph.list_values(node, "event") + graph.list_values(node, "subEvent")
@@ -80,28 +77,30 @@ def _parse_graph(graph: NodeGraph, page_url: str | None) -> ParseResult:
             result.event_links += [link] if link and not is_breadcrumb else []
         if not any(map(_EVENT_TYPE.fullmatch, types)) or not node.keys() & {"name", "startDate"}:
             continue
+        if time.thread_time() > deadline:
+            raise ImportFileError("The page has too many events to read.")
         try:
-            host = hosts_by_event_identity.get(id(node), {})
-            result.events.append(_parse_event(graph, node, host, page_url))
+            parent = parents_by_event_identity.get(id(node), {})
+            result.events.append(_parse_event(graph, node, parent, page_url))
         except InvalidItemError as error:
             label = graph.get_text(node, "name") or UNTITLED_EVENT_LABEL
             result.skipped_items.append(SkippedItem(label, str(error)))
     return result
 
 
-def _parse_event(graph: NodeGraph, node: Node, host: Node, page_url: str | None) -> ParsedEvent:
+def _parse_event(graph: NodeGraph, node: Node, parent: Node, page_url: str | None) -> ParsedEvent:
     title, has_cancellation_mark = split_cancellation_mark(graph.get_text(node, "name"))
     event_url = _read_url(graph, node, page_url)
-    site = (urlsplit(event_url or page_url or "").hostname or "").removeprefix("www.")
+    host = (urlsplit(event_url or page_url or "").hostname or "").removeprefix("www.")
     start_text = graph.get_text(node, "startDate")
-    start = _parse_date(start_text, site)
+    start = parse_listing_date(start_text, host)
     if start is None:
         raise InvalidItemError(
             f"Its date, “{start_text}”, isn’t one we can read." if start_text else "It has no date."
         )
     if not isinstance(start, datetime):
         door_time = graph.get_text(node, "doorTime").rpartition("T")[2]
-        start = _parse_date(f"{start}T{door_time}", site) or start
+        start = parse_listing_date(f"{start}T{door_time}", host) or start
     status = graph.get_text(node, "eventStatus") or str(node.get("eventStatus"))
     offers = [offer for offer in graph.list_values(node, "offers") if isinstance(offer, dict)]
     performers = graph.list_values(node, "performer") + graph.list_values(node, "performers")
@@ -109,8 +108,8 @@ def _parse_event(graph: NodeGraph, node: Node, host: Node, page_url: str | None)
     return ParsedEvent(
         title=title,
         start=start,
-        end=_parse_date(graph.get_text(node, "endDate"), site),
-        venue=_parse_location(graph, node, host),
+        end=parse_listing_date(graph.get_text(node, "endDate"), host),
+        venue=_parse_location(graph, node, parent),
         sets=tuple(ParsedSet(name) for name in names if name),
         is_cancelled=has_cancellation_mark or bool(re.search("Cancell?ed|Postponed", status)),
         ticket_url=next(filter(None, (_read_url(graph, item, page_url) for item in offers)), None)
@@ -133,40 +132,13 @@ def _read_url(
     return clean_url(text or graph.get_text(node, fallback_property), page_url)
 
 
-def _parse_date(text: str, site: str) -> date | datetime | None:
-    """Parse ISO 8601, also with a space for the "T" or no leading zeros, or an English date."""
-    match = _ISO_DATE.fullmatch(text)
-    if match is None:
-        return _parse_spelled_date(text)
-    try:
-        day = date(int(match[1]), int(match[2]), int(match[3]))
-        if match[4] is None:
-            return day
-        clock_time = _SINGLE_DIGIT_HOUR.sub("0", match[4].replace(" ", "").replace("UTC", "Z"))
-        value = isoparse(f"{day}T{clock_time}")
-    except (ValueError, OverflowError):
-        return None
-    is_false_utc = site in _FALSE_UTC_HOSTS and value.utcoffset() == timedelta(0)
-    return value.replace(tzinfo=None) if is_false_utc else value
-
-
-def _parse_spelled_date(text: str) -> date | datetime | None:
-    """Require the month's name, without which the order of day and month is unknown."""
-    if not _MONTH_NAME.search(text):
-        return None
-    try:
-        return parse_start(text, DateOrder.DAY_FIRST)
-    except InvalidItemError:
-        return None
-
-
-def _parse_location(graph: NodeGraph, event: Node, host: Node) -> ParsedVenue:
-    for location in graph.list_values(event, "location") or graph.list_values(host, "location"):
+def _parse_location(graph: NodeGraph, event: Node, parent: Node) -> ParsedVenue:
+    for location in graph.list_values(event, "location") or graph.list_values(parent, "location"):
         if isinstance(location, str):
             return parse_location_text(location)
         if isinstance(location, dict) and "VirtualLocation" not in graph.list_types(location):
             return _parse_place(graph, location)
-    return _parse_place(graph, host) if "address" in host else ParsedVenue()
+    return _parse_place(graph, parent) if "address" in parent else ParsedVenue()
 
 
 def _parse_place(graph: NodeGraph, node: Node) -> ParsedVenue:

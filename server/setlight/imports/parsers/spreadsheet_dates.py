@@ -4,28 +4,38 @@ import re
 from collections.abc import Iterable
 from datetime import date, datetime, time, timedelta
 from enum import StrEnum
+from functools import lru_cache
 
-from dateutil import parser as date_parser
+import dateparser
+from dateutil.parser import parserinfo
 
 from setlight.imports.parsers.types import ImportFileError, InvalidItemError
 
-_SPREADSHEET_EPOCH = datetime(1899, 12, 30)  # noqa: DTZ001 (serial numbers are local times)
+_SPREADSHEET_EPOCH = datetime.combine(date(1899, 12, 30), time())
 _SERIAL_NUMBER = re.compile(r"(?:\d{5}(?:[.,]\d+)?|0[.,]\d{3,})")
-_YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/.]?(\d{1,2})[-/.]?(\d{1,2})\.?")
-_YEAR_LAST_DATE = re.compile(r"(\d{1,2})([-/.]) ?(\d{1,2})[-/.] ?(\d{4}|\d{2})\b")
+_YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?|(\d{4})(\d\d)(\d\d)")
+_YEAR_LAST_DATE = re.compile(r"(\d\d?)([-/. ]) ?(\d\d?)[-/. ] ?(\d{4}|\d{2})\b")
 _CLOCK_TIME = re.compile(
-    r"(?:^|,? (?:at )?|(?<=\d)T)(?P<hour>\d{1,2})(?=[:.h]\d\d| ?[ap]\.?m)"
-    r"(?:[:.h](?P<minute>\d\d)(?::\d\d(?:[.,]\d+)?)?)? ?(?:(?P<half>[ap])\.?m\.?)?(?: ?uhr)?"
+    r"(?:^|,? (?:at )?|(?<=\d)T)(?P<hour>\d{1,2})(?=[:.h]\d\d| ?(?:[ap]\.?m|uhr|h))"
+    r"(?:[:.h](?P<minute>\d\d)(?::\d\d(?:[.,]\d+)?)?)? ?(?:(?P<half>[ap])\.?m\.?)?(?: ?(?:uhr|h))?"
     r"(?P<offset> ?(?:Z|UTC|[+-]\d\d:?\d\d))?$",
     re.IGNORECASE,
 )
 _WEEKDAY = re.compile(
-    # A word before a numeric date is its weekday, in any language.
-    r"^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? |[^\W\d]+\.?,? (?=\d+[-/.] ?\d+[-/.] ?\d))",
+    r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? "
+    # A word beside a numeric date is its weekday, in any language.
+    r"|^[^\W\d]+\.?,? (?=\d+[-/.] ?\d+[-/.] ?\d)|(?<=[-/.]\d{4}),? \(?[^\W\d]+\.?\)?$",
     re.IGNORECASE,
 )
-# Two different defaults reveal a component that the text leaves out.
-_DEFAULT_DATES = (datetime(2000, 1, 1), datetime(2004, 3, 3))  # noqa: DTZ001
+# A day and a year are the only numbers, so the month is a word and cannot be taken for the day.
+_SPELLED_DATE = re.compile(r"\D{0,30}\d{1,4}\D{1,30}\d{1,4}\D{0,30}")
+# fmt: off
+_LANGUAGES = [
+    "en", "cs", "da", "de", "el", "es", "fi", "fr", "hr", "hu",
+    "it", "nb", "nl", "pl", "pt", "ro", "ru", "sv", "tr", "uk",
+]
+# fmt: on
+_DATEPARSER_SETTINGS = {"PARSERS": ["absolute-time"], "STRICT_PARSING": True, "DATE_ORDER": "DMY"}
 
 
 class DateOrder(StrEnum):
@@ -93,6 +103,14 @@ def parse_start(text: str, date_order: DateOrder) -> date | datetime:
     return day if clock_time is None else datetime.combine(day, clock_time)
 
 
+def parse_unambiguous_start(text: str) -> date | datetime | None:
+    """Return None for a `text` that is no date, or whose order of day and month is unknown."""
+    try:
+        return parse_start(text, detect_date_order([(1, text)]))
+    except (InvalidItemError, ImportFileError):
+        return None
+
+
 def _parse_serial_number(day_count: float) -> tuple[date | None, time | None]:
     value = _SPREADSHEET_EPOCH + timedelta(minutes=round(day_count * 24 * 60))
     return value.date() if day_count >= 1 else None, value.time()
@@ -100,12 +118,23 @@ def _parse_serial_number(day_count: float) -> tuple[date | None, time | None]:
 
 def _parse_date(text: str, order: DateOrder) -> date:
     if match := _YEAR_FIRST_DATE.fullmatch(text):
-        return date(int(match[1]), int(match[2]), int(match[3]))
-    is_day_first = order is DateOrder.DAY_FIRST
-    dates = {
-        date_parser.parse(text, default=default, dayfirst=is_day_first, ignoretz=True).date()
-        for default in _DEFAULT_DATES
-    }
+        return date(*(int(number) for number in match.groups() if number))
+    if match := _YEAR_LAST_DATE.fullmatch(text.removesuffix(".")):
+        day, month = (match[1], match[3]) if order is DateOrder.DAY_FIRST else (match[3], match[1])
+        return date(parserinfo().convertyear(int(match[4])), int(month), int(day))
+    dates = _list_spelled_dates(text) if _SPELLED_DATE.fullmatch(text) else ()
     if len(dates) > 1:
-        raise ValueError(f"{text!r} lacks a day, a month or a year")
-    return dates.pop()
+        raise InvalidItemError(f"The month of “{text}” depends on its language. Use YYYY-MM-DD.")
+    if not dates:
+        raise ValueError(f"text={text!r} lacks a day, a month or a year")
+    return dates[0]
+
+
+@lru_cache(maxsize=1024)
+def _list_spelled_dates(text: str) -> tuple[date, ...]:
+    """Return each language's reading: "listopada" is November in Polish, October in Croatian."""
+    values = (
+        dateparser.parse(text, languages=[language], settings=_DATEPARSER_SETTINGS)
+        for language in _LANGUAGES
+    )
+    return tuple({value.date() for value in values if value})

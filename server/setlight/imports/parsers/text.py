@@ -11,6 +11,8 @@ from setlight.imports.parsers.types import ImportFileError
 MAX_TEXT_LENGTH = 500
 MAX_DESCRIPTION_LENGTH = 5000
 
+_CALENDAR_START = re.compile(r"\s*BEGIN:VCALENDAR", re.IGNORECASE)
+_CALENDAR_PREFIX_BYTES = 1024
 _ENCODINGS = ["utf-8", "windows-1252"]
 # Control characters, lone surrogates, zero-width spaces and stray byte order marks.
 _UNPRINTABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\u200b\u2060\ufeff]")
@@ -35,6 +37,12 @@ def decode_text(content: bytes) -> str:
     if not content:
         raise ImportFileError("The file or page is empty.")
     return UnicodeDammit(content, user_encodings=_ENCODINGS).unicode_markup or ""
+
+
+def is_calendar(content: bytes) -> bool:
+    """Check the first line only. Dropping null bytes makes UTF-16 comparable too."""
+    prefix = content[:_CALENDAR_PREFIX_BYTES].replace(b"\0", b"").decode("ascii", errors="ignore")
+    return _CALENDAR_START.match(prefix) is not None
 
 
 def clean_text(text: str, max_length: int = MAX_TEXT_LENGTH) -> str:

@@ -78,3 +78,8 @@ class ParseResult:
     event_links: list[str] = field(default_factory=list)
     # True for a calendar, which holds all of its events; a web page may show only some.
     is_exhaustive: bool = False
+
+    @property
+    def has_event_data(self) -> bool:
+        """An empty calendar counts, since it states that there are no events."""
+        return bool(self.events or self.skipped_items or self.is_exhaustive)

@@ -14,6 +14,7 @@ from setlight.imports.parsers.types import ParsedVenue
 
 _DOMINANT_POPULATION_RATIO = 4
 _MAX_ADDRESS_PARTS = 5
+_MAX_CITY_NAME_WORDS = 3
 _POSTAL_CODE = re.compile(r"\S*\d\S*(?: [A-Z]{2}\b)?")
 _ADDRESS_SEPARATOR = re.compile(r",| - | (?=\d{4,5} [A-Z])")
 _MAX_NAMED_CITY_DISTANCE_KM = 20
@@ -37,6 +38,15 @@ class CityResolver:
             if distance_km <= _MAX_NAMED_CITY_DISTANCE_KM:
                 return [city]
         return [await find_nearest_city(self._context, *venue.coordinates)]
+
+    async def list_trailing_cities(self, text: str) -> list[tuple[str, City]]:
+        """Return each reading of `text` as a name and a city, as in "Tiefbau Berlin"."""
+        words = text.split()
+        return [
+            (" ".join(words[:index]), city)
+            for index in range(max(1, len(words) - _MAX_CITY_NAME_WORDS), len(words))
+            for city in await self._find_cities(" ".join(words[index:]))
+        ]
 
     async def _list_named_cities(self, venue: ParsedVenue) -> list[City]:
         # The order is from the widest area to the narrowest.

@@ -46,8 +46,11 @@ class DjResolver:
             or_(Dj.search_name == any_(_SEARCH_NAMES), Dj.search_aliases.overlap(_SEARCH_NAMES))
         )
         parameters = {"search_names": list(search_names)}
+        # A page that only a draft uses is nobody's namesake: it stands in for a missing page.
+        statement = statement.order_by(Dj.draft_owner_id.is_not(None), Dj.created_at)
         for dj in await self._context.session.scalars(statement, parameters):
-            self._register_dj(dj)
+            if dj.draft_owner_id is None or dj.search_name not in self._djs_by_name:
+                self._register_dj(dj)
         # This set is fixed for the whole import, so the order of the entries changes nothing.
         self._known_names = standalone_names | set(self._djs_by_name)
 

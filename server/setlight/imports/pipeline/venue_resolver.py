@@ -61,13 +61,12 @@ class VenueResolver:
         if parsed_venue.name is None:
             return await self._find_venue_by_position(parsed_venue, cities)
         name = parsed_venue.name[:_MAX_NAME_LENGTH]
-        known_venues = [
-            venue
-            for city in cities or await self._list_fallback_cities(parsed_venue, name)
-            if (venue := (await self._load_venues(city)).get(_build_key(name, city)))
-        ]
+        if cities:
+            known_venues = await self._find_known_venues([(name, city) for city in cities])
+        else:
+            known_venues = await self._find_venues_without_city(parsed_venue, name)
         if len(known_venues) == 1:
-            return _complete_position(known_venues[0], parsed_venue)
+            return _complete_position(known_venues.pop(), parsed_venue)
         city = choose_dominant_city(cities)
         if city is None:
             raise InvalidItemError(_describe_unresolved_city(parsed_venue, cities))
@@ -81,15 +80,38 @@ class VenueResolver:
         venue = (await self._load_venues(city)).setdefault(_build_key(name, city), new_venue)
         return _complete_position(venue, parsed_venue)
 
-    async def _list_fallback_cities(self, parsed_venue: ParsedVenue, name: str) -> list[City]:
-        """Return where to look for a known venue when the listing names no city."""
-        country_codes = list_venue_countries(parsed_venue)
-        if not country_codes:
-            home_city = self._defaults.home_city
-            return [home_city] if home_city and not parsed_venue.locality else []
+    async def _find_venues_without_city(self, parsed_venue: ParsedVenue, name: str) -> set[Venue]:
+        """Only a known venue can match, since a new "Café Berlin" could be in Madrid."""
+        namesakes = await self._find_namesakes(name)
+        if country_codes := list_venue_countries(parsed_venue):
+            return {venue for venue in namesakes if venue.city.country_code in country_codes}
+        if parsed_venue.locality:
+            return set()
+        street = _build_street_key(parsed_venue.address or "")
+        if venues := {
+            item for item in namesakes if street and street == _build_street_key(item.address)
+        }:
+            return venues
+        readings = await self._city_resolver.list_trailing_cities(name)
+        if venues := await self._find_known_venues(
+            [(text, city) for short_name, city in readings for text in (short_name, name)]
+        ):
+            return venues | namesakes
+        home_city = self._defaults.home_city
+        return await self._find_known_venues([(name, home_city)] if home_city else [])
+
+    async def _find_known_venues(self, names_and_cities: list[tuple[str, City]]) -> set[Venue]:
+        return {
+            venue
+            for name, city in names_and_cities
+            if (venue := (await self._load_venues(city)).get(_build_key(name, city)))
+        }
+
+    async def _find_namesakes(self, name: str) -> set[Venue]:
+        """Return one venue called `name` from each city that has one."""
         city_ids = select(Venue.city_id).where(Venue.search_name == normalize_name(name))
-        statement = select(City).where(City.id.in_(city_ids), City.country_code.in_(country_codes))
-        return list(await self._context.session.scalars(statement))
+        cities = await self._context.session.scalars(select(City).where(City.id.in_(city_ids)))
+        return await self._find_known_venues([(name, city) for city in cities])
 
     async def _find_venue_by_position(self, parsed_venue: ParsedVenue, cities: list[City]) -> Venue:
         if parsed_venue.coordinates is None:
@@ -125,6 +147,10 @@ def _build_key(name: str, city: City) -> str:
     return re.sub(r"\W", "", core_name) or search_name
 
 
+def _build_street_key(address: str) -> str:
+    return re.sub(r"\W", "", normalize_name(address.partition(",")[0]))
+
+
 def _complete_position(venue: Venue, parsed_venue: ParsedVenue) -> Venue:
     if venue.lat is None and parsed_venue.coordinates:
         venue.lat, venue.lng = parsed_venue.coordinates
@@ -137,4 +163,4 @@ def _describe_unresolved_city(parsed_venue: ParsedVenue, cities: list[City]) -> 
         return f"Its city could be {options}. The address needs a country or a position."
     if parsed_venue.locality:
         return f"We don’t know the city “{parsed_venue.locality}”."
-    return f"It doesn’t say which city {parsed_venue.name} is in."
+    return f"It doesn’t say which city {parsed_venue.name} is in. Write it as “venue, city”."
