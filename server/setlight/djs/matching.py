@@ -1,5 +1,6 @@
 """The representation of a DJ with the details that tell namesakes apart."""
 
+from collections.abc import Sequence
 from datetime import date
 from typing import Any
 
@@ -12,14 +13,13 @@ from setlight.core.json_queries import (
     Expression,
     aggregate_json_array,
     build_json_object,
-    inline_text,
 )
 from setlight.core.schemas import ApiModel
 from setlight.djs.models import Dj
 from setlight.djs.summary import DjSummary, build_dj_summary
-from setlight.events.models import Event, LineupSlot, SlotState
+from setlight.events.models import Event, LineupSlot
 from setlight.genres.models import Genre
-from setlight.moderation.visibility import is_event_listed
+from setlight.moderation.visibility import is_event_listed, is_slot_confirmed
 from setlight.venues.models import Venue
 
 
@@ -32,6 +32,11 @@ class LastEvent(ApiModel):
 class DjMatch(DjSummary):
     genre_names: list[str]
     last_event: LastEvent | None
+
+
+def has_any_name(search_names: ColumnElement[Sequence[str]]) -> ColumnElement[bool]:
+    """The normalized name or an alias of `Dj` is in `search_names`."""
+    return or_(Dj.search_name == any_(search_names), Dj.search_aliases.overlap(search_names))
 
 
 def has_name(search_name: str) -> ColumnElement[bool]:
@@ -59,7 +64,7 @@ def _build_last_event() -> Expression:
         select(event_json)
         .where(
             slot.dj_id == Dj.id,
-            slot.state == inline_text(SlotState.CONFIRMED),
+            is_slot_confirmed(slot),
             slot.event_ends_at <= NOW,
             event.id == slot.event_id,
             is_event_listed(event),

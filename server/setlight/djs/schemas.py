@@ -7,6 +7,8 @@ from setlight.core.schemas import ApiModel
 from setlight.core.text import normalize_name
 from setlight.genres.service import MAX_GENRE_COUNT
 
+MAX_DJ_NAME_LENGTH = 80
+
 
 def _validate_name(name: str) -> str:
     if "\x00" in name or not normalize_name(name):
@@ -14,7 +16,7 @@ def _validate_name(name: str) -> str:
     return " ".join(name.split())
 
 
-DjName = Annotated[str, Field(max_length=80), AfterValidator(_validate_name)]
+DjName = Annotated[str, Field(max_length=MAX_DJ_NAME_LENGTH), AfterValidator(_validate_name)]
 
 
 class OwnDjCreate(ApiModel):

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Text, Uuid, bindparam, func, or_, select
 
-from setlight.clips.models import Clip, ClipStatus
+from setlight.clips.models import Clip
 from setlight.core.context import Context
 from setlight.core.json_queries import (
     NOW,
@@ -23,7 +23,7 @@ from setlight.events.card import EventCard
 from setlight.events.models import Event, LineupSlot, SlotState
 from setlight.events.timeline import EventTimeline, Period
 from setlight.mixes.models import Mix
-from setlight.moderation.visibility import is_event_listed
+from setlight.moderation.visibility import is_clip_live, is_event_listed, is_slot_confirmed
 from setlight.tracks.models import Track
 from setlight.venues.models import Venue
 
@@ -55,7 +55,7 @@ _UPCOMING_EVENT_COUNT = (
     select(func.count(Event.id.distinct()))
     .where(
         LineupSlot.dj_id == Dj.id,
-        LineupSlot.state == SlotState.CONFIRMED,
+        is_slot_confirmed(),
         LineupSlot.event_ends_at > NOW,
         Event.id == LineupSlot.event_id,
         is_event_listed(),
@@ -68,7 +68,7 @@ _OWN_DJ = select(
         aliases=Dj.aliases,
         photoMediaId=Dj.photo_media_id,
         isRemoved=Dj.removed_at.is_not(None),
-        liveClipCount=_count_rows(Clip.dj_id == Dj.id, Clip.status == ClipStatus.LIVE),
+        liveClipCount=_count_rows(Clip.dj_id == Dj.id, is_clip_live()),
         upcomingEventCount=_UPCOMING_EVENT_COUNT,
         trackCount=_count_rows(Track.dj_id == Dj.id),
         mixCount=_count_rows(Mix.dj_id == Dj.id),
@@ -90,7 +90,7 @@ _JOINABLE_EVENTS = EventTimeline(
     ),
     slotState=select(LineupSlot.state)
     .where(LineupSlot.event_id == Event.id, LineupSlot.dj_id == bindparam("dj_id", type_=Uuid))
-    .order_by((LineupSlot.state == SlotState.CONFIRMED).desc())
+    .order_by(is_slot_confirmed().desc())
     .limit(1)
     .scalar_subquery(),
 )

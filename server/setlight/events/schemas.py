@@ -10,8 +10,9 @@ from setlight.genres.service import MAX_GENRE_COUNT
 from setlight.lineups.schemas import MAX_SLOT_COUNT, ManagedSlot, SlotInput
 
 MAX_REPEAT_COUNT = 12
+MAX_TITLE_LENGTH = 120
 
-Title = Annotated[str, Field(min_length=1, max_length=120)]
+Title = Annotated[str, Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
 Description = Annotated[str, Field(max_length=4000)]
 GenreIds = Annotated[list[UUID], Field(max_length=MAX_GENRE_COUNT)]
 Lineup = Annotated[list[SlotInput], Field(max_length=MAX_SLOT_COUNT)]

@@ -5,14 +5,14 @@ from collections.abc import Collection
 from datetime import time
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, any_, bindparam, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, Text, bindparam, func, or_, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, array
 
 from setlight.core.context import Context
 from setlight.core.errors import InvalidFieldError
 from setlight.core.json_queries import execute_query, serialize_json
 from setlight.core.text import normalize_name
-from setlight.djs.matching import DjMatch, build_dj_match, is_dj_selectable
+from setlight.djs.matching import DjMatch, build_dj_match, has_any_name, is_dj_selectable
 from setlight.djs.models import Dj
 from setlight.lineups.layout import normalize_layout
 from setlight.lineups.parser import list_name_candidates, parse_lineup
@@ -47,8 +47,7 @@ def _select_candidates(condition: ColumnElement[bool], limit: int) -> Select[str
 
 
 _KNOWN_NAMES = select(func.array_append(Dj.search_aliases, Dj.search_name)).where(
-    or_(Dj.search_name == any_(_SEARCH_NAMES), Dj.search_aliases.overlap(_SEARCH_NAMES)),
-    is_dj_selectable(),
+    has_any_name(_SEARCH_NAMES), is_dj_selectable()
 )
 _EXACT_CANDIDATES = _select_candidates(
     or_(Dj.search_name == _REQUESTED_NAME, Dj.search_aliases.contains(array([_REQUESTED_NAME]))), 5

@@ -35,7 +35,7 @@ async def test_weekly_series_and_a_typo_fix_notify_a_follower_once(
     assert len(await list_notification_kinds()) == 1
 
 
-async def test_dj_is_told_of_a_slot_when_the_draft_is_published(
+async def test_dj_is_notified_of_a_slot_when_the_draft_is_published(
     client, factory, venue, recipient, list_notification_kinds
 ):
     dj = await factory.create_dj(claimed_by=recipient.id)
@@ -47,7 +47,7 @@ async def test_dj_is_told_of_a_slot_when_the_draft_is_published(
     assert (kinds_before, await list_notification_kinds()) == ([], ["slot_added"])
 
 
-async def test_dj_whose_request_the_new_lineup_includes_is_told_that_it_is_confirmed(
+async def test_dj_whose_request_the_new_lineup_includes_is_notified_of_the_confirmation(
     client, user, factory, recipient, list_notification_kinds
 ):
     event = await factory.create_event(created_by=user.id)

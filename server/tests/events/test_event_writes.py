@@ -110,7 +110,9 @@ async def test_patch_keeps_omitted_fields_and_clears_null_ones(client, venue):
         ("cancelled", "draft", 422),
     ],
 )
-async def test_status_transition(client, user, factory, status, next_status, expected_status_code):
+async def test_only_the_next_status_is_accepted(
+    client, user, factory, status, next_status, expected_status_code
+):
     event = await factory.create_event(created_by=user.id, status=EventStatus(status))
 
     response = await client.patch(f"/events/{event.id}", json={"status": next_status})
@@ -131,7 +133,7 @@ async def test_only_a_draft_can_be_deleted(client, venue, status, expected_statu
     ("changes", "expected_sequence"),
     [({"status": "cancelled"}, 1), ({"title": "Attic Hours"}, 1), ({"priceText": "€9"}, 0)],
 )
-async def test_sequence_rises_when_the_calendar_entry_changes(
+async def test_sequence_is_incremented_when_the_calendar_entry_changes(
     client, user, factory, changes, expected_sequence
 ):
     event = await factory.create_event(created_by=user.id)

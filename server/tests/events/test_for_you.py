@@ -80,27 +80,29 @@ event_specs = st.fixed_dictionaries(
         "is_saved": st.booleans(),
     }
 )
-tastes = st.fixed_dictionaries({key: st.sets(indexes) for key in ("djs", "brands", "genres")})
+preference_specs = st.fixed_dictionaries(
+    {key: st.sets(indexes) for key in ("djs", "brands", "genres")}
+)
 
 
 def get_confirmed_djs(spec):
     return {dj for dj, state in spec["slots"] if state is SlotState.CONFIRMED}
 
 
-def calculate_reference_score(spec, all_specs, taste):
+def calculate_reference_score(spec, all_specs, preferences):
     other_saved_specs = [other for other in all_specs if other is not spec and other["is_saved"]]
     saved_djs = {dj for other in other_saved_specs for dj in get_confirmed_djs(other)}
     return (
-        3 * len(get_confirmed_djs(spec) & taste["djs"])
-        + 2 * (spec["brand"] in taste["brands"])
-        + len(spec["genres"] & taste["genres"])
+        3 * len(get_confirmed_djs(spec) & preferences["djs"])
+        + 2 * (spec["brand"] in preferences["brands"])
+        + len(spec["genres"] & preferences["genres"])
         + len(get_confirmed_djs(spec) & saved_djs)
     )
 
 
 @pytest.fixture
 async def create_scenario(factory):
-    """Replaces all events with those of `specs`, and returns them with a fan who has `taste`."""
+    """Replaces all events with those of `specs`, and returns them with a fan with `preferences`."""
     venue = await factory.create_venue()
     djs = [await factory.create_dj() for _ in range(3)]
     brands = [await factory.create_brand() for _ in range(3)]
@@ -118,12 +120,14 @@ async def create_scenario(factory):
             await factory.create_save(fan, event)
         return event
 
-    async def create(specs, taste):
+    async def create(specs, preferences):
         await factory.session.execute(delete(Event))
-        fan = await factory.create_user(genre_ids=[GENRE_IDS[index] for index in taste["genres"]])
-        for index in taste["djs"]:
+        fan = await factory.create_user(
+            genre_ids=[GENRE_IDS[index] for index in preferences["genres"]]
+        )
+        for index in preferences["djs"]:
             await factory.create_follow(fan, djs[index])
-        for index in taste["brands"]:
+        for index in preferences["brands"]:
             await factory.create_follow(fan, brands[index])
         return fan, [await create_event(fan, spec) for spec in specs]
 
@@ -131,12 +135,12 @@ async def create_scenario(factory):
 
 
 @settings(max_examples=30, suppress_health_check=[HealthCheck.function_scoped_fixture])
-@given(st.lists(event_specs, min_size=3, max_size=9), tastes, st.integers(1, 3))
+@given(st.lists(event_specs, min_size=3, max_size=9), preference_specs, st.integers(1, 3))
 async def test_pages_equal_the_reference_implementation(
-    create_scenario, sign_in, factory, specs, taste, page_size
+    create_scenario, sign_in, factory, specs, preferences, page_size
 ):
-    fan, events = await create_scenario(specs, taste)
-    scores = [calculate_reference_score(spec, specs, taste) for spec in specs]
+    fan, events = await create_scenario(specs, preferences)
+    scores = [calculate_reference_score(spec, specs, preferences) for spec in specs]
     expected_keys = sorted(
         (event.night_date, -score, event.starts_at, event.id)
         for event, score in zip(events, scores, strict=True)

@@ -140,6 +140,16 @@ async def test_pins_span_at_most_90_nights(client, user, end_date, expected_stat
     assert response.status_code == expected_status
 
 
+async def test_event_has_the_time_zone_and_night_of_its_venue(client, factory):
+    venue = await factory.create_venue(city_name="London")
+    # 06:30 in Berlin, the user's city, where the next night has begun.
+    event = await factory.create_event(venue=venue, starts_at=parse_time("2027-01-16T05:30Z"))
+
+    detail = await fetch_model(client, f"/events/{event.id}", EventDetail)
+
+    assert (detail.time_zone, detail.night_date) == ("Europe/London", date(2027, 1, 15))
+
+
 async def test_cancelled_event_keeps_its_page(client, factory):
     event = await factory.create_event(
         status=EventStatus.CANCELLED, djs=[await factory.create_dj()]

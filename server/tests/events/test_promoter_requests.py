@@ -26,7 +26,7 @@ async def bodies_by_path(factory):
 
 
 @pytest.mark.parametrize("path", ["/events", "/venues", "/brands", "/djs"])
-async def test_retry_during_the_first_attempt_gets_the_same_answer(client, bodies_by_path, path):
+async def test_retry_during_the_first_attempt_gets_the_same_response(client, bodies_by_path, path):
     body = bodies_by_path[path] | {"id": str(uuid4())}
 
     responses = await asyncio.gather(*(client.post(path, json=body) for _ in range(3)))

@@ -49,7 +49,7 @@ def build_lineup_csv(*rows):
 
 
 def build_flyer(*lines):
-    """Return a PNG with light lettering on a dark ground."""
+    """Return a PNG with light lettering on a dark background."""
     image = Image.new("RGB", (600, 100 * len(lines) + 40), "#101020")
     for index, line in enumerate(lines):
         ImageDraw.Draw(image).text((40, 40 + 100 * index), line, fill="white", font_size=48)

@@ -24,7 +24,7 @@ async def test_nearby_named_city_precedes_the_nearest_one(context, locality, exp
 @pytest.mark.parametrize(
     "venue", [ParsedVenue(locality="Portland", region="ME"), ParsedVenue(address="Portland, Maine")]
 )
-async def test_state_tells_namesakes_apart(context, monkeypatch, venue):
+async def test_state_disambiguates_cities_of_one_name(context, monkeypatch, venue):
     positions = {state: position for position, state in read_us_state_codes().items()}
     oregon_city, maine_city = (
         City(lat=lat, lng=lng, country_code="US") for lat, lng in (positions["OR"], positions["ME"])

@@ -31,14 +31,26 @@ async def list_notified_user_ids(context):
     return (await context.session.scalars(select(Notification.user_id))).all()
 
 
-async def test_sync_reports_the_gigs_and_what_was_skipped(driver):
+async def test_sync_reports_its_result(driver):
+    source = await driver.sync_content(CALENDAR)
+
+    assert (source["state"], source["eventCount"], source["isSyncing"]) == ("ok", 1, False)
+
+
+async def test_source_lists_its_events(driver):
+    source = await driver.sync_content(build_page(build_event_node()))
+
+    response = await driver.client.get(f"/linked-sources/{source['id']}/events?period=upcoming")
+
+    assert [event["title"] for event in response.json()["items"]] == ["Low Orbit"]
+
+
+async def test_event_without_the_dj_is_skipped_with_the_reason(driver):
     other_event = build_event_node(name="Other", performer="Røza", startDate="2027-02-12")
 
     source = await driver.sync_content(build_page([build_event_node(), other_event]))
 
-    events = await driver.client.get(f"/linked-sources/{source['id']}/events?period=upcoming")
-    assert [event["title"] for event in events.json()["items"]] == ["Low Orbit"]
-    assert (source["state"], source["eventCount"], source["isSyncing"]) == ("ok", 1, False)
+    assert source["eventCount"] == 1
     assert source["skippedItems"] == [
         {"label": "Other, 12 Feb 2027", "reason": "It doesn’t name Madra Vey."}
     ]
@@ -137,7 +149,7 @@ async def test_series_past_the_cpu_budget_keeps_its_events(driver, list_events, 
     assert len(await list_events()) == 2
 
 
-async def test_saved_event_outlives_its_entry_without_the_dj(driver, list_events, factory, user):
+async def test_deleted_entry_keeps_a_saved_event_without_the_dj(driver, list_events, factory, user):
     await driver.sync_content(CALENDAR)
     await factory.create_save(user, (await list_events())[0])
 
@@ -146,7 +158,7 @@ async def test_saved_event_outlives_its_entry_without_the_dj(driver, list_events
     assert [event.lineup for event in await list_events()] == [[]]
 
 
-async def test_past_gig_outlives_its_entry(driver, list_events):
+async def test_deleted_entry_keeps_a_past_event(driver, list_events):
     await driver.sync_content(build_calendar(build_entry(DTSTART="20261205T230000")))
 
     await driver.sync_content(build_calendar())
@@ -200,6 +212,25 @@ async def test_follower_is_notified_once_and_only_of_an_upcoming_gig(
 
     await driver.sync_content(calendar)
     await driver.sync_content(calendar)
+
+    assert await list_notified_user_ids(context) == [user.id]
+
+
+async def test_follower_is_notified_once_of_a_weekly_series(driver, factory, user, context):
+    await factory.create_follow(user, driver.dj)
+
+    await driver.sync_content(build_calendar(build_entry("RRULE:FREQ=WEEKLY;COUNT=8")))
+
+    assert await list_notified_user_ids(context) == [user.id]
+
+
+async def test_follower_is_notified_of_a_gig_that_was_first_listed_as_cancelled(
+    driver, factory, user, context
+):
+    await factory.create_follow(user, driver.dj)
+    await driver.sync_content(build_calendar(build_entry("STATUS:CANCELLED")))
+
+    await driver.sync_content(CALENDAR)
 
     assert await list_notified_user_ids(context) == [user.id]
 
@@ -264,7 +295,9 @@ async def test_list_page_is_followed_to_its_own_host_only(driver):
     urls = ["https://gigs.example/e/1", "https://other.example/e/2"]
     driver.fetcher.responses_by_url[urls[0]] = PageResponse(200, build_page(build_event_node()))
 
-    source = await driver.sync_content(build_page([{"@type": "ListItem", "url": u} for u in urls]))
+    source = await driver.sync_content(
+        build_page([{"@type": "ListItem", "url": url} for url in urls])
+    )
 
     assert source["eventCount"] == 1
     assert urls[1] not in dict(driver.fetcher.requests)
@@ -315,7 +348,7 @@ async def test_removing_a_source_keeps_its_gigs(driver, list_events):
     assert [event.lineup for event in await list_events()] == [["Madra Vey"]]
 
 
-async def test_another_account_cannot_reach_a_source(driver, client):
+async def test_another_account_cannot_access_a_source(driver, client):
     path = f"/linked-sources/{(await driver.sync_content(CALENDAR))['id']}"
 
     responses = [

@@ -72,7 +72,7 @@ def test_microdata_is_read():
     assert (event.venue.name, event.sets[0].artists) == ("Tiefbau", "Røza")
 
 
-def test_json_ld_wins_over_microdata_for_the_same_event():
+def test_json_ld_takes_precedence_over_microdata_for_the_same_event():
     assert parse_single_event(MICRODATA + build_page(build_event_node())).venue.name == "Kesselwerk"
 
 
@@ -224,6 +224,14 @@ def test_calendar_duration_gives_the_end():
     event = parse_single_event(build_calendar(build_entry("DURATION:PT3H")))
 
     assert event.end - event.start == timedelta(hours=3)
+
+
+def test_calendar_duration_is_elapsed_time_across_a_clock_change():
+    entry = build_entry("DTSTART;TZID=Europe/Berlin:20271030T230000", "DURATION:PT8H", DTSTART=None)
+
+    event = parse_single_event(build_calendar(entry))
+
+    assert event.end == datetime.fromisoformat("2027-10-31T06:00+01:00")
 
 
 def test_all_day_entry_has_a_date_and_no_end():

@@ -77,7 +77,7 @@ def test_date_spelling_round_trips(day, clock_time, pattern):
 
 @seeded
 @given(st.from_regex(r'DJ [a-zøé,;"|]{1,8}', fullmatch=True), st.sampled_from(",;\t|"), days)
-def test_artist_survives_any_delimiter(artist, delimiter, day):
+def test_artist_round_trips_with_any_delimiter(artist, delimiter, day):
     output = io.StringIO()
     csv.writer(output, delimiter=delimiter).writerows(
         [LINEUP_HEADER.split(","), ["Night", day, "Tiefbau", "Berlin", "", artist, "", ""]]

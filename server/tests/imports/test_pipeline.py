@@ -210,7 +210,7 @@ async def test_ampersand_splits_only_around_a_known_dj(import_node, list_events,
     assert [event.lineup for event in await list_events()] == [["Røza", "Łukasz", "Tiger & Thorn"]]
 
 
-async def test_operator_import_leaves_a_promoter_event_alone(import_node, list_events, factory):
+async def test_operator_import_skips_a_promoter_event(import_node, list_events, factory):
     await factory.create_event("Low Orbit: the return", starts_at=STARTS_AT)
 
     report = await import_node()

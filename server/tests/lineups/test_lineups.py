@@ -185,13 +185,20 @@ async def test_only_the_dj_can_decline(client, factory, event, dj):
     assert (await client.post(f"/lineup-slots/{slot.id}/decline")).status_code == 403
 
 
-async def test_declined_dj_cannot_be_added_again(client, factory, event, dj):
+@pytest.mark.parametrize("field", ["djId", "name"])
+async def test_declined_dj_cannot_be_added_again(client, factory, event, dj, field):
+    await factory.create_slot(event, dj, SlotState.DECLINED)
+    slot_body = {field: str(dj.id) if field == "djId" else dj.name}
+
+    response = await client.patch(f"/events/{event.id}", json={"lineup": [slot_body]})
+
+    assert response.status_code == 422
+
+
+async def test_declined_slot_cannot_be_confirmed(client, factory, event, dj):
     slot = await factory.create_slot(event, dj, SlotState.DECLINED)
 
-    addition = await client.patch(f"/events/{event.id}", json={"lineup": [build_slot_body(dj)]})
-    confirmation = await client.post(f"/lineup-slots/{slot.id}/confirm")
-
-    assert (addition.status_code, confirmation.status_code) == (422, 409)
+    assert (await client.post(f"/lineup-slots/{slot.id}/confirm")).status_code == 409
 
 
 async def test_dj_sees_their_slots_without_drafts(dj_client, factory, event, dj):

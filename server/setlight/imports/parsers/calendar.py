@@ -106,7 +106,8 @@ def _expand_series(components: list[Component], window: RecurrenceWindow) -> lis
         _check_component(component)
         series.add_component(component)
     occurrences = recurring_ical_events.of(series).between(window.start, window.end)
-    return [_parse_event(occurrence) for occurrence in occurrences]
+    uid = clean_text(_get_text(components[0], "UID")) or None
+    return [replace(_parse_event(item), external_series_id=uid) for item in occurrences]
 
 
 def _check_component(component: Component) -> None:
@@ -141,7 +142,10 @@ def _read_end(component: Component, start: date | datetime) -> date | datetime |
     if "DTEND" in component:
         return _get_date(component, "DTEND")
     duration = getattr(component.get("DURATION"), "dt", None)
-    return start + duration if isinstance(duration, timedelta) else None
+    if not isinstance(duration, timedelta):
+        return None
+    # A duration is elapsed time, whereas addition in a time zone is by wall-clock time.
+    return (start.astimezone(UTC) if start.tzinfo else start) + duration
 
 
 def _read_venue(component: Component) -> ParsedVenue:

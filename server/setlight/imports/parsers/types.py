@@ -53,6 +53,8 @@ class ParsedEvent:
     ticket_url: str | None = None
     # Stays the same when the source edits the event.
     external_id: str | None = None
+    # Shared by the occurrences of one recurrence rule.
+    external_series_id: str | None = None
     # Searched for the name of the DJ who linked the source, and never stored.
     description: str = ""
     # Another reading of an ambiguous text, used if the venue of this one cannot be resolved.

@@ -6,16 +6,17 @@ from collections.abc import Iterable
 from functools import lru_cache
 from uuid import uuid4
 
-from sqlalchemy import Text, any_, bindparam, or_, select
+from sqlalchemy import Text, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from setlight.core.context import Context
 from setlight.core.text import normalize_name
+from setlight.djs.matching import has_any_name
 from setlight.djs.models import Dj
+from setlight.djs.schemas import MAX_DJ_NAME_LENGTH
 from setlight.lineups.name_cleanup import find_qualifier, is_artist_name, strip_annotations
 from setlight.lineups.parser import ParsedSlot, list_name_candidates, parse_lineup
 
-_MAX_NAME_LENGTH = 80
 _CONJUNCTION = re.compile(r" (?:[&+]|and) ", re.IGNORECASE)
 _SEARCH_NAMES = bindparam("search_names", type_=ARRAY(Text))
 
@@ -42,13 +43,14 @@ class DjResolver:
             search_names |= set(map(_normalize_name, names | {strip_annotations(entry)}))
             if len(slots) == 1:
                 standalone_names.add(_normalize_name(slots[0].name))
-        statement = select(Dj).where(
-            or_(Dj.search_name == any_(_SEARCH_NAMES), Dj.search_aliases.overlap(_SEARCH_NAMES))
+        statement = (
+            select(Dj)
+            .where(has_any_name(_SEARCH_NAMES))
+            .order_by(Dj.draft_owner_id.is_not(None), Dj.created_at)
         )
         parameters = {"search_names": list(search_names)}
-        # A page that only a draft uses is nobody's namesake: it stands in for a missing page.
-        statement = statement.order_by(Dj.draft_owner_id.is_not(None), Dj.created_at)
         for dj in await self._context.session.scalars(statement, parameters):
+            # A page that only a draft uses is matched only if no other page has its name.
             if dj.draft_owner_id is None or dj.search_name not in self._djs_by_name:
                 self._register_dj(dj)
         # This set is fixed for the whole import, so the order of the entries changes nothing.
@@ -66,7 +68,7 @@ class DjResolver:
             and is_artist_name(whole_name)
         )
         slots = [ParsedSlot(whole_name)] if is_one_act else slots
-        return [slot for slot in slots if len(slot.name) <= _MAX_NAME_LENGTH]
+        return [slot for slot in slots if len(slot.name) <= MAX_DJ_NAME_LENGTH]
 
     def find_djs(self, slot: ParsedSlot) -> list[Dj]:
         """Return every DJ that `slot` can mean."""

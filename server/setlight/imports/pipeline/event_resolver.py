@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 from setlight.djs.models import Dj
 from setlight.events.models import EventStatus
+from setlight.events.schemas import MAX_TITLE_LENGTH
 from setlight.imports.parsers.types import (
     OVERSIZED_LINEUP_REASON,
     InvalidItemError,
@@ -19,8 +20,6 @@ from setlight.imports.pipeline.venue_resolver import VenueResolver
 from setlight.lineups.parser import ParsedSlot
 from setlight.lineups.schemas import MAX_SLOT_COUNT
 from setlight.venues.models import Venue
-
-_MAX_TITLE_LENGTH = 120
 
 _Entry = tuple[ParsedSet, list[ParsedSlot]]
 
@@ -56,7 +55,7 @@ class EventResolver:
         zone = ZoneInfo(venue.city.tz)
         title = event.title or f"{event.sets[0].artists if event.sets else 'Night'} at {venue.name}"
         resolved_event = ResolvedEvent(
-            title=title[:_MAX_TITLE_LENGTH],
+            title=title[:MAX_TITLE_LENGTH],
             venue=venue,
             schedule=build_schedule(event, zone),
             status=EventStatus.CANCELLED if event.is_cancelled else EventStatus.PUBLISHED,

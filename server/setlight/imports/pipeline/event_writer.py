@@ -21,6 +21,7 @@ def create_event(context: Context, listing: ResolvedEvent) -> Event:
     event = Event(
         id=uuid4(),
         source=EventSource.IMPORT,
+        series_id=listing.series_id,
         created_at=context.now,
         published_at=context.now,
         slots=[],
@@ -50,6 +51,8 @@ def update_event(context: Context, event: Event, listing: ResolvedEvent) -> bool
         return False
     if changes and event.ends_at > context.now:
         triggers.notify_event_changed(context, event, changes[0])
+        if EventChange.REINSTATED in changes:
+            triggers.notify_event_published(context, event)
     return True
 
 

@@ -3,8 +3,9 @@
 import hashlib
 from collections import Counter
 from collections.abc import Callable
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime
+from uuid import NAMESPACE_URL, UUID, uuid5
 
 from setlight.core.context import Context
 from setlight.core.locks import acquire_lock
@@ -62,6 +63,7 @@ async def import_events(
         key = _build_key(event, source, defaults)
         try:
             listing = await event_resolver.resolve_event(event, report.skipped_items)
+            listing = replace(listing, series_id=_build_series_id(event, source, defaults))
             report.outcome_counts[await store.store_listing(key, listing, keys)] += 1
             on_progress(listing)
         except InvalidItemError as error:
@@ -86,3 +88,12 @@ def _build_key(event: ParsedEvent, source: LinkedSource | None, defaults: Locati
         identity = [event.external_id] if source else [event.external_id, venue_name]
     scope = [str(source.id)] if source else [normalize_name(event.venue.locality or "")]
     return hashlib.sha256("\n".join(scope + identity).encode()).hexdigest()
+
+
+def _build_series_id(
+    event: ParsedEvent, source: LinkedSource | None, defaults: LocationDefaults
+) -> UUID | None:
+    if event.external_series_id is None:
+        return None
+    series_key = _build_key(replace(event, external_id=event.external_series_id), source, defaults)
+    return uuid5(NAMESPACE_URL, f"setlight:series:{series_key}")

@@ -28,6 +28,8 @@ class ResolvedEvent:
     status: EventStatus
     ticket_url: str | None
     slots: list[ResolvedSlot]
+    # Followers are notified of a series once, however many dates it has.
+    series_id: UUID | None = None
     # The DJs who share a listed name. None of them is added, and none is removed.
     ambiguous_dj_ids: set[UUID] = field(default_factory=set)
 
