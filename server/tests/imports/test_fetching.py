@@ -84,7 +84,7 @@ async def test_relative_redirect_is_followed():
         (build_redirect("http://gigs.example/plain"), "isn’t secure"),
         (build_redirect("/dates"), "keeps forwarding"),
         (httpx2.Response(404), "no page at this link"),
-        (httpx2.Response(500), r"error \(500\)"),
+        (httpx2.Response(500), "answered with an error"),
     ],
 )
 async def test_failure_names_its_cause(response, expected_message):

@@ -105,4 +105,4 @@ def _check_status(status_code: int) -> None:
     if status_code in (HTTPStatus.NOT_FOUND, HTTPStatus.GONE):
         raise FetchError("There is no page at this link any more. Check that it’s still right.")
     if status_code != HTTPStatus.OK:
-        raise FetchError(f"The site answered with an error ({status_code}). We’ll try again later.")
+        raise FetchError("The site answered with an error. We’ll try again later.")
