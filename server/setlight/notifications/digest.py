@@ -5,13 +5,16 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, func, literal, select, update
+from sqlalchemy.orm import joinedload
 
 from setlight.accounts.models import User
+from setlight.brands.models import Brand
 from setlight.cities.models import City
 from setlight.core.context import Context
+from setlight.djs.models import Dj
 from setlight.events.models import Event
 from setlight.moderation.visibility import is_event_listed
-from setlight.notifications.emails import create_email_item, send_list_email
+from setlight.notifications.emails import create_email_event, send_list_email
 from setlight.notifications.inbox import IS_VISIBLE
 from setlight.notifications.models import Notification
 from setlight.notifications.preferences import EmailList, create_missing_preferences
@@ -53,25 +56,31 @@ async def enqueue_due_digests(context: Context) -> None:
 
 
 async def send_digest_email(context: Context, user_id: UUID, notification_ids: list[UUID]) -> None:
-    notifications = (
-        await context.session.scalars(
-            select(Notification)
-            .join(Event, Event.id == Notification.event_id)
-            .where(
-                Notification.id.in_(notification_ids),
-                Notification.read_at.is_(None),
-                Event.ends_at > context.now,
-                is_event_listed(),
-                IS_VISIBLE,
-            )
-            .order_by(Event.starts_at)
+    """Events are described as they are now, since one can have moved after its announcement."""
+    result = await context.session.execute(
+        select(Event, func.coalesce(Dj.name, Brand.name))
+        .select_from(Notification)
+        .join(Event, Event.id == Notification.event_id)
+        .outerjoin(Dj, Dj.id == Notification.dj_id)
+        .outerjoin(Brand, Brand.id == Notification.brand_id)
+        .where(
+            Notification.id.in_(notification_ids),
+            Notification.read_at.is_(None),
+            Event.ends_at > context.now,
+            is_event_listed(),
+            IS_VISIBLE,
         )
-    ).all()
-    if not notifications:
+        .order_by(Event.starts_at, Event.id)
+        .options(joinedload(Event.venue))
+    )
+    rows = result.all()
+    if not rows:
         return
-    count = len(notifications)
-    title = "A new gig for you" if count == 1 else f"{count} new gigs for you"
-    items = [await create_email_item(context, row) for row in notifications[:MAX_ITEM_COUNT]]
+    title = "A new gig for you" if len(rows) == 1 else f"{len(rows)} new gigs for you"
+    items = [
+        (create_email_event(context.settings, event), followed_name)
+        for event, followed_name in rows[:MAX_ITEM_COUNT]
+    ]
     await send_list_email(
         context,
         user_id,
@@ -81,7 +90,7 @@ async def send_digest_email(context: Context, user_id: UUID, notification_ids: l
         subject=title,
         title=title,
         items=items,
-        omitted_count=count - len(items),
+        omitted_count=len(rows) - len(items),
     )
 
 

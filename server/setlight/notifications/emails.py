@@ -5,65 +5,73 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from setlight.accounts.models import User
 from setlight.claims.models import Claim
 from setlight.core.context import Context
 from setlight.core.mail import send_email
+from setlight.core.settings import Settings
 from setlight.core.templates import render_email
 from setlight.events.models import Event
 from setlight.media.urls import MediaVariant, get_media_url
 from setlight.notifications.inbox import IS_VISIBLE
 from setlight.notifications.models import Notification
 from setlight.notifications.preferences import EmailList, get_or_create_preferences, is_subscribed
-from setlight.notifications.schemas import TextSegment
+from setlight.notifications.wording import format_date
 
 
 @dataclass(frozen=True)
-class EmailItem:
-    text: str
-    segments: list[TextSegment]
+class EmailEvent:
+    title: str
+    night_date: date
+    date_and_venue: str
     url: str
-    # Both are None for a notification without an event.
     flyer_url: str | None
-    night_date: date | None
 
 
-async def create_email_item(context: Context, notification: Notification) -> EmailItem:
-    """The link is the public page of the notification's event, or else of its DJ."""
-    path = f"e/{notification.event_id}" if notification.event_id else f"d/{notification.dj_id}"
-    segments = [TextSegment.model_validate(segment) for segment in notification.segments]
-    event = (
-        await context.session.get(Event, notification.event_id) if notification.event_id else None
-    )
-    flyer_media_id = event.flyer_media_id if event else None
-    return EmailItem(
-        text="".join(segment.text for segment in segments),
-        segments=segments,
-        url=f"{context.settings.public_base_url}/{path}",
-        flyer_url=get_media_url(context.settings, flyer_media_id, MediaVariant.THUMB),
-        night_date=event.night_date if event else None,
+def create_email_event(settings: Settings, event: Event) -> EmailEvent:
+    """Reads `event.venue`."""
+    return EmailEvent(
+        title=event.title,
+        night_date=event.night_date,
+        date_and_venue=f"{format_date(event.night_date)} · {event.venue.name}",
+        url=f"{settings.public_base_url}/e/{event.id}",
+        flyer_url=get_media_url(settings, event.flyer_media_id, MediaVariant.THUMB),
     )
 
 
 async def send_notification_email(context: Context, notification_id: UUID) -> None:
-    notification = await context.session.scalar(
-        select(Notification).where(Notification.id == notification_id, IS_VISIBLE)
+    """Email a change of a saved event, or the decision of a claim."""
+    result = await context.session.execute(
+        select(Notification, Event, Claim.decision_reason)
+        .outerjoin(Event, Event.id == Notification.event_id)
+        .outerjoin(Claim, Claim.id == Notification.claim_id)
+        .where(Notification.id == notification_id, IS_VISIBLE)
+        .options(joinedload(Event.venue))
     )
-    if notification is not None:
-        item = await create_email_item(context, notification)
-        await send_list_email(
-            context,
-            notification.user_id,
-            EmailList.UPDATES,
-            message_id=notification.id,
-            subject=item.text.removesuffix("."),
-            title=notification.title,
-            item=item,
-            reason=await context.session.scalar(
-                select(Claim.decision_reason).where(Claim.id == notification.claim_id)
-            ),
-        )
+    row = result.first()
+    if row is None:
+        return
+    notification, event, reason = row
+    settings = context.settings
+    text = "".join(segment["text"] for segment in notification.segments)
+    email_event = create_email_event(settings, event) if event else None
+    dj_url = f"{settings.public_base_url}/d/{notification.dj_id}"
+    await send_list_email(
+        context,
+        notification.user_id,
+        EmailList.UPDATES,
+        message_id=notification.id,
+        # An inbox truncates the subject, so the change precedes a title of any length.
+        subject=f"{notification.title}: {event.title}" if event else text.removesuffix("."),
+        title=notification.title,
+        text=text,
+        segments=notification.segments,
+        event=email_event,
+        reason=reason,
+        url=email_event.url if email_event else dj_url,
+    )
 
 
 async def send_list_email(

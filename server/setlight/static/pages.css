@@ -71,7 +71,7 @@ main {
 .site-footer {
   display: flex;
   flex-wrap: wrap;
-  gap: 0 20px;
+  gap: 0 14px;
   font-size: 13px;
 }
 

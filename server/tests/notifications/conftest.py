@@ -5,15 +5,15 @@ from tests.responses import fetch_items
 
 
 @pytest.fixture
-def deliver(context, run_pending_tasks):
-    """`await deliver(trigger, *arguments)` calls the trigger and runs the tasks that follow."""
+def run_trigger(context, run_pending_tasks):
+    """`await run_trigger(trigger, *arguments)` calls the trigger and runs the tasks that follow."""
 
-    async def run_trigger(trigger, *arguments):
+    async def call_trigger_and_run_tasks(trigger, *arguments):
         trigger(context, *arguments)
         await context.session.flush()
         await run_pending_tasks()
 
-    return run_trigger
+    return call_trigger_and_run_tasks
 
 
 @pytest.fixture
@@ -40,7 +40,7 @@ async def followed_dj(factory, user):
 
 
 @pytest.fixture
-async def saved_event(factory, user, mailbox):
+async def saved_event(factory, user):
     event = await factory.create_event()
     await factory.create_save(user, event)
     return event

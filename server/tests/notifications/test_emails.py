@@ -12,64 +12,70 @@ DIGEST_TIME = datetime(2027, 1, 16, 9, tzinfo=UTC)
 
 
 @pytest.fixture
-async def unsubscribe_url(saved_event, deliver, mailbox):
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+async def unsubscribe_url(saved_event, run_trigger, mailbox):
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
     return mailbox.messages.pop()["List-Unsubscribe"].strip("<>")
 
 
 @pytest.fixture
-async def announced_events(factory, followed_dj, deliver):
+async def announced_events(factory, followed_dj, run_trigger):
     starts_at = factory.now + timedelta(days=7)
     events = [
         await factory.create_event(title, djs=[followed_dj], starts_at=starts_at)
         for title in ("Low Tide", "Quicksilver")
     ]
     for event in events:
-        await deliver(notify_event_published, event)
+        await run_trigger(notify_event_published, event)
     return events
 
 
 @pytest.fixture
-def send_digests(clock, deliver, mailbox):
+def send_digests(clock, run_trigger, mailbox):
     async def send_digests_at(time):
         clock.current_time = time
-        await deliver(lambda context: context.task_queue.enqueue("enqueue_due_digests"))
+        await run_trigger(lambda context: context.task_queue.enqueue("enqueue_due_digests"))
 
     return send_digests_at
 
 
-async def test_email_offers_one_click_unsubscribe(saved_event, deliver, mailbox):
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+async def test_email_offers_one_click_unsubscribe(saved_event, run_trigger, mailbox):
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
 
     [email] = mailbox.messages
     assert email["List-Unsubscribe-Post"] == "List-Unsubscribe=One-Click"
     assert email["List-Unsubscribe"].strip("<>") in mailbox.get_last_text()
 
 
-async def test_title_is_escaped_in_the_html_part(factory, saved_event, deliver, mailbox):
+async def test_subject_starts_with_the_change(saved_event, run_trigger, mailbox):
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
+
+    assert mailbox.messages[0]["Subject"] == "New time or venue: Hollow Frequencies"
+
+
+async def test_title_is_escaped_in_the_html_part(factory, saved_event, run_trigger, mailbox):
     await factory.update_row(saved_event, title="<b>Loud</b>")
 
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
 
     assert "<b>" not in mailbox.messages[0].get_body(["html"]).get_content()
 
 
-async def test_html_part_shows_the_flyer(factory, saved_event, deliver, mailbox):
+async def test_html_part_shows_the_flyer(factory, saved_event, run_trigger, mailbox):
     flyer = await factory.create_media()
     await factory.update_row(saved_event, flyer_media_id=flyer.id)
 
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
 
     [email] = mailbox.messages
     assert f"/media/{flyer.id}/thumb.jpg" in email.get_body("html").get_content()
 
 
 async def test_failed_delivery_is_retried_without_a_second_notification(
-    user, saved_event, deliver, run_pending_tasks, read_inbox, mailbox
+    user, saved_event, run_trigger, run_pending_tasks, read_inbox, mailbox
 ):
     mailbox.reply = "451 Try again later"
     with pytest.raises(MailDeliveryError):
-        await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+        await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
     mailbox.reply = "250 OK"
     mailbox.messages.clear()
 
@@ -81,11 +87,11 @@ async def test_failed_delivery_is_retried_without_a_second_notification(
 
 @pytest.mark.parametrize("header_name", ["Message-ID", "List-Unsubscribe"])
 async def test_repeated_update_keeps_its_header(
-    saved_event, deliver, run_pending_tasks, mailbox, header_name
+    saved_event, run_trigger, run_pending_tasks, mailbox, header_name
 ):
     mailbox.reply = "451 Try again later"
     with pytest.raises(MailDeliveryError):
-        await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+        await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
     mailbox.reply = "250 OK"
 
     await run_pending_tasks()
@@ -109,10 +115,10 @@ async def test_repeated_digest_keeps_its_header(
     assert first_email[header_name] == second_email[header_name]
 
 
-async def test_each_recipient_gets_another_message_id(factory, saved_event, deliver, mailbox):
+async def test_each_recipient_gets_another_message_id(factory, saved_event, run_trigger, mailbox):
     await factory.create_save(await factory.create_user(), saved_event)
 
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
 
     first_email, second_email = mailbox.messages
     assert first_email["Message-ID"] != second_email["Message-ID"]
@@ -128,10 +134,10 @@ async def test_opening_the_unsubscribe_link_changes_nothing(
 
 
 async def test_one_click_unsubscribe_stops_emails_and_keeps_the_inbox(
-    anonymous_client, user, saved_event, unsubscribe_url, deliver, read_inbox, mailbox
+    anonymous_client, user, saved_event, unsubscribe_url, run_trigger, read_inbox, mailbox
 ):
     response = await anonymous_client.post(unsubscribe_url, data={"List-Unsubscribe": "One-Click"})
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
 
     assert "You’re unsubscribed" in response.text
     assert mailbox.messages == []
@@ -156,6 +162,18 @@ async def test_digest_lists_the_days_events_once(announced_events, send_digests,
     [email] = mailbox.messages
     assert email["Subject"] == "2 new gigs for you"
     assert all(f"/e/{event.id}" in mailbox.get_last_text() for event in announced_events)
+
+
+async def test_digest_gives_the_current_date_of_a_moved_event(
+    factory, announced_events, send_digests, mailbox
+):
+    event = announced_events[0]
+    event.set_schedule(event.venue, event.starts_at + timedelta(1), event.ends_at + timedelta(1))
+    await factory.session.flush()
+
+    await send_digests(DIGEST_TIME)
+
+    assert "Low Tide\r\nSat 23 Jan · Kesselwerk\r\nYou follow Madra Vey" in mailbox.get_last_text()
 
 
 async def test_digest_omits_a_cancelled_event(factory, announced_events, send_digests, mailbox):
@@ -197,11 +215,11 @@ async def test_digest_omits_a_removed_dj(
 
 
 async def test_delayed_email_about_a_removed_event_is_dropped(
-    factory, saved_event, deliver, run_pending_tasks, mailbox
+    factory, saved_event, run_trigger, run_pending_tasks, mailbox
 ):
     mailbox.reply = "451 Try again later"
     with pytest.raises(MailDeliveryError):
-        await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+        await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
     mailbox.messages.clear()
     await factory.update_row(saved_event, removed_at=factory.now)
 

@@ -16,13 +16,13 @@ def enqueue_cancellation(context, event, change_id):
 
 
 async def test_cancellation_gives_one_row_push_and_email_even_when_the_task_is_retried(
-    factory, user, saved_event, deliver, read_inbox, push_gateway, mailbox
+    factory, user, saved_event, run_trigger, read_inbox, push_gateway, mailbox
 ):
     await factory.update_row(saved_event, status=EventStatus.CANCELLED)
     change_id = uuid4()
 
-    await deliver(enqueue_cancellation, saved_event, change_id)
-    await deliver(enqueue_cancellation, saved_event, change_id)
+    await run_trigger(enqueue_cancellation, saved_event, change_id)
+    await run_trigger(enqueue_cancellation, saved_event, change_id)
 
     assert await read_inbox(user) == [CANCELLATION_TEXT]
     [message] = push_gateway.get_messages(user.id)
@@ -33,7 +33,7 @@ async def test_cancellation_gives_one_row_push_and_email_even_when_the_task_is_r
 
 
 async def test_second_cancellation_after_a_reinstatement_is_reported(
-    factory, user, saved_event, deliver, read_inbox
+    factory, user, saved_event, run_trigger, read_inbox
 ):
     for status, change in [
         (EventStatus.CANCELLED, EventChange.CANCELLED),
@@ -41,26 +41,28 @@ async def test_second_cancellation_after_a_reinstatement_is_reported(
         (EventStatus.CANCELLED, EventChange.CANCELLED),
     ]:
         await factory.update_row(saved_event, status=status)
-        await deliver(notify_event_changed, saved_event, change)
+        await run_trigger(notify_event_changed, saved_event, change)
 
     assert (await read_inbox(user)).count(CANCELLATION_TEXT) == 2
 
 
 async def test_cancellation_undone_before_delivery_is_not_reported(
-    user, saved_event, deliver, read_inbox
+    user, saved_event, run_trigger, read_inbox
 ):
-    await deliver(notify_event_changed, saved_event, EventChange.CANCELLED)
+    await run_trigger(notify_event_changed, saved_event, EventChange.CANCELLED)
 
     assert await read_inbox(user) == []
 
 
-async def test_move_gives_the_time_in_the_venues_zone(factory, user, deliver, read_inbox, mailbox):
+async def test_move_gives_the_time_in_the_venues_zone(
+    factory, user, run_trigger, read_inbox, mailbox
+):
     venue = await factory.create_venue("Arch Nineteen", city_name="London")
     starts_at = datetime(2027, 1, 15, 23, 30, tzinfo=UTC)
     event = await factory.create_event("Quicksilver", venue=venue, starts_at=starts_at)
     await factory.create_save(user, event)
 
-    await deliver(notify_event_changed, event, EventChange.MOVED)
+    await run_trigger(notify_event_changed, event, EventChange.MOVED)
 
     assert await read_inbox(user) == [
         "Quicksilver is now on Fri 15 Jan, 23:30–05:30, at Arch Nineteen."
@@ -68,32 +70,32 @@ async def test_move_gives_the_time_in_the_venues_zone(factory, user, deliver, re
 
 
 async def test_repeated_set_time_edits_share_one_unread_notification(
-    user, saved_event, deliver, read_inbox, push_gateway
+    user, saved_event, run_trigger, read_inbox, push_gateway
 ):
-    await deliver(notify_event_changed, saved_event, EventChange.SET_TIMES)
-    await deliver(notify_event_changed, saved_event, EventChange.SET_TIMES)
+    await run_trigger(notify_event_changed, saved_event, EventChange.SET_TIMES)
+    await run_trigger(notify_event_changed, saved_event, EventChange.SET_TIMES)
 
     assert len(await read_inbox(user)) == 1
     assert push_gateway.get_messages(user.id)[-1] == PushMessage(topic=Topic.EVENTS)
 
 
 async def test_set_time_edit_after_reading_is_reported(
-    user, client, saved_event, deliver, read_inbox
+    user, client, saved_event, run_trigger, read_inbox
 ):
-    await deliver(notify_event_changed, saved_event, EventChange.SET_TIMES)
+    await run_trigger(notify_event_changed, saved_event, EventChange.SET_TIMES)
     await client.post("/notifications/read")
 
-    await deliver(notify_event_changed, saved_event, EventChange.SET_TIMES)
+    await run_trigger(notify_event_changed, saved_event, EventChange.SET_TIMES)
 
     assert len(await read_inbox(user)) == 2
 
 
 async def test_switched_off_type_only_invalidates(
-    user, client, saved_event, deliver, read_inbox, push_gateway, mailbox
+    user, client, saved_event, run_trigger, read_inbox, push_gateway, mailbox
 ):
     await client.patch("/me/notification-settings", json={"savedEventChanges": False})
 
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
 
     assert await read_inbox(user) == []
     assert mailbox.messages == []

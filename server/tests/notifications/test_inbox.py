@@ -10,12 +10,12 @@ from tests.responses import fetch_items
 
 
 @pytest.fixture
-async def events(factory, followed_dj, deliver, clock):
+async def events(factory, followed_dj, run_trigger, clock):
     """Three events, announced to `user` a minute apart."""
     events = [await factory.create_event(title, djs=[followed_dj]) for title in "ABC"]
     for event in events:
         clock.current_time += timedelta(minutes=1)
-        await deliver(notify_event_published, event)
+        await run_trigger(notify_event_published, event)
     return events
 
 

@@ -11,31 +11,31 @@ from setlight.notifications.models import Notification
 from setlight.notifications.triggers import notify_event_published
 
 
-async def test_follower_is_told_of_a_new_event(factory, user, followed_dj, deliver, read_inbox):
-    await deliver(notify_event_published, await factory.create_event(djs=[followed_dj]))
+async def test_follower_is_told_of_a_new_event(factory, user, followed_dj, run_trigger, read_inbox):
+    await run_trigger(notify_event_published, await factory.create_event(djs=[followed_dj]))
 
     assert await read_inbox(user) == ["Madra Vey plays Hollow Frequencies on Fri 15 Jan."]
 
 
-async def test_brand_follower_is_told_of_a_new_event(factory, user, deliver, read_inbox):
+async def test_brand_follower_is_told_of_a_new_event(factory, user, run_trigger, read_inbox):
     brand = await factory.create_brand()
     await factory.create_follow(user, brand)
 
-    await deliver(notify_event_published, await factory.create_event(brand_id=brand.id))
+    await run_trigger(notify_event_published, await factory.create_event(brand_id=brand.id))
 
     assert await read_inbox(user) == ["Madhouse Nights announced Hollow Frequencies on Fri 15 Jan."]
 
 
-async def test_braces_in_a_title_stay_text(factory, user, followed_dj, deliver, read_inbox):
+async def test_braces_in_a_title_stay_text(factory, user, followed_dj, run_trigger, read_inbox):
     event = await factory.create_event("{name} {0.x}", djs=[followed_dj])
 
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
 
     assert await read_inbox(user) == ["Madra Vey plays {name} {0.x} on Fri 15 Jan."]
 
 
 async def test_weekly_series_with_a_typo_fix_and_a_retry_gives_one_notification(
-    factory, user, followed_dj, deliver, read_inbox, push_gateway
+    factory, user, followed_dj, run_trigger, read_inbox, push_gateway
 ):
     brand = await factory.create_brand()
     await factory.create_follow(user, brand)
@@ -48,9 +48,9 @@ async def test_weekly_series_with_a_typo_fix_and_a_retry_gives_one_notification(
     ]
 
     for event in reversed(events):
-        await deliver(notify_event_published, event)
+        await run_trigger(notify_event_published, event)
     await factory.update_row(events[0], title="Hollow Frequency")
-    await deliver(notify_event_published, events[0])
+    await run_trigger(notify_event_published, events[0])
 
     [text] = await read_inbox(user)
     assert text.endswith("Hollow Frequencies on 8 dates, from Fri 15 Jan.")
@@ -58,64 +58,64 @@ async def test_weekly_series_with_a_typo_fix_and_a_retry_gives_one_notification(
 
 
 async def test_lineup_addition_tells_the_added_djs_followers(
-    factory, user, followed_dj, deliver, read_inbox
+    factory, user, followed_dj, run_trigger, read_inbox
 ):
     event = await factory.create_event()
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
     await factory.create_slot(event, followed_dj)
 
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
 
     assert len(await read_inbox(user)) == 1
 
 
 @pytest.mark.parametrize("status", [EventStatus.DRAFT, EventStatus.CANCELLED])
 async def test_unpublished_event_is_not_announced(
-    factory, user, followed_dj, deliver, read_inbox, status
+    factory, user, followed_dj, run_trigger, read_inbox, status
 ):
     event = await factory.create_event(djs=[followed_dj], status=status)
 
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
 
     assert await read_inbox(user) == []
 
 
-async def test_past_event_is_not_announced(factory, user, followed_dj, deliver, read_inbox):
+async def test_past_event_is_not_announced(factory, user, followed_dj, run_trigger, read_inbox):
     event = await factory.create_event(djs=[followed_dj], starts_at=factory.now - timedelta(days=1))
 
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
 
     assert await read_inbox(user) == []
 
 
 async def test_event_in_another_city_is_not_announced(
-    factory, user, followed_dj, deliver, read_inbox
+    factory, user, followed_dj, run_trigger, read_inbox
 ):
     venue = await factory.create_venue(city_name="London")
     event = await factory.create_event(djs=[followed_dj], venue=venue)
 
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
 
     assert await read_inbox(user) == []
 
 
-async def test_requested_slot_is_not_announced(factory, user, followed_dj, deliver, read_inbox):
+async def test_requested_slot_is_not_announced(factory, user, followed_dj, run_trigger, read_inbox):
     event = await factory.create_event()
     await factory.create_slot(event, followed_dj, SlotState.REQUESTED)
 
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
 
     assert await read_inbox(user) == []
 
 
 async def test_blocked_promoters_event_is_not_announced(
-    factory, user, followed_dj, deliver, read_inbox
+    factory, user, followed_dj, run_trigger, read_inbox
 ):
     promoter = await factory.create_user()
     await factory.create_block(user, promoter)
     event = await factory.create_event(djs=[followed_dj], created_by=promoter.id)
 
-    await deliver(notify_event_published, event)
+    await run_trigger(notify_event_published, event)
 
     assert await read_inbox(user) == []
 
@@ -128,7 +128,7 @@ async def test_publishing_stores_only_one_task(context, factory, followed_dj):
 
 
 async def test_fan_out_reaches_every_follower_across_batches(
-    context, factory, deliver, monkeypatch
+    context, factory, run_trigger, monkeypatch
 ):
     monkeypatch.setattr(fan_out, "BATCH_SIZE", 2)
     dj = await factory.create_dj()
@@ -136,7 +136,7 @@ async def test_fan_out_reaches_every_follower_across_batches(
     for follower in followers:
         await factory.create_follow(follower, dj)
 
-    await deliver(notify_event_published, await factory.create_event(djs=[dj]))
+    await run_trigger(notify_event_published, await factory.create_event(djs=[dj]))
 
     recipient_ids = await context.session.scalars(select(Notification.user_id))
     assert sorted(recipient_ids) == sorted(follower.id for follower in followers)

@@ -35,7 +35,7 @@ async def test_slot_change_reaches_the_other_party(
     user,
     dj,
     promoter,
-    deliver,
+    run_trigger,
     read_inbox,
     change,
     expected_dj_texts,
@@ -43,17 +43,17 @@ async def test_slot_change_reaches_the_other_party(
 ):
     event = await factory.create_event("Low Tide", created_by=promoter.id)
 
-    await deliver(triggers.notify_slot_changed, await factory.create_slot(event, dj), change)
+    await run_trigger(triggers.notify_slot_changed, await factory.create_slot(event, dj), change)
 
     assert await read_inbox(user) == expected_dj_texts
     assert await read_inbox(promoter) == expected_promoter_texts
 
 
-async def test_slot_on_a_draft_stays_secret(factory, user, dj, promoter, deliver, push_gateway):
+async def test_slot_on_a_draft_stays_secret(factory, user, dj, promoter, run_trigger, push_gateway):
     event = await factory.create_event(created_by=promoter.id, status=EventStatus.DRAFT)
     slot = await factory.create_slot(event, dj)
 
-    await deliver(triggers.notify_slot_changed, slot, SlotChange.ADDED)
+    await run_trigger(triggers.notify_slot_changed, slot, SlotChange.ADDED)
 
     assert push_gateway.get_messages(user.id) == []
 
@@ -67,7 +67,7 @@ async def test_slot_on_a_draft_stays_secret(factory, user, dj, promoter, deliver
     ],
 )
 async def test_claim_result_is_stored_and_emailed(
-    factory, user, dj, deliver, read_inbox, mailbox, state, expected_text
+    factory, user, dj, run_trigger, read_inbox, mailbox, state, expected_text
 ):
     claim = await factory.insert_row(
         Claim(
@@ -79,31 +79,31 @@ async def test_claim_result_is_stored_and_emailed(
         )
     )
 
-    await deliver(triggers.notify_claim_decided, claim)
+    await run_trigger(triggers.notify_claim_decided, claim)
 
     assert await read_inbox(user) == [expected_text]
     assert expected_text in mailbox.get_last_text()
 
 
-async def test_failed_clip_gives_its_reason(factory, user, dj, deliver, read_inbox):
+async def test_failed_clip_gives_its_reason(factory, user, dj, run_trigger, read_inbox):
     clip = await factory.create_clip(dj, status=ClipStatus.FAILED, failure_reason="It is damaged.")
 
-    await deliver(triggers.notify_clip_processed, clip)
+    await run_trigger(triggers.notify_clip_processed, clip)
 
     assert await read_inbox(user) == ["Your clip couldn’t be posted. It is damaged."]
 
 
 async def test_clip_state_reaches_the_app_with_its_switch_off(
-    factory, user, client, dj, deliver, push_gateway
+    factory, user, client, dj, run_trigger, push_gateway
 ):
     await client.patch("/me/notification-settings", json={"clipResults": False})
 
-    await deliver(triggers.notify_clip_processed, await factory.create_clip(dj))
+    await run_trigger(triggers.notify_clip_processed, await factory.create_clip(dj))
 
     assert push_gateway.get_messages(user.id) == [PushMessage(topic=Topic.CLIPS)]
 
 
-async def test_source_sync_only_invalidates(user, dj, deliver, push_gateway):
-    await deliver(triggers.notify_source_synced, SimpleNamespace(dj_id=dj.id))
+async def test_source_sync_only_invalidates(user, dj, run_trigger, push_gateway):
+    await run_trigger(triggers.notify_source_synced, SimpleNamespace(dj_id=dj.id))
 
     assert push_gateway.get_messages(user.id) == [PushMessage(topic=Topic.SOURCES)]

@@ -1,11 +1,11 @@
 {% extends "layouts/email.html" %}
 {% from "layouts/email_parts.html" import link, paragraph %}
-{% from "notifications/email_parts.html" import item_row %}
+{% from "notifications/email_parts.html" import event_row %}
 {% block title %}{{ title }}{% endblock %}
-{% block preheader %}{{ items[0].text }}{% endblock %}
+{% block preheader %}{{ items | map("first") | map(attribute="title") | join(", ") }}{% endblock %}
 {% block content %}
-{% for item in items %}
-{{ item_row(item, "See the night") }}
+{% for event, followed_name in items %}
+{{ event_row(event, followed_name) }}
 {% endfor %}
 {% if omitted_count %}
 {{ paragraph("And " ~ omitted_count ~ " more in the app.") }}
