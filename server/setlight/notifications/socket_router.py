@@ -9,6 +9,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from uuid import UUID
 
+import asyncpg
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, WebSocketException, status
 from pydantic import Field, ValidationError
 from redis.exceptions import RedisError
@@ -71,8 +72,11 @@ async def _receive_handshake(websocket: WebSocket) -> SocketHandshake:
 
 async def _authenticate_token(resources: Resources, token: str) -> UUID:
     """Borrows a database connection for one query; an open socket holds none."""
-    async with open_context(resources, autocommit=True) as context:
-        user_id = await find_session_user_id(context, token)
+    try:
+        async with open_context(resources, autocommit=True) as context:
+            user_id = await find_session_user_id(context, token)
+    except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError):
+        raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER) from None
     if user_id is None:
         raise WebSocketException(UNAUTHORIZED_CLOSE_CODE, "The session is not valid.")
     return user_id

@@ -4,6 +4,7 @@ import asyncio
 import json
 import socket
 from contextlib import AsyncExitStack, asynccontextmanager
+from unittest.mock import AsyncMock
 
 import pytest
 import uvicorn
@@ -13,6 +14,7 @@ from websockets.exceptions import ConnectionClosed
 
 from setlight.accounts.models import UserSession
 from setlight.app import create_app
+from setlight.core.prepared_queries import ReadPool
 from setlight.notifications import socket_router
 from setlight.notifications.changes import EventChange
 from setlight.notifications.push_gateway import PushMessage, Topic
@@ -78,11 +80,11 @@ async def receive_close_code(connection):
 
 
 async def test_notification_reaches_the_users_sockets_on_both_servers(
-    user, saved_event, connect_user, deliver
+    user, saved_event, connect_user, run_trigger
 ):
     connections = [await connect_user(user, server_index) for server_index in (0, 1)]
 
-    await deliver(notify_event_changed, saved_event, EventChange.MOVED)
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
 
     for connection in connections:
         message = await receive_message(connection)
@@ -140,6 +142,14 @@ async def test_revoked_session_is_closed_without_the_message(
     await push_gateway.send(user.id, PushMessage(topic=Topic.CLIPS))
 
     assert await receive_close_code(connection) == 4401
+
+
+async def test_database_outage_closes_the_socket_with_1013(open_socket, monkeypatch):
+    monkeypatch.setattr(ReadPool, "fetch_rows", AsyncMock(side_effect=ConnectionRefusedError))
+
+    connection = await open_socket('{"token": "unchecked", "installationId": "phone"}')
+
+    assert await receive_close_code(connection) == 1013
 
 
 async def test_unknown_token_is_closed_with_4401(open_socket):
