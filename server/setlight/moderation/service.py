@@ -85,9 +85,11 @@ async def dismiss_duplicate(context: Context, moderator_id: UUID, pair_id: UUID)
         raise NotFoundError("suggestion")
     if pair.dismissed_at is not None:
         return
-    pair.dismissed_at = context.now
     first_dj = await context.session.get_one(Dj, pair.first_dj_id)
     second_dj = await context.session.get_one(Dj, pair.second_dj_id)
+    if moderator_id in (first_dj.claimed_by, second_dj.claimed_by):
+        raise ForbiddenError("Another moderator has to review your own page.")
+    pair.dismissed_at = context.now
     reason = f"Not the same DJ as {second_dj.name}."
     await record_dj_action(
         context, moderator_id, ActionKind.DISMISS_DUPLICATE, first_dj, None, reason

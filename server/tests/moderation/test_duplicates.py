@@ -69,18 +69,23 @@ async def test_page_of_a_draft_is_suggested_once_it_is_public(factory, user, fet
     assert len(await fetch_suggestions()) == 1
 
 
-async def test_keeping_both_is_logged_and_survives_a_merge(
-    moderator_client, factory, fetch_suggestions
-):
+@pytest.fixture
+async def merged_dismissed_pair(moderator_client, factory, fetch_suggestions):
+    """Keeps both of two namesakes, then merges one of them into a third."""
     await factory.create_dj("Nova")
     namesake = await factory.create_dj("Nova")
     [pair] = await fetch_suggestions()
     await moderator_client.post(f"/moderation/duplicates/{pair.id}/dismiss")
-
     await post_merge(moderator_client, await factory.create_dj("Nova"), namesake)
 
+
+async def test_dismissal_survives_a_merge(merged_dismissed_pair, fetch_suggestions):
     assert await fetch_suggestions() == []
+
+
+async def test_dismissal_and_merge_are_logged(merged_dismissed_pair, moderator_client):
     log = await fetch_log(moderator_client)
+
     assert {entry.kind for entry in log} == {"dismiss_duplicate", "merge_djs"}
 
 
@@ -107,3 +112,15 @@ async def test_flag_of_a_dismissed_pair_becomes_a_report(
     await post_report(owner_client, "dj", dj, "duplicate")
 
     assert [item.report.target_id for item in await fetch_queue(moderator_client)] == [dj.id]
+
+
+async def test_moderator_cannot_dismiss_a_pair_with_their_own_page(
+    moderator_client, moderator, factory, fetch_suggestions
+):
+    await factory.create_dj("Nova", claimed_by=moderator.id)
+    await factory.create_dj("Nova")
+    [pair] = await fetch_suggestions()
+
+    response = await moderator_client.post(f"/moderation/duplicates/{pair.id}/dismiss")
+
+    assert response.status_code == 403
