@@ -144,3 +144,11 @@ async def fill_placeholders(value, route, scenario):
     return value.format_map(
         {name: await scenario.get_value(route.ids.get(name, name)) for name in names}
     )
+
+
+async def build_request(route, scenario):
+    """Return the arguments of `client.request` for a valid call of `route`."""
+    method, path = route.method_and_path.split()
+    request = {"method": method, "url": path, "json": route.json, "params": route.params}
+    files = {"file": ("upload", route.file)} if route.file else None
+    return await fill_placeholders(request, route, scenario) | {"files": files}

@@ -2,7 +2,7 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from tests.authorization.route_table import NON_HTTP_PATHS, ROUTES, Access
-from tests.scenario import fill_placeholders
+from tests.scenario import build_request
 
 # In the order of the calls. An allowed caller comes last, because their request may change rows.
 EXPECTED_OUTCOMES = {
@@ -28,13 +28,6 @@ EXPECTED_OUTCOMES = {
     },
     Access.PUBLIC: dict.fromkeys(["signed_out", "fan", "other_owner", "moderator"], "allowed"),
 }
-
-
-async def build_request(route, scenario):
-    method, path = route.method_and_path.split()
-    request = {"method": method, "url": path, "json": route.json, "params": route.params}
-    files = {"file": ("upload", route.file)} if route.file else None
-    return await fill_placeholders(request, route, scenario) | {"files": files}
 
 
 def classify_response(response, route, private_values):
@@ -66,10 +59,8 @@ async def test_route_admits_only_its_callers(route, accounts, scenario, sign_in,
     outcomes = {}
     for caller in expected_outcomes:
         client = await sign_in(accounts[caller]) if caller in accounts else anonymous_client
-        may_see_owner = caller == "owner" or (caller, route.access) == (
-            "moderator",
-            Access.MODERATOR,
-        )
+        is_moderating = caller == "moderator" and route.access is Access.MODERATOR
+        may_see_owner = caller == "owner" or is_moderating
         private_values = [] if may_see_owner else [owner.email, str(owner.id)]
         outcomes[caller] = classify_response(await client.request(**request), route, private_values)
 

@@ -31,3 +31,12 @@ async def test_limit_holds_while_redis_is_avoided(resources):
 
     with pytest.raises(ApiError, match="429"):
         await enforce_rate_limit(context, LIMIT, "first")
+
+
+async def test_refusal_says_when_to_retry(context):
+    await enforce_rate_limit(context, LIMIT, "first")
+
+    with pytest.raises(ApiError) as error:
+        await enforce_rate_limit(context, LIMIT, "first")
+
+    assert 3500 < int(error.value.headers["Retry-After"]) <= 3601

@@ -41,10 +41,10 @@ def calls():
 
 @pytest.fixture
 def record_call(calls):
-    async def record(context, row_id: UUID):
+    async def append_row_id(context, row_id: UUID):
         calls.append(row_id)
 
-    return record
+    return append_row_id
 
 
 async def raise_error(context, row_id):

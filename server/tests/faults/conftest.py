@@ -70,12 +70,12 @@ async def follower(factory, dj):
 
 @pytest.fixture
 def count_rows(context):
-    async def count(model, **values):
+    async def count_matching_rows(model, **values):
         return await context.session.scalar(
             select(func.count()).select_from(model).filter_by(**values)
         )
 
-    return count
+    return count_matching_rows
 
 
 @pytest.fixture
@@ -113,18 +113,18 @@ def video_content(tmp_path_factory):
 
 @pytest.fixture
 def post_clip(client, dj, video_content):
-    async def post():
+    async def upload_and_post_clip():
         media = await upload_media(client, "clip", video_content)
         response = await client.post("/clips", json={"djId": str(dj.id), "mediaId": media["id"]})
         assert response.status_code == 201, response.text
 
-    return post
+    return upload_and_post_clip
 
 
 @pytest.fixture
-def list_clip_statuses(client, dj):
+def list_clip_statuses(client):
     async def list_statuses():
-        response = await client.get("/me/clips", params={"djId": str(dj.id)})
+        response = await client.get("/me/clips")
         return [clip["status"] for clip in response.json()["items"]]
 
     return list_statuses

@@ -26,7 +26,9 @@ async def wait_until(get_result):
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while True:
             result = get_result()
-            if result := await result if asyncio.iscoroutine(result) else result:
+            if asyncio.iscoroutine(result):
+                result = await result
+            if result:
                 return result
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 

@@ -76,14 +76,12 @@ async def build_cases(operation, route, scenario):
     cases = generate_cases(operation)
     for index, case in enumerate(cases):
         # Every third case stays as generated, with its unknown ids.
-        if index % 3 != 0:
-            for name, values in valid_values.items():
-                is_path = name == "path_parameters"
-                setattr(
-                    case,
-                    name,
-                    values if is_path else mix_values(values, getattr(case, name), index),
-                )
+        if index % 3 == 0:
+            continue
+        for name, values in valid_values.items():
+            if name != "path_parameters":
+                values = mix_values(values, getattr(case, name), index)
+            setattr(case, name, values)
     return [*cases, operation.Case(**valid_values)]
 
 

@@ -15,7 +15,7 @@ async def ffmpeg_process(stack, post_clip, wait_for_tasks):
     """The running transcode of a new clip. A second attempt runs at full speed."""
     with stack.throttle_transcoding():
         await post_clip()
-        process = await wait_until(find_throttled_ffmpeg(stack))
+        process = await wait_until(lambda: find_throttled_ffmpeg(stack))
     yield process
     if process.is_running():
         process.kill()
@@ -23,11 +23,8 @@ async def ffmpeg_process(stack, post_clip, wait_for_tasks):
 
 
 def find_throttled_ffmpeg(stack):
-    def find_process():
-        process = stack.media_worker.find_child("ffmpeg")
-        return process if process and "-readrate" in process.cmdline() else None
-
-    return find_process
+    process = stack.media_worker.find_child("ffmpeg")
+    return process if process and "-readrate" in process.cmdline() else None
 
 
 async def test_clip_goes_live_once_after_the_worker_is_killed(
