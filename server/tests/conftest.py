@@ -145,11 +145,11 @@ def app(session_app, resources):
 
 @pytest.fixture
 def create_client(app):
-    def create(token=None):
+    def create_asgi_client(token=None):
         headers = {"Authorization": f"Bearer {token}"} if token else {}
         return AsyncClient(transport=ASGITransport(app), base_url=BASE_URL, headers=headers)
 
-    return create
+    return create_asgi_client
 
 
 @pytest.fixture

@@ -54,10 +54,6 @@ async def get_current_user(context: RequestContext, user_id: CurrentUserId) -> U
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
-async def get_current_moderator(user: CurrentUser) -> User:
+async def require_moderator(user: CurrentUser) -> None:
     if Role.MODERATOR not in user.roles:
         raise ForbiddenError("Only moderators can do that.")
-    return user
-
-
-CurrentModerator = Annotated[User, Depends(get_current_moderator)]

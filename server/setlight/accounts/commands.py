@@ -5,10 +5,7 @@ import typer
 from setlight.accounts.models import Role
 from setlight.accounts.schemas import normalize_email
 from setlight.accounts.service import find_user_by_email, grant_role
-from setlight.core.context import open_context
-from setlight.core.resources import open_resources
-from setlight.core.settings import Settings
-from setlight.dependencies import create_production_dependencies
+from setlight.command_context import open_command_context
 
 app = typer.Typer()
 
@@ -20,15 +17,12 @@ def grant_moderator(email: str) -> None:
         normalized_email = normalize_email(email)
     except ValueError:
         raise typer.BadParameter(f"{email!r} is not an email address") from None
-    asyncio.run(_grant_moderator(Settings(), normalized_email))
+    asyncio.run(_grant_moderator(normalized_email))
     typer.echo(f"{normalized_email} is a moderator.")
 
 
-async def _grant_moderator(settings: Settings, email: str) -> None:
-    async with (
-        open_resources(settings, create_production_dependencies(settings)) as resources,
-        open_context(resources) as context,
-    ):
+async def _grant_moderator(email: str) -> None:
+    async with open_command_context() as context:
         user = await find_user_by_email(context, email)
         if user is None:
             raise typer.BadParameter(f"No account has the email {email!r}")

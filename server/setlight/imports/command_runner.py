@@ -12,10 +12,8 @@ from zoneinfo import ZoneInfo
 import typer
 
 from setlight.cities.models import City
-from setlight.core.context import Context, open_context
-from setlight.core.resources import open_resources
-from setlight.core.settings import Settings
-from setlight.dependencies import create_production_dependencies
+from setlight.command_context import open_command_context
+from setlight.core.context import Context
 from setlight.imports.flyers.ocr import FlyerReadingError
 from setlight.imports.parsers.types import ImportFileError, ParsedVenue, ParseResult
 from setlight.imports.pipeline.city_resolver import CityResolver, choose_dominant_city
@@ -24,7 +22,6 @@ from setlight.imports.pipeline.importer import ImportReport, import_events
 from setlight.imports.pipeline.resolved_event import ResolvedEvent
 from setlight.imports.pipeline.venue_resolver import LocationDefaults
 from setlight.media.errors import InvalidMediaError
-from setlight.models import register_models
 
 ResultT = TypeVar("ResultT")
 
@@ -42,14 +39,9 @@ def run_command(operation: Callable[[Context], Awaitable[ResultT]]) -> ResultT:
     """Run `operation` in one transaction. Bad input ends the process with a one-line message."""
 
     async def run_operation() -> ResultT:
-        settings = Settings()
-        async with (
-            open_resources(settings, create_production_dependencies(settings)) as resources,
-            open_context(resources) as context,
-        ):
+        async with open_command_context() as context:
             return await operation(context)
 
-    register_models()
     try:
         return asyncio.run(run_operation())
     except (ImportFileError, FlyerReadingError, InvalidMediaError) as error:

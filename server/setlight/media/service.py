@@ -52,15 +52,6 @@ async def store_media(
     return media
 
 
-async def store_media_file(
-    context: Context, owner_id: UUID | None, kind: MediaKind, path: Path
-) -> Media:
-    with await asyncio.to_thread(path.open, "rb") as source:
-        media = await store_media(context, owner_id, kind, source)
-    await context.session.flush()
-    return media
-
-
 async def get_own_media(
     context: Context, user_id: UUID, media_id: UUID, kind: MediaKind, field_name: str
 ) -> Media:

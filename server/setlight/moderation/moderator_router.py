@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Response
 
-from setlight.accounts.authentication import BearerToken, CurrentUserId, get_current_moderator
+from setlight.accounts.authentication import BearerToken, CurrentUserId, require_moderator
 from setlight.claims import decisions
 from setlight.core.context import RequestContext
 from setlight.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
@@ -28,7 +28,7 @@ from setlight.moderation.schemas import (
 
 _CONTENT_PATH = "/content/{target_type}/{target_id:uuid}"
 
-router = APIRouter(prefix="/moderation", dependencies=[Depends(get_current_moderator)])
+router = APIRouter(prefix="/moderation", dependencies=[Depends(require_moderator)])
 
 
 async def get_path_content(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import exists, select
 
 from setlight.accounts.models import User
 from setlight.brands.models import Brand
@@ -10,12 +10,12 @@ from setlight.claims.models import Claim, ClaimState
 from setlight.clips.models import Clip, ClipStatus
 from setlight.core.context import Context
 from setlight.djs.models import Dj
-from setlight.events.models import Event, EventStatus, LineupSlot, SlotState
+from setlight.events.models import Event, EventStatus, LineupSlot
 from setlight.moderation.models import Block
-from setlight.moderation.visibility import is_dj_public, is_event_listed
+from setlight.moderation.visibility import is_dj_public, is_event_listed, is_slot_confirmed
 from setlight.notifications.changes import EventChange, SlotChange
 from setlight.notifications.delivery import deliver_notification, send_invalidation
-from setlight.notifications.fan_out import Audience, find_upcoming_event, start_fan_out
+from setlight.notifications.fan_out import Audience, enqueue_batch, find_upcoming_event
 from setlight.notifications.models import NotificationKind as Kind
 from setlight.notifications.push_gateway import Topic
 from setlight.notifications.wording import compose_content, describe_event, format_date
@@ -43,7 +43,9 @@ async def announce_event(context: Context, event_id: UUID) -> None:
         return
     djs = await context.session.scalars(
         select(Dj).where(
-            Dj.id.in_(select(LineupSlot.dj_id).where(_is_confirmed_slot(event.id))),
+            Dj.id.in_(
+                select(LineupSlot.dj_id).where(LineupSlot.event_id == event.id, is_slot_confirmed())
+            ),
             Dj.follower_count > 0,
             is_dj_public(),
         )
@@ -66,7 +68,7 @@ async def announce_event_change(
             describe_event(event) | {"state": "cancelled"},
             event_id=event.id,
         )
-        start_fan_out(context, Audience.SAVERS, event.id, content)
+        enqueue_batch(context, Audience.SAVERS, event.id, content)
 
 
 async def announce_slot_change(
@@ -135,10 +137,6 @@ async def announce_source_sync(context: Context, dj_id: UUID) -> None:
     send_invalidation(context, owner_id, Topic.SOURCES)
 
 
-def _is_confirmed_slot(event_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
-    return and_(LineupSlot.event_id == event_id, LineupSlot.state == SlotState.CONFIRMED)
-
-
 async def _announce_to_followers(context: Context, event: Event, source: Dj | Brand) -> None:
     """Announce a series once, by the first of the dates on which `source` appears."""
     is_dj = isinstance(source, Dj)
@@ -160,7 +158,7 @@ async def _announce_to_followers(context: Context, event: Event, source: Dj | Br
         brand_id=None if is_dj else source.id,
     )
     audience = Audience.DJ_FOLLOWERS if is_dj else Audience.BRAND_FOLLOWERS
-    start_fan_out(context, audience, source.id, content)
+    enqueue_batch(context, audience, source.id, content)
 
 
 async def _list_series_events(context: Context, event: Event, source: Dj | Brand) -> list[Event]:
@@ -168,7 +166,9 @@ async def _list_series_events(context: Context, event: Event, source: Dj | Brand
     if event.series_id is None:
         return []
     features_source = (
-        exists().where(_is_confirmed_slot(Event.id.expression), LineupSlot.dj_id == source.id)
+        exists().where(
+            LineupSlot.event_id == Event.id, is_slot_confirmed(), LineupSlot.dj_id == source.id
+        )
         if isinstance(source, Dj)
         else Event.brand_id == source.id
     )

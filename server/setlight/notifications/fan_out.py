@@ -21,6 +21,8 @@ from setlight.venues.models import Venue
 
 BATCH_SIZE = 1000
 
+_MIN_USER_ID = UUID(int=0)
+
 
 class Audience(StrEnum):
     DJ_FOLLOWERS = "dj_followers"
@@ -45,10 +47,21 @@ async def find_upcoming_event(context: Context, event_id: UUID | None) -> Event 
     )
 
 
-def start_fan_out(
-    context: Context, audience: Audience, target_id: UUID, content: NotificationContent
+def enqueue_batch(
+    context: Context,
+    audience: Audience,
+    target_id: UUID,
+    content: NotificationContent,
+    after_user_id: UUID = _MIN_USER_ID,
 ) -> None:
-    _enqueue_batch(context, audience, target_id, content, after_user_id=UUID(int=0))
+    """Without `after_user_id`, start with the audience's first member."""
+    context.task_queue.enqueue(
+        "deliver_notification_batch",
+        audience=audience,
+        target_id=target_id,
+        content=content,
+        after_user_id=after_user_id,
+    )
 
 
 async def deliver_batch(
@@ -77,23 +90,7 @@ async def deliver_batch(
         is_recipient &= await _build_follower_filter(context, event, content.dj_id)
     await deliver_notification(context, content, is_recipient, _build_repeat_filter(content))
     if len(user_ids) == BATCH_SIZE:
-        _enqueue_batch(context, audience, target_id, content, after_user_id=user_ids[-1])
-
-
-def _enqueue_batch(
-    context: Context,
-    audience: Audience,
-    target_id: UUID,
-    content: NotificationContent,
-    after_user_id: UUID,
-) -> None:
-    context.task_queue.enqueue(
-        "deliver_notification_batch",
-        audience=audience,
-        target_id=target_id,
-        content=content,
-        after_user_id=after_user_id,
-    )
+        enqueue_batch(context, audience, target_id, content, after_user_id=user_ids[-1])
 
 
 def _is_outdated(content: NotificationContent, event: Event) -> bool:

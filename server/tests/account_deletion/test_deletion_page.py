@@ -2,7 +2,7 @@ import pytest
 
 
 @pytest.fixture
-def request_deletion(anonymous_client, mailbox):
+def request_deletion(anonymous_client):
     return lambda email: anonymous_client.post("/delete-account", data={"email": email})
 
 

@@ -11,7 +11,7 @@ EMAIL = "lena.kraus@example.com"
 
 
 @pytest.fixture
-def request_email(anonymous_client, mailbox):
+def request_email(anonymous_client):
     return lambda email=EMAIL: anonymous_client.post("/auth/email", json={"email": email})
 
 
@@ -22,10 +22,10 @@ def redeem_link(anonymous_client):
 
 @pytest.fixture
 def redeem_code(anonymous_client):
-    def redeem(code, email=EMAIL):
+    def post_code(code, email=EMAIL):
         return anonymous_client.post("/auth/code", json={"email": email, "code": code})
 
-    return redeem
+    return post_code
 
 
 def get_wrong_code(code):

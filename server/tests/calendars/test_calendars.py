@@ -13,12 +13,12 @@ async def feed_url(client):
 
 @pytest.fixture
 def fetch_entries(anonymous_client):
-    async def fetch(url):
+    async def fetch_and_parse_calendar(url):
         response = await anonymous_client.get(url)
         assert response.headers["Content-Type"] == "text/calendar; charset=utf-8"
         return Calendar.from_ical(response.content).events
 
-    return fetch
+    return fetch_and_parse_calendar
 
 
 async def test_event_file_holds_the_times_venue_and_lineup(fetch_entries, factory):

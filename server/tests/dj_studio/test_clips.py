@@ -32,12 +32,12 @@ def video_content(tmp_path_factory):
 def post_clip(client, dj, factory, user):
     """Posts an upload that has a row and no file, unless `mediaId` is given."""
 
-    async def post(**values):
+    async def post_upload(**values):
         media = await factory.create_media("clip", owner_id=user.id, duration_sec=3)
         body = {"djId": dj.id, "mediaId": media.id} | values
         return await client.post("/clips", json={name: str(value) for name, value in body.items()})
 
-    return post
+    return post_upload
 
 
 @pytest.fixture
@@ -82,18 +82,22 @@ async def test_corrupt_video_ends_as_failed(client, post_clip, run_pending_tasks
     assert "damaged" in clip.failure_reason
 
 
-async def test_clip_fails_after_repeated_crashes_and_can_be_retried(
-    client, factory, uploaded_clip, run_pending_tasks
-):
+@pytest.fixture
+async def crashed_clip(factory, uploaded_clip, run_pending_tasks):
     await factory.update_row(await factory.session.scalar(select(PendingTask)), attempt_count=3)
     await run_pending_tasks()
-    [failed_clip] = await list_own_clips(client)
+    return uploaded_clip
 
-    await client.post(f"/clips/{failed_clip.id}/retry")
+
+async def test_clip_fails_after_repeated_crashes(client, crashed_clip):
+    assert [clip.status for clip in await list_own_clips(client)] == [ClipStatus.FAILED]
+
+
+async def test_retry_makes_a_failed_clip_live(client, crashed_clip, run_pending_tasks):
+    await client.post(f"/clips/{crashed_clip['id']}/retry")
     await run_pending_tasks()
 
     [clip] = await list_own_clips(client)
-    assert failed_clip.status is ClipStatus.FAILED
     assert (clip.status, clip.failure_reason) == (ClipStatus.LIVE, None)
 
 

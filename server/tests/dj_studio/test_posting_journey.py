@@ -41,12 +41,12 @@ async def server_url(app):
 async def create_client(server_url):
     clients = []
 
-    def create(token):
+    def create_http_client(token):
         headers = {"Authorization": f"Bearer {token}"}
         clients.append(AsyncClient(base_url=server_url, headers=headers, timeout=60))
         return clients[-1]
 
-    yield create
+    yield create_http_client
     for client in clients:
         await client.aclose()
 

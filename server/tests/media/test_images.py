@@ -10,11 +10,11 @@ from tests.media_files import encode_image
 
 @pytest.fixture
 def convert_image(tmp_path):
-    def convert(content, variant="full.jpg"):
+    def write_and_open_variant(content, variant="full.jpg"):
         write_image_variants(BytesIO(content), tmp_path)
         return Image.open(BytesIO((tmp_path / variant).read_bytes()))
 
-    return convert
+    return write_and_open_variant
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])

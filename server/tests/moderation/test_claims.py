@@ -164,13 +164,7 @@ async def test_evidence_is_deleted_30_days_after_the_decision(
 
 async def test_concurrent_retries_return_one_claim(client, dj):
     claim_id = str(uuid4())
-    body = {
-        "id": claim_id,
-        "djId": str(dj.id),
-        "method": "code",
-        "evidenceUrl": "https://dj.example",
-    }
 
-    responses = await asyncio.gather(*(client.post("/claims", json=body) for _ in range(4)))
+    responses = await asyncio.gather(*(post_claim(client, dj, id=claim_id) for _ in range(4)))
 
     assert [response.json().get("id") for response in responses] == [claim_id] * 4

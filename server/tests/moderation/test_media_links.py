@@ -15,11 +15,11 @@ from tests.responses import fetch_model
 
 @pytest.fixture
 def create_removed_event(client, factory):
-    async def create():
+    async def create_event_with_flyer():
         flyer = await upload_media(client, "flyer", encode_image())
         return await factory.create_event(flyer_media_id=UUID(flyer["id"]), removed_at=factory.now)
 
-    return create
+    return create_event_with_flyer
 
 
 @pytest.fixture
