@@ -46,6 +46,13 @@ function waitForImages(page: Page): Promise<unknown> {
 }
 
 async function applyDisplay(page: Page, {viewport, fontScale}: Display) {
+  // After a large resize, an open sheet can stop at a position for the old
+  // height. A second resize, by one pixel, makes it compute the position again.
+  const isResize = viewport.height !== page.viewportSize()?.height;
+  if (isResize && (await page.getByRole('dialog').count()) > 0) {
+    await page.setViewportSize({...viewport, height: viewport.height + 1});
+    await waitForStableLayout(page);
+  }
   await page.setViewportSize(viewport);
   await page.evaluate(state => window.fakeDevice?.update(state), {fontScale});
   await waitForStableLayout(page);
