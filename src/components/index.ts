@@ -67,3 +67,4 @@ export * from './sheets/ConfirmSheet';
 export * from './sheets/DiscardChangesSheet';
 export * from './sheets/Sheet';
 export * from './sheets/SheetProvider';
+export * from './sheets/sheetAppearanceProps';

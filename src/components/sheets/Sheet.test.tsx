@@ -75,6 +75,12 @@ describe('with a screen reader', () => {
     expect(screen.queryByRole('button', {name: 'Open'})).toBeNull();
   });
 
+  test('the background and the handle are not focus stops', async () => {
+    await openSheet();
+
+    expect(screen.queryAllByRole('adjustable')).toEqual([]);
+  });
+
   test('closing a sheet exposes the screen again', async () => {
     await openSheet();
 

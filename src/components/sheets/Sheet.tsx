@@ -8,9 +8,10 @@ import {NavigationContext} from '@react-navigation/native';
 import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, motion, radii, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {useAndroidBack, useKeyboardHeight} from '../../utils';
 import {AppText} from '../basics/AppText';
+import {sheetAppearanceProps} from './sheetAppearanceProps';
 import {useHideBackground} from './SheetProvider';
 
 export type SheetProps = {
@@ -22,24 +23,12 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/** The appearance that modal sheets and the map's event sheet share. */
-export const sheetAppearanceProps = {
-  // The default makes the sheet one element and hides its content from VoiceOver.
-  accessible: false,
-  animationConfigs: motion.sheetSpring,
-  backgroundStyle: {backgroundColor: colors.surface, borderRadius: radii.sheet},
-  handleIndicatorStyle: {
-    width: 36,
-    height: 4,
-    backgroundColor: colors.controlOutline,
-  },
-};
-
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
       accessibilityLabel="Close"
+      accessibilityHint="Returns to the screen"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.65}
