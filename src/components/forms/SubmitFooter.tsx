@@ -1,3 +1,5 @@
+import {Keyboard} from 'react-native';
+import {useKeyboardHeight} from '../../utils';
 import {Button} from '../controls/Button';
 import {Banner} from '../feedback/Banner';
 import {StickyFooter} from '../layout/StickyFooter';
@@ -17,15 +19,23 @@ export function SubmitFooter({
   onPress,
   ...buttonProps
 }: SubmitFooterProps) {
+  // On a small phone, the keyboard and the banner together would cover the form.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+
+  function submitForm() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <StickyFooter>
-      {errorMessage ? (
+      {errorMessage && !isKeyboardOpen ? (
         <Banner tone="danger" title="Not saved yet" message={errorMessage} />
       ) : null}
       <Button
         {...buttonProps}
         label={errorMessage ? 'Retry' : label}
-        onPress={() => onPress()}
+        onPress={submitForm}
       />
     </StickyFooter>
   );
