@@ -25,6 +25,7 @@ export const typography = {
   display: createTextStyle(fonts.displayBlack, 34, 38, -0.2),
   title: createTextStyle(fonts.displayExtraBold, 22, 26),
   heading: createTextStyle(fonts.bold, 17, 22, -0.3),
+  headerTitle: createTextStyle(fonts.bold, 17, 22, -0.3),
   button: createTextStyle(fonts.bold, 16, 20, -0.2),
   buttonMedium: createTextStyle(fonts.bold, 15, 20, -0.2),
   buttonSmall: createTextStyle(fonts.bold, 14, 18, -0.1),

@@ -14,11 +14,12 @@ export type AppTextProps = TextProps & {
   isTabular?: boolean;
 };
 
-/** Titles are large already, and tab labels have a fixed width. */
+/** Titles are large already, and header titles and tab labels have a fixed width. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   displayLarge: 1.2,
   display: 1.3,
   title: 1.5,
+  headerTitle: 1.4,
   tab: 1.2,
 };
 

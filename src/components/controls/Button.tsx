@@ -12,6 +12,7 @@ import {
 import {AppText} from '../basics/AppText';
 import {Icon, type IconName} from '../basics/Icon';
 import {Touchable, type TouchableProps} from '../basics/Touchable';
+import {useIsLargeText} from '../layout/useIsLargeText';
 
 type Palette = {fill: string; border: string; text: ColorName};
 
@@ -99,6 +100,8 @@ export function Button({
 }: ButtonProps) {
   const palette = isDisabled ? DISABLED_PALETTE : BUTTON_PALETTES[variant];
   const {minHeight, borderRadius, text, icon: iconSize} = SIZES[size];
+  // Large text needs the width of the icons, or it breaks inside a word.
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -111,6 +114,7 @@ export function Button({
       style={[
         styles.button,
         size === 'small' && styles.small,
+        isLargeText && styles.largeText,
         {
           minHeight,
           borderRadius,
@@ -127,7 +131,7 @@ export function Button({
         ]}>
         {children}
         {isLoading && <ActivityIndicator color={colors[palette.text]} />}
-        {icon && !isLoading && (
+        {icon && !isLoading && !isLargeText && (
           <Icon name={icon} size={iconSize} color={palette.text} />
         )}
         <AppText
@@ -137,7 +141,7 @@ export function Button({
           style={styles.label}>
           {label}
         </AppText>
-        {trailingIcon && (
+        {trailingIcon && !isLargeText && (
           <Icon name={trailingIcon} size={iconSize - 3} color={palette.text} />
         )}
       </Animated.View>
@@ -153,6 +157,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   small: {paddingHorizontal: 14},
+  largeText: {paddingHorizontal: spacing.md},
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -50,7 +50,7 @@ export function CollapsingHeader({
         isOverArtwork
         center={
           <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
-            <AppText variant="heading" align="center" numberOfLines={1}>
+            <AppText variant="headerTitle" align="center" numberOfLines={1}>
               {title}
             </AppText>
           </Animated.View>

@@ -50,7 +50,7 @@ export function StackHeader({
       {title ? (
         <AppText
           role="heading"
-          variant="heading"
+          variant="headerTitle"
           numberOfLines={1}
           style={[
             styles.title,
