@@ -1,8 +1,8 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useMe} from '../api/me';
-import {QueryContent, Screen} from '../components';
+import {QueryContent, ScrollScreen, Wordmark} from '../components';
 import {useSession} from '../session/useSession';
-import {colors} from '../theme';
+import {colors, spacing} from '../theme';
 import {RootNavigator} from './RootNavigator';
 
 /** Selects the signed-out, onboarding or main screens. */
@@ -19,25 +19,34 @@ function SignedInNavigator() {
   const meQuery = useMe();
   if (!meQuery.data) {
     return (
-      <Screen>
-        <QueryContent
-          query={meQuery}
-          skeleton={
-            <ActivityIndicator
-              accessibilityLabel="Loading"
-              color={colors.textSecondary}
-              style={styles.spinner}
-            />
-          }>
+      <ScrollScreen>
+        <QueryContent query={meQuery} skeleton={<LaunchIndicator />}>
           {() => null}
         </QueryContent>
-      </Screen>
+      </ScrollScreen>
     );
   }
   const group = meQuery.data.isOnboarded ? 'main' : 'onboarding';
   return <RootNavigator key={group} group={group} />;
 }
 
+function LaunchIndicator() {
+  return (
+    <View style={styles.launch}>
+      <Wordmark />
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        color={colors.textSecondary}
+      />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  spinner: {flex: 1},
+  launch: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+  },
 });
