@@ -9,12 +9,15 @@ import {
 } from '../components';
 import {colors, sizes} from '../theme';
 
-const TAB_ICONS: Record<string, {idle: IconName; selected: IconName}> = {
-  Feed: {idle: 'play-box-multiple-outline', selected: 'play-box-multiple'},
-  Events: {idle: 'calendar-blank-outline', selected: 'calendar-blank'},
-  Map: {idle: 'map-outline', selected: 'map'},
-  Search: {idle: 'magnify', selected: 'magnify'},
-  Saved: {idle: 'bookmark-outline', selected: 'bookmark'},
+const TAB_ICONS: Record<string, {unselected: IconName; selected: IconName}> = {
+  Feed: {
+    unselected: 'play-box-multiple-outline',
+    selected: 'play-box-multiple',
+  },
+  Events: {unselected: 'calendar-blank-outline', selected: 'calendar-blank'},
+  Map: {unselected: 'map-outline', selected: 'map'},
+  Search: {unselected: 'magnify', selected: 'magnify'},
+  Saved: {unselected: 'bookmark-outline', selected: 'bookmark'},
 };
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -48,7 +51,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             onPress={selectTab}
             style={styles.tab}>
             <Icon
-              name={isSelected ? icons.selected : icons.idle}
+              name={isSelected ? icons.selected : icons.unselected}
               size={25}
               color={color}
             />

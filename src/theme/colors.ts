@@ -67,6 +67,9 @@ const FALLBACK_GRADIENTS = [
 
 /** The gradient that replaces missing artwork. It is stable for one `id`. */
 export function getFallbackGradient(id: string): string[] {
-  const hash = [...id].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  const hash = [...id].reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
   return FALLBACK_GRADIENTS[hash % FALLBACK_GRADIENTS.length];
 }

@@ -11,6 +11,6 @@ export const motion = {
   fade: {duration: 200, reduceMotion: ReduceMotion.Never},
   toggleSpring: {damping: 12, stiffness: 260, mass: 1},
   sheetSpring: {damping: 24, stiffness: 240, mass: 1},
-  skeletonLoop: {duration: 1200},
-  equalizerLoop: {duration: 600},
+  skeletonLoop: {duration: 1200, isAlternating: false},
+  equalizerLoop: {duration: 600, isAlternating: true},
 } as const;

@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {createEmitter} from './emitter';
 
-export type Store<State> = {
+type Store<State> = {
   getState: () => State;
   setState: (state: State) => void;
   subscribe: (listener: () => void) => () => void;

@@ -1,6 +1,6 @@
 import type {Unsubscribe} from '../services/subscription';
 
-export interface Emitter<Payload> {
+interface Emitter<Payload> {
   emit(payload: Payload): void;
   subscribe(listener: (payload: Payload) => void): Unsubscribe;
 }

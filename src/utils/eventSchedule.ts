@@ -19,7 +19,7 @@ export interface EventInterval {
   endsAt: Date;
 }
 
-export type ScheduleResolution =
+type ScheduleResolution =
   | {interval: EventInterval; errors?: undefined}
   | {interval?: undefined; errors: ScheduleErrors};
 

@@ -1,5 +1,6 @@
 import {TZDate} from '@date-fns/tz';
 import {addDays} from 'date-fns/addDays';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import memoize from 'lodash/memoize';
@@ -8,10 +9,9 @@ import memoize from 'lodash/memoize';
 export type Instant = string | number | Date;
 
 /** A night lasts from this local hour to the same hour on the next date. */
-export const NIGHT_START_HOUR = 6;
+const NIGHT_START_HOUR = 6;
 
 const NIGHT_DATE_PATTERN = 'yyyy-MM-dd';
-const MINUTE_MS = 60_000;
 
 export function getEpochMs(instant: Instant): number {
   return new Date(instant).getTime();
@@ -21,7 +21,7 @@ export function getEpochMs(instant: Instant): number {
 // repeat it on every render.
 const formatEpochMinute = memoize(
   (epochMinute: number, timeZone: string, pattern: string) =>
-    format(new TZDate(epochMinute * MINUTE_MS, timeZone), pattern),
+    format(new TZDate(epochMinute * millisecondsInMinute, timeZone), pattern),
   (...parameters) => parameters.join('|'),
 );
 
@@ -31,7 +31,7 @@ export function formatInZone(
   timeZone: string,
   pattern: string,
 ): string {
-  const epochMinute = Math.floor(getEpochMs(instant) / MINUTE_MS);
+  const epochMinute = Math.floor(getEpochMs(instant) / millisecondsInMinute);
   return formatEpochMinute(epochMinute, timeZone, pattern);
 }
 
@@ -78,7 +78,7 @@ export function getNightStart(nightDate: string, timeZone: string): Date {
 /** The elapsed time from `start` to `end`, rounded up: "1 h 52 min". */
 export function formatDuration(start: Instant, end: Instant): string {
   const totalMinutes = Math.ceil(
-    (getEpochMs(end) - getEpochMs(start)) / MINUTE_MS,
+    (getEpochMs(end) - getEpochMs(start)) / millisecondsInMinute,
   );
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
@@ -91,7 +91,7 @@ export function formatDuration(start: Instant, end: Instant): string {
 /** "Just now", "12 min ago", "2 h ago", "3 days ago", then "14 May 2027". */
 export function formatRelativeTime(instant: Instant, now: Instant): string {
   const minutes = Math.floor(
-    (getEpochMs(now) - getEpochMs(instant)) / MINUTE_MS,
+    (getEpochMs(now) - getEpochMs(instant)) / millisecondsInMinute,
   );
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);

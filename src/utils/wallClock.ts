@@ -39,15 +39,15 @@ export function toInstant(
   time: string,
   timeZone: string,
 ): Date | null {
-  const utcReading = Date.parse(`${date}T${time}:00Z`);
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
   // The offsets a day before and after cover both sides of any change.
   const candidates = [-1, 1].map(dayCount => {
     const nearbyInstant = new TZDate(
-      utcReading + dayCount * millisecondsInDay,
+      wallClockMs + dayCount * millisecondsInDay,
       timeZone,
     );
     return new Date(
-      utcReading + nearbyInstant.getTimezoneOffset() * millisecondsInMinute,
+      wallClockMs + nearbyInstant.getTimezoneOffset() * millisecondsInMinute,
     );
   });
   return (

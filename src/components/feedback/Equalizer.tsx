@@ -1,15 +1,11 @@
-import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import {colors, motion} from '../../theme';
+import {useLoopProgress} from './useLoopProgress';
 
 /** The height of each bar at the start, middle and end of the loop. */
 const BAR_HEIGHTS = [
@@ -20,15 +16,7 @@ const BAR_HEIGHTS = [
 
 /** Animated bars that mark what is playing now. */
 export function Equalizer() {
-  const phase = useSharedValue(0);
-  const isMotionReduced = useReducedMotion();
-
-  useEffect(() => {
-    if (!isMotionReduced) {
-      phase.set(withRepeat(withTiming(1, motion.equalizerLoop), -1, true));
-    }
-  }, [isMotionReduced, phase]);
-
+  const phase = useLoopProgress(motion.equalizerLoop);
   return (
     <View style={styles.bars}>
       {BAR_HEIGHTS.map((heights, index) => (

@@ -1,7 +1,7 @@
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 
 type ErrorStateProps = Partial<
-  Pick<EmptyStateProps, 'title' | 'message' | 'icon' | 'isCompact' | 'style'>
+  Pick<EmptyStateProps, 'title' | 'message' | 'icon' | 'isCompact'>
 > & {onRetry: () => void};
 
 export function ErrorState({

@@ -1,5 +1,5 @@
 import times from 'lodash/times';
-import {createContext, useContext, useEffect} from 'react';
+import {createContext, useContext} from 'react';
 import {
   StyleSheet,
   View,
@@ -8,10 +8,6 @@ import {
 } from 'react-native';
 import Animated, {
   useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 import {
@@ -23,6 +19,7 @@ import {
   spacing,
 } from '../../theme';
 import {Gradient} from '../native/Gradient';
+import {useLoopProgress} from './useLoopProgress';
 
 type SkeletonProps = Pick<ViewProps, 'style'> & {
   width?: DimensionValue;
@@ -34,7 +31,7 @@ const HIGHLIGHT_COLORS = [0, 0.07, 0].map(opacity =>
   applyOpacity(colors.white, opacity),
 );
 
-/** The highlight's progress from 0 to 1; null when no highlight is drawn. */
+/** The highlight's progress from 0 to 1; null outside a `SkeletonGroup`. */
 const SweepContext = createContext<SharedValue<number> | null>(null);
 
 function Highlight({progress}: {progress: SharedValue<number>}) {
@@ -69,17 +66,9 @@ export function Skeleton({
 
 /** Sweeps a highlight across its shapes and announces them as one loading indicator. */
 export function SkeletonGroup(viewProps: ViewProps) {
-  const progress = useSharedValue(0);
-  const isMotionReduced = useReducedMotion();
-
-  useEffect(() => {
-    if (!isMotionReduced) {
-      progress.set(withRepeat(withTiming(1, motion.skeletonLoop), -1));
-    }
-  }, [isMotionReduced, progress]);
-
+  const progress = useLoopProgress(motion.skeletonLoop);
   return (
-    <SweepContext value={isMotionReduced ? null : progress}>
+    <SweepContext value={progress}>
       <View
         accessible
         role="progressbar"

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, sizes, spacing, tones} from '../../theme';
-import {useStore} from '../../utils/createStore';
+import {useStore} from '../../utils';
 import {AppText} from '../basics/AppText';
 import {FadeIn} from '../basics/FadeIn';
 import {Icon} from '../basics/Icon';
@@ -10,7 +10,9 @@ import {TextButton} from '../controls/TextButton';
 import {TONE_ICONS} from './Banner';
 import {hideToast, toastStore} from './toast';
 
-const TOAST_DURATION_MS = 4500;
+const MESSAGE_TIMEOUT_MS = 4500;
+/** Long enough to reach the action with a screen reader. */
+const ACTION_TIMEOUT_MS = 10_000;
 
 /** Renders the toast below the header, where no keyboard or footer covers it. */
 export function ToastHost() {
@@ -22,7 +24,10 @@ export function ToastHost() {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timeoutId = setTimeout(
+      hideToast,
+      toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
