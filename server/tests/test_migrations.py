@@ -1,11 +1,15 @@
 import asyncio
 from pathlib import Path
+from uuid import uuid4
 
 import pytest
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import text
 
+from setlight.core.task_queue import PendingTask
+from setlight.moderation.action_log import record_dj_action
+from setlight.moderation.models import ActionKind
 from tests.scenario import Scenario
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
@@ -49,3 +53,26 @@ async def test_upgrade_keeps_the_data_of_a_release(
 
     assert {table for table, _, _ in released_values} == set(TABLE_NAMES)
     assert released_values.items() <= (await read_column_values(engine)).items()
+
+
+async def test_upgrade_delivers_a_pending_revocation(
+    alembic_config, context, factory, user, client, run_pending_tasks
+):
+    dj = await factory.create_dj("Madra Vey")
+    moderator = await factory.create_user()
+    await record_dj_action(
+        context, moderator.id, ActionKind.REVOKE_CLAIM, dj, user.id, "Not yours."
+    )
+    arguments = {"dj_id": str(dj.id), "user_id": str(user.id), "change_id": str(uuid4())}
+    context.session.add(
+        PendingTask(name="announce_revocation", arguments=arguments, republish_at=context.now)
+    )
+    await context.commit()
+    await asyncio.to_thread(command.downgrade, alembic_config, RELEASED_REVISIONS["1.0.0"])
+
+    await asyncio.to_thread(command.upgrade, alembic_config, "head")
+    await run_pending_tasks()
+
+    [notification] = (await client.get("/notifications")).json()["items"]
+    claim = (await client.get(f"/claims/{notification['claimId']}")).json()
+    assert (claim["state"], claim["decisionReason"]) == ("revoked", "Not yours.")
