@@ -8,6 +8,7 @@ import {
   showToast,
   Video,
 } from '../../../components';
+import {useClipMute} from '../../../components/player/useClipMute';
 import {colors, radii, spacing} from '../../../theme';
 
 export const REVIEW_MEDIA_HEIGHT = 340;
@@ -40,40 +41,48 @@ export function ReviewImage({url, label}: ReviewImageProps) {
   );
 }
 
-type PlaybackState = 'idle' | 'playing' | 'paused';
-
 type ReviewVideoProps = {url: string; posterUrl: string | null};
 
 /** Waits for a press, so that reported content never starts by itself. */
 export function ReviewVideo({url, posterUrl}: ReviewVideoProps) {
   const isFocused = useIsFocused();
-  const [playback, setPlayback] = useState<PlaybackState>('idle');
-  const isPlaying = playback === 'playing';
+  const [hasStarted, setHasStarted] = useState(false);
+  // The clip pauses where a feed clip is muted, so that one sound plays at a time.
+  const [isPaused, setIsPaused] = useClipMute();
+
+  function togglePlayback() {
+    setHasStarted(true);
+    setIsPaused(!isPaused);
+  }
+
+  function handleError() {
+    setHasStarted(false);
+    setIsPaused(true);
+    showToast('This clip didn’t load.', {tone: 'danger'});
+  }
+
   return (
     <View style={styles.frame}>
-      {playback === 'idle' ? (
-        <RemoteImage url={posterUrl} resizeMode="contain" />
-      ) : (
+      {hasStarted ? (
         <Video
           uri={url}
-          isPaused={!isPlaying || !isFocused}
+          isPaused={isPaused || !isFocused}
           isRepeating
           resizeMode="contain"
-          onInterrupt={() => setPlayback('paused')}
-          onError={() => {
-            setPlayback('idle');
-            showToast('This clip didn’t load.', {tone: 'danger'});
-          }}
+          onInterrupt={() => setIsPaused(true)}
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
+      ) : (
+        <RemoteImage url={posterUrl} resizeMode="contain" />
       )}
       <View style={styles.control}>
         <RoundButton
-          icon={isPlaying ? 'pause' : 'play'}
-          accessibilityLabel={isPlaying ? 'Pause clip' : 'Play clip'}
+          icon={isPaused ? 'play' : 'pause'}
+          accessibilityLabel={isPaused ? 'Play clip' : 'Pause clip'}
           variant="overlay"
           size={52}
-          onPress={() => setPlayback(isPlaying ? 'paused' : 'playing')}
+          onPress={togglePlayback}
         />
       </View>
     </View>
