@@ -6,6 +6,7 @@ import {
   AppText,
   Avatar,
   Badge,
+  Banner,
   Button,
   HeaderBackdrop,
   QueryContent,
@@ -71,6 +72,14 @@ function ClaimProgress({claim}: {claim: ClaimDetail}) {
           {summary}
         </AppText>
       </View>
+      {claim.decisionReason ? (
+        <Banner
+          tone="danger"
+          title="Reason"
+          message={claim.decisionReason}
+          style={styles.reason}
+        />
+      ) : null}
       <ClaimTimeline steps={getClaimSteps(claim, timeZone)} />
       {claim.state === 'pending' && <WithdrawClaimButton claimId={claim.id} />}
     </>
@@ -118,6 +127,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     marginBottom: spacing.xxl,
   },
+  reason: {marginBottom: spacing.xxl},
   avatar: {borderWidth: 2, borderColor: colors.borderStrong},
   badge: {alignSelf: 'center', marginTop: -18, marginBottom: 2},
 });

@@ -38,7 +38,7 @@ export type StepStatus = 'done' | 'current' | 'failed' | 'upcoming';
 
 export type ClaimStep = {
   title: string;
-  detail: string;
+  detail?: string;
   status: StepStatus;
   code?: string | null;
 };
@@ -119,7 +119,6 @@ function getReviewSteps(claim: ClaimDetail, timeZone: string): ClaimStep[] {
       : {
           title:
             claim.state === 'revoked' ? 'Ownership revoked' : 'Not approved',
-          detail: claim.decisionReason ?? '',
           status: 'failed',
         },
   ];

@@ -49,6 +49,11 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
   const method = useController({control, name: 'method'}).field;
   const evidence = useController({control, name: 'evidence'});
 
+  function changeMethod(nextMethod: ClaimFormValues['method']) {
+    hideToast();
+    method.onChange(nextMethod);
+  }
+
   function changeEvidence(media: UploadedMedia | null) {
     evidence.field.onChange(media);
     // An upload can finish after this screen has closed.
@@ -56,7 +61,6 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
   }
 
   async function sendClaim(values: ClaimFormValues) {
-    hideToast();
     try {
       await createClaim.mutateAsync(buildClaimRequest(dj.id, values));
       discardDraft();
@@ -107,7 +111,7 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
         Show us that it’s you. Once a moderator agrees, you can edit the page,
         post clips and join lineups.
       </AppText>
-      <MethodCards value={method.value} onChange={method.onChange} />
+      <MethodCards value={method.value} onChange={changeMethod} />
       {method.value === 'code' ? (
         <CodeFields djId={dj.id} control={control} />
       ) : (

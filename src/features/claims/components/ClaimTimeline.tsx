@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText, Banner, Icon} from '../../../components';
+import {AppText, Icon} from '../../../components';
 import {colors, radii, spacing} from '../../../theme';
 import type {ClaimStep, StepStatus} from '../claimProgress';
 import {CopyableCode} from './CopyableCode';
@@ -32,18 +32,11 @@ export function ClaimTimeline({steps}: {steps: ClaimStep[]}) {
               color={status === 'upcoming' ? 'textSecondary' : 'textPrimary'}>
               {title}
             </AppText>
-            {status === 'failed' ? (
-              <Banner
-                tone="danger"
-                title="Reason"
-                message={detail}
-                style={styles.attachment}
-              />
-            ) : (
+            {detail ? (
               <AppText variant="caption" color="textSecondary">
                 {detail}
               </AppText>
-            )}
+            ) : null}
             {code ? (
               <View style={styles.attachment}>
                 <CopyableCode code={code} />

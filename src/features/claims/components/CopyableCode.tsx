@@ -4,6 +4,8 @@ import {useServices} from '../../../services/ServicesProvider';
 import {colors, radii, spacing} from '../../../theme';
 
 export const LARGE_CODE_HEIGHT = 68;
+/** Keeps the code on one line. */
+const MAX_CODE_FONT_SCALE = 1.4;
 
 type CopyableCodeProps = {code: string; isLarge?: boolean};
 
@@ -23,6 +25,7 @@ export function CopyableCode({code, isLarge = false}: CopyableCodeProps) {
       <AppText
         variant={isLarge ? 'title' : 'heading'}
         isTabular
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
         style={styles.code}>
         {code}
       </AppText>

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ClaimCreateMethod} from '../../../api/generated';
 import {AppText, IconTile} from '../../../components';
 import {ChoiceCard} from '../../../components/controls/ChoiceCard';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {spacing} from '../../../theme';
 
 const METHODS = [
@@ -26,28 +27,29 @@ type MethodCardsProps = {
 
 export function MethodCards({value, onChange}: MethodCardsProps) {
   return (
-    <View role="radiogroup" style={styles.row}>
-      {METHODS.map(({method, icon, title, description}) => (
-        <ChoiceCard
-          key={method}
-          accessibilityLabel={title}
-          accessibilityHint={description}
-          isSelected={method === value}
-          onPress={() => onChange(method)}>
-          <IconTile icon={icon} />
-          <AppText variant="buttonMedium" style={styles.title}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        </ChoiceCard>
-      ))}
+    <View role="radiogroup">
+      <EqualColumns>
+        {METHODS.map(({method, icon, title, description}) => (
+          <ChoiceCard
+            key={method}
+            accessibilityLabel={title}
+            accessibilityHint={description}
+            isSelected={method === value}
+            onPress={() => onChange(method)}>
+            <IconTile icon={icon} />
+            <AppText variant="buttonMedium" style={styles.title}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {description}
+            </AppText>
+          </ChoiceCard>
+        ))}
+      </EqualColumns>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.buttonGap},
   title: {marginTop: spacing.md, marginBottom: 2},
 });

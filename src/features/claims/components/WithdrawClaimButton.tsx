@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {getErrorMessage} from '../../../api/apiError';
 import {useWithdrawClaim} from '../../../api/claims';
 import {Button, ConfirmSheet, showToast} from '../../../components';
 
@@ -31,11 +30,7 @@ export function WithdrawClaimButton({claimId}: {claimId: string}) {
         confirmLabel="Withdraw"
         isDestructive
         isLoading={withdrawClaim.isPending}
-        error={
-          withdrawClaim.isError
-            ? getErrorMessage(withdrawClaim.error)
-            : undefined
-        }
+        error={withdrawClaim.error}
         onConfirm={() =>
           withdrawClaim.mutate(claimId, {onSuccess: handleSuccess})
         }
