@@ -14,7 +14,6 @@ import {SearchField} from '../forms/SearchField';
 import {ListGroup} from '../lists/ListGroup';
 import {ListRow} from '../lists/ListRow';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 100;
 
 type City = CitySummary & Partial<CityListing>;
@@ -33,7 +32,7 @@ export function CitySearch({
   onSelect,
 }: CitySearchProps) {
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useDebouncedValue(searchText.trim());
   const citiesQuery = useCities(query);
 
   function renderCities(results: City[]) {

@@ -26,7 +26,7 @@ type LocateCityProps = {
   onLocate: (choice: CityChoice) => void;
 };
 
-/** "Use my location", which gives way to an explanation when it fails. */
+/** "Use my location", which a banner replaces after a failure. */
 export function LocateCity({hasArtwork = false, onLocate}: LocateCityProps) {
   const {links} = useServices();
   const {requestPosition} = useDevicePosition();

@@ -5,6 +5,7 @@ import type {DjSummary} from '../../api/generated';
 import {useGenreNames} from '../../api/genres';
 import {formatCount, joinDetails} from '../../utils';
 import {Avatar} from '../artwork/Avatar';
+import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {ListRow} from '../lists/ListRow';
 import {FollowButton} from './FollowButton';
 
@@ -14,6 +15,9 @@ type DjRowProps = {dj: DjSummary; title?: ReactNode};
 export function DjRow({dj, title = dj.name}: DjRowProps) {
   const navigation = useNavigation();
   const [genreName] = useGenreNames(dj.genreIds);
+  const followerText =
+    dj.followerCount > 0 && formatCount(dj.followerCount, 'follower');
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       isFlush
@@ -21,10 +25,9 @@ export function DjRow({dj, title = dj.name}: DjRowProps) {
         <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} size={48} />
       }
       title={title}
-      subtitle={joinDetails(
-        genreName,
-        dj.followerCount > 0 && formatCount(dj.followerCount, 'follower'),
-      )}
+      subtitle={
+        isNarrow && genreName ? genreName : joinDetails(genreName, followerText)
+      }
       trailing={
         <FollowButton targetType="dj" targetId={dj.id} name={dj.name} />
       }

@@ -1,11 +1,10 @@
-import {getErrorMessage} from '../../api/apiError';
 import type {NotificationSettings} from '../../api/generated';
 import {
   useNotificationSettings,
   useUpdateNotificationSetting,
 } from '../../api/notifications';
 import type {IconName} from '../basics/Icon';
-import {showToast} from '../feedback/toast';
+import {showErrorToast} from '../feedback/toast';
 import {SwitchRow} from '../lists/SwitchRow';
 
 type SettingName = keyof NotificationSettings;
@@ -35,11 +34,7 @@ export function NotificationSwitch({name, subtitle}: NotificationSwitchProps) {
       subtitle={subtitle}
       isDisabled={settings === undefined}
       value={update.isPending ? update.variables : (settings?.[name] ?? false)}
-      onValueChange={isOn =>
-        update
-          .mutateAsync(isOn)
-          .catch(error => showToast(getErrorMessage(error), {tone: 'danger'}))
-      }
+      onValueChange={isOn => update.mutateAsync(isOn).catch(showErrorToast)}
     />
   );
 }

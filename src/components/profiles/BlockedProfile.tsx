@@ -1,7 +1,6 @@
-import {getErrorMessage} from '../../api/apiError';
 import {useSetOwnerBlocked} from '../../api/safety';
 import {EmptyState} from '../feedback/EmptyState';
-import {showToast} from '../feedback/toast';
+import {showErrorToast} from '../feedback/toast';
 import {ScrollScreen} from '../layout/ScrollScreen';
 import {StackHeader} from '../layout/StackHeader';
 import {SafetyMenuButton} from '../safety/SafetyMenuButton';
@@ -19,7 +18,7 @@ export function BlockedProfile({targetType, profile}: BlockedProfileProps) {
   function unblockOwner() {
     setOwnerBlocked.mutate(
       {...target, isBlocked: false},
-      {onError: error => showToast(getErrorMessage(error), {tone: 'danger'})},
+      {onError: showErrorToast},
     );
   }
 

@@ -12,7 +12,7 @@ export function ProfileDescription({text}: {text: string}) {
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = truncate(text, {
     length: COLLAPSED_LENGTH,
-    separator: /[.,;:]?\s+/,
+    separator: ' ',
     omission: '…',
   });
   if (!text) {
@@ -20,7 +20,9 @@ export function ProfileDescription({text}: {text: string}) {
   }
   return (
     <View style={styles.description}>
-      <AppText selectable>{isExpanded ? text : excerpt}</AppText>
+      <AppText selectable>
+        {isExpanded ? text : excerpt.replace(/[.,;:]…$/, '…')}
+      </AppText>
       {excerpt !== text && (
         <TextButton
           label={isExpanded ? 'Show less' : 'Read more'}

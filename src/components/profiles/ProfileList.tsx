@@ -56,6 +56,7 @@ export function ProfileList<Item>({
       <PagedList
         {...listProps}
         testID="profile-list"
+        isCompact
         onScroll={({nativeEvent}) =>
           scrollOffset.set(nativeEvent.contentOffset.y)
         }

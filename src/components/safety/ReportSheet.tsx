@@ -79,7 +79,11 @@ export function ReportSheet({content, isOpen, onClose}: ReportSheetProps) {
         multiline
       />
       {createReport.isError && (
-        <Banner tone="danger" title={getErrorMessage(createReport.error)} />
+        <Banner
+          tone="danger"
+          title="Not sent yet"
+          message={getErrorMessage(createReport.error)}
+        />
       )}
       <Button
         label={createReport.isError ? 'Retry' : 'Send report'}

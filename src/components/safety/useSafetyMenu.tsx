@@ -1,5 +1,4 @@
 import {Fragment, useState, type ReactNode} from 'react';
-import {getErrorMessage} from '../../api/apiError';
 import {useSetOwnerBlocked} from '../../api/safety';
 import {showToast} from '../feedback/toast';
 import type {SheetAction} from '../sheets/ActionSheet';
@@ -73,11 +72,7 @@ export function useSafetyMenu({
           confirmLabel="Block"
           isDestructive
           isLoading={setOwnerBlocked.isPending}
-          error={
-            setOwnerBlocked.isError
-              ? getErrorMessage(setOwnerBlocked.error)
-              : undefined
-          }
+          error={setOwnerBlocked.error}
           onConfirm={blockOwner}
         />
       </Fragment>

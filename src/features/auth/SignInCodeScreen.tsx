@@ -8,6 +8,7 @@ import {
   Button,
   FormScreen,
   ScreenTitle,
+  showErrorToast,
   showToast,
   StackHeader,
   StickyFooter,
@@ -49,7 +50,7 @@ export function SignInCodeScreen({route}: RootScreenProps<'SignInCode'>) {
         signIn.reset();
         showToast('We sent a new email.', {tone: 'success'});
       },
-      onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+      onError: showErrorToast,
     });
   }
 

@@ -1,4 +1,3 @@
-import {getErrorMessage} from '../../api/apiError';
 import type {BlockedAccount} from '../../api/generated';
 import {useBlockedAccounts, useDeleteBlock} from '../../api/safety';
 import {
@@ -8,6 +7,7 @@ import {
   ListRow,
   PagedList,
   Screen,
+  showErrorToast,
   showToast,
   StackHeader,
 } from '../../components';
@@ -18,11 +18,12 @@ import {formatRelativeTime, joinDetails, useNow} from '../../utils';
 export function BlockedAccountsScreen() {
   const blocks = useBlockedAccounts();
   return (
-    <Screen header={<StackHeader title="Blocked accounts" />}>
+    <Screen header={<StackHeader title="Blocked" />}>
       <PagedList
         query={blocks}
         items={blocks.items}
         keyExtractor={block => block.id}
+        // The key resets the mutation's state when the list recycles a cell.
         renderItem={({item}) => <BlockRow key={item.id} block={item} />}
         ListHeaderComponent={blocks.data && <OfflineBanner query={blocks} />}
         empty={
@@ -46,7 +47,7 @@ function BlockRow({block}: {block: BlockedAccount}) {
   function unblockAccount() {
     deleteBlock.mutate(block.id, {
       onSuccess: () => showToast(`Unblocked ${ownerName}`),
-      onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+      onError: showErrorToast,
     });
   }
 

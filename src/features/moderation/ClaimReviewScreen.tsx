@@ -48,7 +48,7 @@ export function ClaimReviewScreen({
             <FactRow label="Followers">
               {formatCompactNumber(claim.dj.followerCount)}
             </FactRow>
-            <FactRow label="Claimant’s other rejections">
+            <FactRow label="Past rejections">
               {String(claim.rejectedClaimCount)}
             </FactRow>
             {claim.note ? <FactRow label="Note">{claim.note}</FactRow> : null}

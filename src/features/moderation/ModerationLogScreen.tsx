@@ -1,10 +1,13 @@
 import {useModerationLog} from '../../api/moderation';
 import {EmptyState, PagedList, Screen, StackHeader} from '../../components';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
+import type {RootScreenProps} from '../../utils';
 import {LogRow} from './components/LogRow';
 import {useModeratorSheet} from './useModeratorSheet';
 
-export function ModerationLogScreen() {
+export function ModerationLogScreen({
+  navigation,
+}: RootScreenProps<'ModerationLog'>) {
   const log = useModerationLog();
   const {startAction, sheet} = useModeratorSheet();
   return (
@@ -20,6 +23,10 @@ export function ModerationLogScreen() {
             icon="history"
             title="No decisions yet"
             message="Every decision is listed here, and this is where you undo one."
+            action={{
+              label: 'Back to the queue',
+              onPress: () => navigation.goBack(),
+            }}
           />
         }
       />

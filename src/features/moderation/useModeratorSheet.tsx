@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {getErrorMessage, isRefusal} from '../../api/apiError';
+import {isRefusal} from '../../api/apiError';
 import {useModeratorCommand} from '../../api/moderation';
 import {Chip, ConfirmSheet, showToast, TextField} from '../../components';
 import {MAX_REASON_LENGTH} from '../../components/safety/safetyText';
@@ -66,9 +66,7 @@ export function useModeratorSheet(): ModeratorSheet {
       }
       isDestructive={action.isDestructive}
       isLoading={sendCommand.isPending}
-      error={
-        sendCommand.isError ? getErrorMessage(sendCommand.error) : undefined
-      }
+      error={sendCommand.error}
       onConfirm={() => confirmAction(action)}>
       {action.reasonPresets && (
         <>

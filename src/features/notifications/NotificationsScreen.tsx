@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/apiError';
 import type {InboxItem} from '../../api/generated';
 import {
   useInbox,
@@ -15,7 +14,7 @@ import {
   RoundButton,
   Screen,
   ScreenTitle,
-  showToast,
+  showErrorToast,
   SkeletonRows,
   StackHeader,
   TextButton,
@@ -89,8 +88,7 @@ function HeaderActions() {
           isDisabled={markRead.isPending}
           onPress={() =>
             markRead.mutate('all', {
-              onError: error =>
-                showToast(getErrorMessage(error), {tone: 'danger'}),
+              onError: showErrorToast,
             })
           }
           style={styles.markAll}

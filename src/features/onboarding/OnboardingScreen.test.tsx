@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import times from 'lodash/times';
 
+import {APP_SETTINGS_URL} from '../../../dev/fakes/FakeDevice';
 import {
   BERLIN,
   buildDjSummary,
@@ -147,4 +148,16 @@ test('after a denied permission the city is chosen by name', async () => {
       position: null,
     }),
   );
+});
+
+test('a blocked permission offers the system settings', async () => {
+  const {device} = await renderOnboarding({
+    device: {locationPermission: 'blocked'},
+  });
+  await reachCityStep();
+
+  await pressControl('button', 'Use my location');
+  await pressControl('button', 'Settings');
+
+  expect(device.state.openedUrls).toEqual([APP_SETTINGS_URL]);
 });

@@ -54,6 +54,18 @@ describe('Profile', () => {
     expect(screen.queryAllByText('Moderator queue')).toHaveLength(rowCount);
   });
 
+  test('notification switches are hidden when their settings fail to load', async () => {
+    await renderScreen(ProfileScreen, {
+      routes: {'GET /me/notification-settings': failToConnect},
+    });
+
+    await screen.findByText('Reminders and emails');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Gigs from DJs I follow')).toBeNull(),
+    );
+  });
+
   test('a saved name shows after going back', async () => {
     await renderScreen(ProfileScreen, {
       screens: {EditName: EditNameScreen},

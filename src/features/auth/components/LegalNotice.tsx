@@ -1,15 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText, Touchable} from '../../../components';
 import {useLegalPages} from '../../../components/account/useLegalPages';
 import {getHitSlop, spacing} from '../../../theme';
 
 const LINK_HEIGHT = 16;
+const SPACE_WIDTH = 3;
 
 export function LegalNotice() {
   const {openTerms, openPrivacyPolicy} = useLegalPages();
+  const {fontScale} = useWindowDimensions();
   return (
-    <View style={styles.notice}>
+    <View style={[styles.notice, {columnGap: SPACE_WIDTH * fontScale}]}>
       <AppText variant="micro" color="textSecondary">
         By continuing you accept the
       </AppText>
@@ -37,7 +39,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: 3,
     marginTop: spacing.xs,
   },
   link: {textDecorationLine: 'underline'},

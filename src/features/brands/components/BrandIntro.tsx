@@ -49,6 +49,8 @@ export function BrandIntro({brand}: {brand: BrandDetail}) {
 const styles = StyleSheet.create({
   logoRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.buttonGap,
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     marginBottom: spacing.buttonGap,

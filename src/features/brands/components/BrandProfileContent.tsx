@@ -15,7 +15,7 @@ import {useShare} from '../../../components/sharing/useShare';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
 import {BrandIntro} from './BrandIntro';
-import {FLYER_COLUMN_COUNT, FlyerRow, FlyerRowSkeleton} from './FlyerRow';
+import {FlyerRow, FlyerRowSkeleton, useFlyerColumnCount} from './FlyerRow';
 
 const COVER_HEIGHT = 250;
 const COVER_OVERLAP = 70;
@@ -40,6 +40,7 @@ export function BrandProfileContent({brand}: {brand: BrandDetail}) {
   const [period, setPeriod] = useState<Period>('upcoming');
   const eventsQuery = useBrandEvents(brand.id, period);
   const {shareBrand} = useShare();
+  const columnCount = useFlyerColumnCount();
 
   return (
     <ProfileList
@@ -67,7 +68,7 @@ export function BrandProfileContent({brand}: {brand: BrandDetail}) {
       coverOverlap={COVER_OVERLAP}
       resources={['brands']}
       query={eventsQuery}
-      items={chunk(eventsQuery.items, FLYER_COLUMN_COUNT)}
+      items={chunk(eventsQuery.items, columnCount)}
       keyExtractor={events => events[0].id}
       renderItem={({item: events}) => <FlyerRow events={events} />}
       skeleton={<FlyerRowSkeleton />}
@@ -79,7 +80,9 @@ export function BrandProfileContent({brand}: {brand: BrandDetail}) {
         />
       }>
       <BrandIntro brand={brand} />
-      <OfflineBanner query={eventsQuery} style={styles.banner} />
+      {eventsQuery.data && (
+        <OfflineBanner query={eventsQuery} style={styles.banner} />
+      )}
       <UnderlineTabs
         options={TABS}
         value={period}

@@ -8,6 +8,7 @@ import {
   Skeleton,
   SkeletonGroup,
   Touchable,
+  useIsLargeText,
 } from '../../../components';
 import {EventFlyer} from '../../../components/events/EventFlyer';
 import {
@@ -20,8 +21,11 @@ import {useSelectedCity} from '../../../offline/preferences';
 import {FLYER_ASPECT_RATIO, radii, spacing} from '../../../theme';
 import {useNow} from '../../../utils';
 
-export const FLYER_COLUMN_COUNT = 2;
 const COLUMN_GAP = spacing.md;
+
+export function useFlyerColumnCount(): number {
+  return useIsLargeText() ? 1 : 2;
+}
 
 export function FlyerRow({events}: {events: EventCard[]}) {
   return (
@@ -34,10 +38,11 @@ export function FlyerRow({events}: {events: EventCard[]}) {
 }
 
 export function FlyerRowSkeleton() {
-  const width = useColumnWidth(FLYER_COLUMN_COUNT, COLUMN_GAP);
+  const columnCount = useFlyerColumnCount();
+  const width = useColumnWidth(columnCount, COLUMN_GAP);
   return (
     <SkeletonGroup style={styles.row}>
-      {times(FLYER_COLUMN_COUNT, index => (
+      {times(columnCount, index => (
         <Skeleton
           key={index}
           width={width}
@@ -51,7 +56,7 @@ export function FlyerRowSkeleton() {
 
 function FlyerTile({event}: {event: EventCard}) {
   const navigation = useNavigation();
-  const width = useColumnWidth(FLYER_COLUMN_COUNT, COLUMN_GAP);
+  const width = useColumnWidth(useFlyerColumnCount(), COLUMN_GAP);
   const {city} = useSelectedCity();
   const now = useNow();
   const tonightLabel = getTonightLabel(event, now);

@@ -5,6 +5,7 @@ import type {DjMix, DjProfile} from '../../../api/generated';
 import {useGenreNames} from '../../../api/genres';
 import {AppText, Banner, Button, VerifiedMark} from '../../../components';
 import {FollowButton} from '../../../components/follows/FollowButton';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {ProfileDescription} from '../../../components/profiles/ProfileDescription';
 import {ProfileName} from '../../../components/profiles/ProfileName';
 import {spacing} from '../../../theme';
@@ -41,31 +42,25 @@ export function DjIntro({dj}: {dj: DjProfile}) {
         </AppText>
       )}
       <ProfileDescription text={dj.bio} />
-      <View style={styles.actions}>
-        <View style={styles.action}>
-          {dj.isOwner ? (
-            <Button
-              label="Edit page"
-              icon="pencil-outline"
-              size="medium"
-              accessibilityHint="Opens DJ Studio"
-              onPress={() => navigation.navigate('DjStudio')}
-            />
-          ) : (
-            <FollowButton
-              targetType="dj"
-              targetId={dj.id}
-              name={dj.name}
-              size="medium"
-            />
-          )}
-        </View>
-        {latestMix && (
-          <View style={styles.action}>
-            <LatestMixButton dj={dj} mix={latestMix} />
-          </View>
+      <EqualColumns style={styles.actions}>
+        {dj.isOwner ? (
+          <Button
+            label="Edit page"
+            icon="pencil-outline"
+            size="medium"
+            accessibilityHint="Opens DJ Studio"
+            onPress={() => navigation.navigate('DjStudio')}
+          />
+        ) : (
+          <FollowButton
+            targetType="dj"
+            targetId={dj.id}
+            name={dj.name}
+            size="medium"
+          />
         )}
-      </View>
+        {latestMix && <LatestMixButton dj={dj} mix={latestMix} />}
+      </EqualColumns>
       {!dj.isClaimed && <ClaimPrompt dj={dj} />}
     </View>
   );
@@ -120,8 +115,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginBottom: spacing.xs,
   },
-  actions: {flexDirection: 'row', gap: spacing.buttonGap, marginTop: 14},
-  action: {flex: 1},
+  actions: {marginTop: 14},
   mixButton: {paddingHorizontal: spacing.sm},
   claim: {marginTop: spacing.buttonGap},
 });

@@ -61,7 +61,7 @@ function NextEventSection({dj, onSelectTab}: DjOverviewProps) {
             <DjEventRow djId={dj.id} event={event} />
           ) : (
             <AppText color="textSecondary" style={styles.note}>
-              No gigs listed yet.
+              No gigs listed yet
             </AppText>
           )
         }
@@ -140,6 +140,6 @@ function SimilarDjsSection({dj}: {dj: DjProfile}) {
 
 const styles = StyleSheet.create({
   heading: {paddingTop: spacing.xs, paddingBottom: spacing.buttonGap},
-  listHeading: {paddingTop: spacing.md, paddingBottom: spacing.xs},
+  listHeading: {paddingTop: spacing.lg, paddingBottom: spacing.xs},
   note: {paddingVertical: spacing.xs},
 });

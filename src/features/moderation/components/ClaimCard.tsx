@@ -73,11 +73,7 @@ function ExternalLink({url}: {url: string}) {
       hitSlop={getHitSlop(LINK_HEIGHT)}
       onPress={() => openUrl(url)}
       style={styles.link}>
-      <AppText
-        variant="caption"
-        color="accentText"
-        align="right"
-        style={styles.linkText}>
+      <AppText variant="caption" color="accentText" style={styles.linkText}>
         {formatUrl(url)}
       </AppText>
       <Icon name="open-in-new" size={14} color="accentText" />

@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Button, type ButtonProps} from '../../../components';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {spacing} from '../../../theme';
 
 type DecisionButtonsProps = {
@@ -7,13 +8,12 @@ type DecisionButtonsProps = {
   size?: ButtonProps['size'];
 };
 
-/** Buttons of equal width in one row. */
 export function DecisionButtons({
   buttons,
   size = 'medium',
 }: DecisionButtonsProps) {
   return (
-    <View style={styles.row}>
+    <EqualColumns>
       {buttons.map(button => (
         <Button
           key={button.label}
@@ -22,11 +22,10 @@ export function DecisionButtons({
           style={styles.button}
         />
       ))}
-    </View>
+    </EqualColumns>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.buttonGap},
-  button: {flex: 1, paddingHorizontal: spacing.sm},
+  button: {paddingHorizontal: spacing.sm},
 });

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {DuplicateBasis, DuplicateReview} from '../../../api/generated';
 import {AppText, Avatar, Card, TextButton} from '../../../components';
 import {ChoiceCard} from '../../../components/controls/ChoiceCard';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {spacing} from '../../../theme';
 import {formatCount, joinDetails} from '../../../utils';
 import {
@@ -24,7 +25,6 @@ const BASIS_TEXTS: Record<DuplicateBasis, string> = {
 type DuplicateCardProps = {pair: DuplicateReview; onAction: StartAction};
 
 export function DuplicateCard({pair, onAction}: DuplicateCardProps) {
-  const navigation = useNavigation();
   const djs = orderBy(
     [pair.firstDj, pair.secondDj],
     ['isClaimed', 'eventCount', 'followerCount'],
@@ -38,45 +38,17 @@ export function DuplicateCard({pair, onAction}: DuplicateCardProps) {
       <AppText variant="caption" color="textSecondary">
         {BASIS_TEXTS[pair.basis]} Pick the page to keep.
       </AppText>
-      <View role="radiogroup" style={styles.row}>
-        {djs.map(dj => {
-          const detail = joinDetails(
-            dj.isClaimed ? 'Claimed' : 'Unclaimed',
-            formatCount(dj.eventCount, 'gig'),
-          );
-          return (
-            <ChoiceCard
+      <View role="radiogroup">
+        <EqualColumns>
+          {djs.map(dj => (
+            <DuplicateChoice
               key={dj.id}
-              accessibilityLabel={`Keep ${dj.name}, ${detail}`}
+              dj={dj}
               isSelected={dj.id === keptId}
-              onPress={() => setKeptId(dj.id)}
-              style={styles.choice}>
-              <Avatar
-                id={dj.id}
-                name={dj.name}
-                url={dj.photoThumbUrl}
-                size={60}
-              />
-              <AppText variant="label" align="center" style={styles.name}>
-                {dj.name}
-              </AppText>
-              <AppText variant="micro" color="textSecondary" align="center">
-                {detail}
-              </AppText>
-            </ChoiceCard>
-          );
-        })}
-      </View>
-      <View style={styles.links}>
-        {djs.map(dj => (
-          <TextButton
-            key={dj.id}
-            label="View page"
-            accessibilityLabel={`View the page of ${dj.name}`}
-            size="small"
-            onPress={() => navigation.navigate('DjProfile', {djId: dj.id})}
-          />
-        ))}
+              onSelect={() => setKeptId(dj.id)}
+            />
+          ))}
+        </EqualColumns>
       </View>
       <DecisionButtons
         buttons={[
@@ -97,14 +69,53 @@ export function DuplicateCard({pair, onAction}: DuplicateCardProps) {
   );
 }
 
+type DuplicateChoiceProps = {
+  dj: DuplicateReview['firstDj'];
+  isSelected: boolean;
+  onSelect: () => void;
+};
+
+function DuplicateChoice({dj, isSelected, onSelect}: DuplicateChoiceProps) {
+  const navigation = useNavigation();
+  const detail = joinDetails(
+    dj.isClaimed ? 'Claimed' : 'Unclaimed',
+    formatCount(dj.eventCount, 'gig'),
+  );
+  return (
+    <>
+      <ChoiceCard
+        accessibilityLabel={`Keep ${dj.name}, ${detail}`}
+        isSelected={isSelected}
+        onPress={onSelect}
+        style={styles.choice}>
+        <Avatar
+          id={dj.id}
+          name={dj.name}
+          url={dj.photoThumbUrl}
+          size={60}
+          style={styles.avatar}
+        />
+        <AppText variant="label" align="center">
+          {dj.name}
+        </AppText>
+        <AppText variant="micro" color="textSecondary" align="center">
+          {detail}
+        </AppText>
+      </ChoiceCard>
+      <TextButton
+        label="View page"
+        accessibilityLabel={`View the page of ${dj.name}`}
+        size="small"
+        onPress={() => navigation.navigate('DjProfile', {djId: dj.id})}
+        style={styles.link}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {gap: spacing.md, padding: 14},
-  row: {flexDirection: 'row', gap: spacing.buttonGap},
-  choice: {
-    alignItems: 'center',
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.sm,
-  },
-  name: {marginTop: spacing.sm},
-  links: {flexDirection: 'row', justifyContent: 'space-around'},
+  choice: {paddingTop: spacing.lg, paddingHorizontal: spacing.sm},
+  avatar: {alignSelf: 'center', marginBottom: spacing.sm},
+  link: {alignSelf: 'center', marginTop: spacing.md},
 });

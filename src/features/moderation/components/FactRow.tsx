@@ -5,22 +5,20 @@ import {colors, spacing} from '../../../theme';
 
 type FactRowProps = {label: string; children: ReactNode};
 
-/** A labelled value below a hairline, inside a card. */
+/** A labelled value below a hairline, inside a card. A long value wraps under its label. */
 export function FactRow({label, children}: FactRowProps) {
   return (
     <View style={styles.row}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <View style={styles.value}>
-        {typeof children === 'string' ? (
-          <AppText variant="caption" align="right">
-            {children}
-          </AppText>
-        ) : (
-          children
-        )}
-      </View>
+      {typeof children === 'string' ? (
+        <AppText variant="caption" style={styles.value}>
+          {children}
+        </AppText>
+      ) : (
+        children
+      )}
     </View>
   );
 }
@@ -28,12 +26,15 @@ export function FactRow({label, children}: FactRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
     minHeight: 42,
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  value: {flex: 1, alignItems: 'flex-end'},
+  value: {maxWidth: '100%'},
 });

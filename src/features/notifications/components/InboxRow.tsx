@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {TextStyle} from '../../../api/generated';
 import {AppText, Divider, SectionHeader, Touchable} from '../../../components';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {colors, radii, spacing, type ColorName} from '../../../theme';
 import type {InboxRowData} from '../inboxRows';
 import {ARTWORK_SIZE, InboxArtwork, InboxFlyer} from './InboxArtwork';
@@ -22,6 +23,7 @@ export function InboxRow({
 }: InboxRowProps) {
   const text = item.segments.map(segment => segment.text).join('');
   const hasActor = Boolean(item.dj ?? item.brand);
+  const isNarrow = useIsNarrowLayout();
   return (
     <>
       {sectionTitle ? (
@@ -35,7 +37,7 @@ export function InboxRow({
         style={styles.row}>
         <InboxArtwork item={item} />
         <View style={styles.text}>
-          <AppText numberOfLines={5}>
+          <AppText>
             {item.segments.map((segment, index) => (
               <AppText
                 key={index}
@@ -49,7 +51,7 @@ export function InboxRow({
             {timeText}
           </AppText>
         </View>
-        {item.isRead && hasActor && item.event && (
+        {item.isRead && hasActor && !isNarrow && item.event && (
           <InboxFlyer event={item.event} width={40} />
         )}
         {!item.isRead && <View style={styles.unreadDot} />}

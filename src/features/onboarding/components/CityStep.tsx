@@ -8,6 +8,7 @@ import {ScreenTitle, ScrollScreen, SectionHeader} from '../../../components';
 import {CitySearch} from '../../../components/cities/CitySearch';
 import {LocateCity} from '../../../components/cities/LocateCity';
 import {SubmitFooter} from '../../../components/forms/SubmitFooter';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {spacing} from '../../../theme';
 import {useKeyboardHeight} from '../../../utils';
 import {StepHeader, type StepProps} from './StepHeader';
@@ -17,6 +18,7 @@ export function CityStep({onBack}: Pick<StepProps, 'onBack'>) {
   const updateMe = useUpdateMe();
   const [choice, setChoice] = useState<CityChoice>();
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isNarrow = useIsNarrowLayout();
 
   function saveHomeCity() {
     if (choice) {
@@ -42,7 +44,7 @@ export function CityStep({onBack}: Pick<StepProps, 'onBack'>) {
           subtitle="We use this to show nights near you."
           style={styles.title}
         />
-        <LocateCity hasArtwork onLocate={setChoice} />
+        <LocateCity hasArtwork={!isNarrow} onLocate={setChoice} />
         <SectionHeader title="Or choose a city" />
       </View>
       <CitySearch

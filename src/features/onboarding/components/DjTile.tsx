@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import type {DjSummary} from '../../../api/generated';
@@ -13,22 +13,20 @@ import {
   Touchable,
   useToggleBounce,
 } from '../../../components';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {colors, motion, radii, spacing} from '../../../theme';
 import {getInitials} from '../../../utils';
 
 export const DJ_TILE_ASPECT_RATIO = 169 / 196;
 
 const MARK_SIZE = 36;
-/** On a narrower screen the mark moves to the top and the name takes its width. */
-const MIN_WIDTH_FOR_BOTTOM_MARK = 360;
 
 /** The whole tile toggles the follow. */
 export function DjTile({dj}: {dj: DjSummary}) {
   const {isActive: isFollowed, toggle} = useFollowState('dj', dj.id);
   const [genreName] = useGenreNames(dj.genreIds);
   const {bounceStyle, startBounce} = useToggleBounce();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_BOTTOM_MARK;
+  const isNarrow = useIsNarrowLayout();
   const selectionStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isFollowed ? 1 : 0, motion.selection),
   }));

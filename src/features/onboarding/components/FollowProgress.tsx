@@ -5,6 +5,7 @@ import {useFollowedDjs} from '../../../api/following';
 import type {DjSummary} from '../../../api/generated';
 import {useLibrary} from '../../../api/library';
 import {AppText, Avatar} from '../../../components';
+import {useIosAnnouncement} from '../../../components/feedback/useIosAnnouncement';
 import {colors, radii, spacing} from '../../../theme';
 
 export const TARGET_FOLLOW_COUNT = 5;
@@ -24,10 +25,12 @@ export function FollowProgress({suggestedDjs}: {suggestedDjs: DjSummary[]}) {
   const {followedDjIds} = useLibrary();
   const knownDjs = [...suggestedDjs, ...useFollowedDjs().items];
   const followCount = followedDjIds.length;
+  const label = `Following ${followCount} of ${TARGET_FOLLOW_COUNT} DJs`;
+  useIosAnnouncement(label);
   return (
     <View
       accessible
-      accessibilityLabel={`Following ${followCount} of ${TARGET_FOLLOW_COUNT} DJs`}
+      accessibilityLabel={label}
       aria-live="polite"
       style={styles.progress}>
       {times(TARGET_FOLLOW_COUNT, index => {

@@ -9,6 +9,7 @@ import {
   ScreenTitle,
   Skeleton,
   SkeletonGroup,
+  useIsLargeText,
 } from '../../../components';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {radii, spacing} from '../../../theme';
@@ -35,11 +36,12 @@ export function SuggestedDjGrid({
   subtitle,
   query,
 }: SuggestedDjGridProps) {
+  const isLargeText = useIsLargeText();
   return (
     <PagedList
       query={query}
       items={query.data?.items}
-      numColumns={2}
+      numColumns={isLargeText ? 1 : 2}
       keyExtractor={dj => dj.id}
       renderItem={renderCell}
       ListHeaderComponent={

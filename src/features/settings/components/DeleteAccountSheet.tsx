@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../../api/apiError';
 import {useDeleteMe} from '../../../api/me';
 import {ConfirmSheet, ListRow, showToast} from '../../../components';
 import {spacing} from '../../../theme';
@@ -33,7 +32,7 @@ export function DeleteAccountSheet({
       cancelLabel="Keep my account"
       isDestructive
       isLoading={deleteMe.isPending}
-      error={deleteMe.isError ? getErrorMessage(deleteMe.error) : undefined}
+      error={deleteMe.error}
       onConfirm={() => deleteMe.mutate()}
       onClose={onClose}>
       <View style={styles.consequences}>

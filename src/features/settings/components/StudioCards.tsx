@@ -6,6 +6,7 @@ import {useUpdateMe} from '../../../api/me';
 import djStudioImage from '../../../assets/images/dj-studio.jpg';
 import promoterStudioImage from '../../../assets/images/promoter-studio.jpg';
 import {AppText, Badge, Scrim, Touchable} from '../../../components';
+import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {colors, radii, spacing} from '../../../theme';
 import {ROLE_LABELS} from '../roleLabels';
 
@@ -38,7 +39,7 @@ export function StudioCards({roles}: {roles: Role[]}) {
   }
 
   return (
-    <View style={styles.cards}>
+    <EqualColumns>
       {STUDIOS.map(studio => (
         <Touchable
           key={studio.role}
@@ -59,14 +60,13 @@ export function StudioCards({roles}: {roles: Role[]}) {
           </View>
         </Touchable>
       ))}
-    </View>
+    </EqualColumns>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: {flexDirection: 'row', gap: spacing.buttonGap},
   card: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 116,
     borderWidth: 1,
     borderColor: colors.artworkBorder,
