@@ -28,9 +28,9 @@ test('map', async ({page, phone, server}) => {
   await captureScreen(page, 'map/event');
 
   await page.getByRole('checkbox', {name: 'Pick dates'}).click();
-  const days = page.getByRole('button', {name: /^\d+$/, disabled: false});
+  const days = page.getByRole('button', {name: /day \d+ /, disabled: false});
   await days.first().click();
-  await page.getByLabel('Next').click();
+  await page.getByLabel('Next month').click();
   await days.nth(9).click();
   await captureScreen(page, 'map/range-picker');
 

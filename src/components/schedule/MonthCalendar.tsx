@@ -11,28 +11,47 @@ import chunk from 'lodash/chunk';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, sizes, spacing} from '../../theme';
+import {colors, radii, sizes, spacing, type ColorName} from '../../theme';
+import {formatNightDate} from '../../utils';
 import type {LocalDate} from '../../utils/wallClock';
 import {AppText} from '../basics/AppText';
 import {Touchable} from '../basics/Touchable';
 import {RoundButton} from '../controls/RoundButton';
+import {useIosAnnouncement} from '../feedback/useIosAnnouncement';
+
+const MAX_WEEK_COUNT = 6;
+// Larger text would not fit a seventh of a small screen's width.
+const MAX_DAY_FONT_SCALE = 1.5;
+const MAX_WEEKDAY_FONT_SCALE = 1.3;
+
+/** Both dates are included. They are equal for a single date. */
+type DateRange = {firstDate: LocalDate; lastDate: LocalDate};
 
 type MonthCalendarProps = {
-  /** Today in the venue's time zone. */
   today: LocalDate;
-  value: LocalDate;
-  onChange: (date: LocalDate) => void;
   minDate?: LocalDate;
+  selection?: DateRange;
+  onSelect: (date: LocalDate) => void;
 };
 
-/** Selects a calendar date, which never passes through the device's zone. */
+/**
+ * Shows one month, and the selected date or range in it.
+ *
+ * react-native-ui-datepicker is not used because its day buttons cannot be
+ * given a date label or a selected state, and it builds its grid in the
+ * device's time zone.
+ */
 export function MonthCalendar({
   today,
-  value,
-  onChange,
   minDate = '',
+  selection,
+  onSelect,
 }: MonthCalendarProps) {
-  const [month, setMonth] = useState(startOfMonth(parseISO(value || today)));
+  const [month, setMonth] = useState(
+    startOfMonth(parseISO(selection?.firstDate ?? today)),
+  );
+  const monthTitle = format(month, 'MMMM yyyy');
+  useIosAnnouncement(monthTitle);
   const weeks = chunk(
     eachDayOfInterval({
       start: startOfISOWeek(month),
@@ -46,27 +65,15 @@ export function MonthCalendar({
     if (!isSameMonth(day, month)) {
       return <View key={date} style={styles.cell} />;
     }
-    const isSelected = date === value;
-    const isDisabled = date < minDate;
-    const color = isDisabled ? 'controlOutline' : 'textPrimary';
     return (
-      <Touchable
+      <Day
         key={date}
-        role="radio"
-        aria-checked={isSelected}
-        accessibilityLabel={format(day, 'EEEE d MMMM yyyy')}
-        disabled={isDisabled}
-        onPress={() => onChange(date)}
-        style={[
-          styles.cell,
-          styles.day,
-          date === today && styles.today,
-          isSelected && styles.selected,
-        ]}>
-        <AppText variant="label" isTabular color={isSelected ? 'white' : color}>
-          {format(day, 'd')}
-        </AppText>
-      </Touchable>
+        date={date}
+        isToday={date === today}
+        isDisabled={date < minDate}
+        selection={selection}
+        onPress={() => onSelect(date)}
+      />
     );
   }
 
@@ -81,11 +88,12 @@ export function MonthCalendar({
           onPress={() => setMonth(addMonths(month, -1))}
         />
         <AppText
+          role="heading"
           variant="heading"
           align="center"
           aria-live="polite"
           style={styles.month}>
-          {format(month, 'MMMM yyyy')}
+          {monthTitle}
         </AppText>
         <RoundButton
           icon="chevron-right"
@@ -101,8 +109,7 @@ export function MonthCalendar({
             variant="micro"
             color="textMuted"
             align="center"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_WEEKDAY_FONT_SCALE}
             style={styles.cell}>
             {format(day, 'EEE')}
           </AppText>
@@ -119,6 +126,62 @@ export function MonthCalendar({
   );
 }
 
+type DayProps = {
+  date: LocalDate;
+  isToday: boolean;
+  isDisabled: boolean;
+  selection?: DateRange;
+  onPress: () => void;
+};
+
+function Day({date, isToday, isDisabled, selection, onPress}: DayProps) {
+  const isFirst = date === selection?.firstDate;
+  const isLast = date === selection?.lastDate;
+  const isSelected =
+    selection !== undefined &&
+    selection.firstDate <= date &&
+    date <= selection.lastDate;
+
+  function getTextColor(): ColorName {
+    if (isFirst || isLast) {
+      return 'white';
+    }
+    if (isSelected) {
+      return 'accentText';
+    }
+    return isDisabled ? 'controlOutline' : 'textPrimary';
+  }
+
+  return (
+    <View
+      style={[
+        styles.cell,
+        isSelected && styles.range,
+        isFirst && styles.rangeStart,
+        isLast && styles.rangeEnd,
+      ]}>
+      <Touchable
+        aria-selected={isSelected}
+        accessibilityLabel={formatNightDate(date, 'EEEE d MMMM yyyy')}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={[
+          styles.day,
+          isToday && !isSelected && styles.today,
+          (isFirst || isLast) && styles.endpoint,
+        ]}>
+        <AppText
+          variant="label"
+          isTabular
+          color={getTextColor()}
+          maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
+          {formatNightDate(date, 'd')}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
@@ -127,8 +190,8 @@ const styles = StyleSheet.create({
   },
   month: {flex: 1},
   weekdays: {flexDirection: 'row', paddingVertical: spacing.md},
-  // Room for six weeks, so that the month buttons stay under the finger.
-  weeks: {minHeight: 6 * sizes.touchTarget},
+  // A constant height keeps the month buttons still in a bottom sheet.
+  weeks: {minHeight: MAX_WEEK_COUNT * sizes.touchTarget},
   week: {flexDirection: 'row'},
   cell: {flex: 1},
   day: {
@@ -138,5 +201,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
   },
   today: {backgroundColor: colors.surfaceRaised},
-  selected: {backgroundColor: colors.accentFill},
+  endpoint: {backgroundColor: colors.accentFill},
+  range: {backgroundColor: colors.accentTint},
+  rangeStart: {
+    borderTopLeftRadius: radii.tile,
+    borderBottomLeftRadius: radii.tile,
+  },
+  rangeEnd: {
+    borderTopRightRadius: radii.tile,
+    borderBottomRightRadius: radii.tile,
+  },
 });

@@ -3,7 +3,7 @@ import {isSaturday} from 'date-fns/isSaturday';
 import {parseISO} from 'date-fns/parseISO';
 import range from 'lodash/range';
 import {useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../theme';
 import {
@@ -74,10 +74,7 @@ export function ScheduleFields({
                 ? formatNightDate(value.date, 'EEEE d MMMM yyyy')
                 : 'Choose a date'
             }
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsCalendarOpen(true);
-            }}
+            onPress={() => setIsCalendarOpen(true)}
           />
         </ListGroup>
         <View style={styles.suggestions}>
@@ -114,9 +111,13 @@ export function ScheduleFields({
       <Sheet isOpen={isCalendarOpen} onClose={() => setIsCalendarOpen(false)}>
         <MonthCalendar
           today={today}
-          value={value.date}
+          selection={
+            value.date
+              ? {firstDate: value.date, lastDate: value.date}
+              : undefined
+          }
           minDate={allowsPastDates ? undefined : getNightDate(now, timeZone)}
-          onChange={selectDate}
+          onSelect={selectDate}
         />
       </Sheet>
     </View>

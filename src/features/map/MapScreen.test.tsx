@@ -134,8 +134,8 @@ test('a picked range is requested in the city’s time zone', async () => {
   const {api} = await renderMap([]);
   await fireEvent.press(await screen.findByLabelText('Pick dates'));
 
-  await pressButton('20');
-  await pressButton('22');
+  await pressButton(/ 20 January/);
+  await pressButton(/ 22 January/);
   await pressButton('Show 20–22 Jan');
 
   await screen.findByText('Nothing on these nights');
@@ -148,12 +148,12 @@ test('a picked range is requested in the city’s time zone', async () => {
 test('a last night past 90 nights starts a new range', async () => {
   await renderMap([]);
   await fireEvent.press(await screen.findByLabelText('Pick dates'));
-  await pressButton('20');
+  await pressButton(/ 20 January/);
   for (let month = 1; month <= 3; month++) {
-    await pressButton('Next');
+    await pressButton('Next month');
   }
 
-  await pressButton('20');
+  await pressButton(/ 20 April/);
 
   expect(screen.getByRole('button', {name: 'Show 20 Apr'})).toBeOnTheScreen();
 });

@@ -1,28 +1,26 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import DateTimePicker, {type DateType} from 'react-native-ui-datepicker';
 
-import {AppText, Button, Icon} from '../../../components';
-import {colors, radii, sizes, typography} from '../../../theme';
+import {AppText, Button} from '../../../components';
+import {MonthCalendar} from '../../../components/schedule/MonthCalendar';
+import {addNights} from '../../../utils';
 import {
   formatNightRange,
   MAX_NIGHT_COUNT,
   type NightRange,
 } from '../dateFilter';
 
-const WEEK_ROW_COUNT = 6;
-const ARROWS = {
-  IconPrev: <Icon name="chevron-left" size={26} />,
-  IconNext: <Icon name="chevron-right" size={26} />,
-};
-
-// The picker runs in UTC, so that the device's zone cannot shift a date.
-function convertToPickerDate(night: string | undefined): Date | undefined {
-  return night ? new Date(`${night}T00:00:00Z`) : undefined;
-}
-
-function convertToNight(date: DateType): string | undefined {
-  return date ? new Date(date.valueOf()).toISOString().slice(0, 10) : undefined;
+/** Extends a range of one night to `night` if it can, or starts a new range. */
+function addNightToRange(
+  range: NightRange | undefined,
+  night: string,
+): NightRange {
+  if (range && range.firstNight === range.lastNight) {
+    const [firstNight, lastNight] = [range.firstNight, night].sort();
+    if (lastNight < addNights(firstNight, MAX_NIGHT_COUNT)) {
+      return {firstNight, lastNight};
+    }
+  }
+  return {firstNight: night, lastNight: night};
 }
 
 type NightRangePickerProps = {
@@ -36,42 +34,22 @@ export function NightRangePicker({
   initialRange,
   onConfirm,
 }: NightRangePickerProps) {
-  const [{firstNight, lastNight}, setSelection] = useState<Partial<NightRange>>(
-    initialRange ?? {},
-  );
-  const [year, month] = (initialRange?.firstNight ?? tonight)
-    .split('-')
-    .map(Number);
-  const range = firstNight && {firstNight, lastNight: lastNight ?? firstNight};
+  // The first press starts a new range, whatever `initialRange` is.
+  const [pickedRange, setPickedRange] = useState<NightRange>();
+  const range = pickedRange ?? initialRange;
 
   return (
     <>
       <AppText variant="caption" color="textSecondary">
         Tap the first and last, up to {MAX_NIGHT_COUNT} nights.
       </AppText>
-      <DateTimePicker
-        mode="range"
-        timeZone="UTC"
-        year={year}
-        month={month - 1}
-        startDate={convertToPickerDate(firstNight)}
-        endDate={convertToPickerDate(lastNight)}
-        max={MAX_NIGHT_COUNT - 1}
-        disabledDates={date => (convertToNight(date) ?? '') < tonight}
-        onChange={({startDate, endDate}) =>
-          setSelection({
-            firstNight: convertToNight(startDate),
-            lastNight: convertToNight(endDate),
-          })
+      <MonthCalendar
+        today={tonight}
+        minDate={tonight}
+        selection={
+          range && {firstDate: range.firstNight, lastDate: range.lastNight}
         }
-        allowRangeReset
-        disableMonthPicker
-        disableYearPicker
-        firstDayOfWeek={1}
-        weekdaysFormat="short"
-        containerHeight={WEEK_ROW_COUNT * sizes.touchTarget}
-        components={ARROWS}
-        styles={pickerStyles}
+        onSelect={night => setPickedRange(addNightToRange(pickedRange, night))}
       />
       <Button
         label={range ? `Show ${formatNightRange(range)}` : 'Choose a night'}
@@ -81,19 +59,3 @@ export function NightRangePicker({
     </>
   );
 }
-
-const pickerStyles = StyleSheet.create({
-  month_selector_label: {...typography.heading, color: colors.textPrimary},
-  year_selector_label: {...typography.heading, color: colors.textPrimary},
-  button_prev: {padding: 9},
-  button_next: {padding: 9},
-  weekday_label: {...typography.micro, color: colors.textMuted},
-  day: {borderRadius: radii.tile},
-  day_label: {...typography.label, color: colors.textPrimary},
-  disabled_label: {color: colors.controlOutline},
-  selected: {backgroundColor: colors.accentFill},
-  selected_label: {color: colors.white},
-  range_fill: {backgroundColor: colors.accentTint},
-  range_middle: {backgroundColor: colors.transparent},
-  range_middle_label: {color: colors.accentText},
-});
