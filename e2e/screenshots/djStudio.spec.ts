@@ -162,11 +162,12 @@ test('tracks', async ({page, phone, server}) => {
     getButton(page, 'Choose a track'),
     getDemoFilePath('tracks/harbour-fog.m4a'),
   );
+  await capture(page, 'add-track', 'harbour-fog.m4a');
+  await phone.failRequests('/media', 503);
   await page.getByLabel('Title').fill('');
   await getButton(page, 'Add track').click();
   await capture(page, 'add-track-invalid', 'Give the track a title.');
   await page.getByLabel('Title').fill('Harbour Fog');
-  await phone.failRequests('/media', 503);
   await getButton(page, 'Add track').click();
   await capture(page, 'add-track-failed', 'Not saved yet');
   await getButton(page, 'Close').click();

@@ -3,11 +3,9 @@ import {useState} from 'react';
 import {useDjMatches} from '../../api/djStudio';
 import {useDebouncedValue} from '../../utils';
 
-const SEARCH_DEBOUNCE_MS = 250;
-
 export function useDjNameSearch(initialText = '') {
   const [text, setText] = useState(initialText);
-  const name = useDebouncedValue(text.trim(), SEARCH_DEBOUNCE_MS);
+  const name = useDebouncedValue(text.trim());
   const matchesQuery = useDjMatches(name);
   return {
     text,

@@ -2,14 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {getErrorMessage} from '../../api/apiError';
 import {useSyncSource, type LinkedSource} from '../../api/imports';
 import {tones} from '../../theme';
 import {useNow} from '../../utils';
 import {IconTile} from '../basics/IconTile';
 import {Button} from '../controls/Button';
 import {Skeleton, SkeletonGroup} from '../feedback/Skeleton';
-import {showToast} from '../feedback/toast';
+import {showErrorToast} from '../feedback/toast';
 import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {ListGroup} from '../lists/ListGroup';
 import {ListRow} from '../lists/ListRow';
@@ -51,7 +50,7 @@ function SourceRow({source}: {source: LinkedSource}) {
 
   function retrySync() {
     sync.mutate(undefined, {
-      onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+      onError: showErrorToast,
     });
   }
 

@@ -157,5 +157,10 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   controls: {flex: 1, gap: spacing.sm},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });

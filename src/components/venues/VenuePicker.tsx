@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
 import type {VenueDetail} from '../../api/generated';
 import {useVenueSearch} from '../../api/venues';
@@ -22,7 +22,6 @@ import {
 } from './NewVenueForm';
 import {VENUE_ROW_DIVIDER_INSET, VenueRow} from './VenueRow';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const SUGGESTION_COUNT = 3;
 
 type VenuePickerProps = {
@@ -36,7 +35,7 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
   const {generateId} = useServices();
   const {city} = useSelectedCity();
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useDebouncedValue(searchText.trim());
   const venuesQuery = useVenueSearch(query, city?.id);
   const [draft, setDraft, clearDraft] = usePersistedState<VenueDraft | null>(
     'venueDraft',
@@ -58,7 +57,7 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
   function renderVenues(venues: VenueDetail[]) {
     if (venues.length === 0) {
       return (
-        <AppText color="textSecondary" style={styles.results}>
+        <AppText color="textSecondary">
           {query
             ? `No venue called “${query}” yet.`
             : 'Search by name, or add the venue.'}
@@ -66,7 +65,7 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
       );
     }
     return (
-      <ListGroup dividerInset={VENUE_ROW_DIVIDER_INSET} style={styles.results}>
+      <ListGroup dividerInset={VENUE_ROW_DIVIDER_INSET}>
         {(query ? venues : venues.slice(0, SUGGESTION_COUNT)).map(venue => (
           <VenueRow
             key={venue.id}
@@ -100,7 +99,7 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
 
   if (draft) {
     return (
-      <Field label="New venue" error={error}>
+      <Field label="New venue" error={error && 'Add this venue, or cancel it.'}>
         <NewVenueForm
           draft={draft}
           onDraftChange={setDraft}
@@ -112,14 +111,16 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
   }
 
   return (
-    <Field label="Venue" error={error}>
-      <SearchField
-        placeholder="Search venues"
-        value={searchText}
-        maxLength={MAX_VENUE_NAME_LENGTH}
-        hasError={Boolean(error)}
-        onChangeText={setSearchText}
-      />
+    <View style={styles.search}>
+      <Field label="Venue" error={error}>
+        <SearchField
+          placeholder="Search venues"
+          value={searchText}
+          maxLength={MAX_VENUE_NAME_LENGTH}
+          hasError={Boolean(error)}
+          onChangeText={setSearchText}
+        />
+      </Field>
       <QueryContent
         query={venuesQuery}
         skeleton={<SkeletonRows count={SUGGESTION_COUNT} />}
@@ -132,11 +133,11 @@ export function VenuePicker({value, onChange, error}: VenuePickerProps) {
         onPress={startDraft}
         style={styles.addButton}
       />
-    </Field>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  results: {marginTop: spacing.xs},
-  addButton: {alignSelf: 'flex-start', marginVertical: spacing.sm},
+  search: {gap: spacing.buttonGap},
+  addButton: {alignSelf: 'flex-start', marginVertical: spacing.xs},
 });

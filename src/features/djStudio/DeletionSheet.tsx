@@ -1,6 +1,5 @@
 import type {UseMutationResult} from '@tanstack/react-query';
 
-import {getErrorMessage} from '../../api/apiError';
 import {ConfirmSheet} from '../../components';
 
 type DeletionSheetProps = {
@@ -31,7 +30,7 @@ export function DeletionSheet({
       isOpen={targetId !== null}
       isDestructive
       isLoading={mutation.isPending}
-      error={mutation.error ? getErrorMessage(mutation.error) : undefined}
+      error={mutation.error}
       onConfirm={() =>
         targetId && mutation.mutate(targetId, {onSuccess: closeSheet})
       }

@@ -46,7 +46,7 @@ export function DjStudioScreen() {
 function StudioSkeleton() {
   return (
     <SkeletonGroup style={styles.skeleton}>
-      <SkeletonRow artworkWidth={60} />
+      <SkeletonRow artworkWidth={68} />
       <View style={styles.row}>
         <Skeleton height={44} radius={14} style={styles.cell} />
         <Skeleton height={44} radius={14} style={styles.cell} />

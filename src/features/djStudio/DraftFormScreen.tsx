@@ -38,7 +38,7 @@ export function DraftFormScreen({
           label={hasUnsentImage ? 'Waiting for your image' : submitLabel}
           isDisabled={hasUnsentImage}
           isLoading={editor.isSubmitting}
-          errorMessage={editor.errorMessage}
+          errorMessage={hasUnsentImage ? null : editor.errorMessage}
           onPress={editor.submitForm}
         />
       }>

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {getErrorMessage} from '../../api/apiError';
 import {
   useLinkedSources,
   useRemoveSource,
@@ -16,6 +15,7 @@ import {
   RoundButton,
   Screen,
   ScrollScreen,
+  showErrorToast,
   showToast,
   StackHeader,
 } from '../../components';
@@ -55,10 +55,6 @@ export function LinkedSourceDetailScreen({
   );
 }
 
-function showError(error: unknown) {
-  showToast(getErrorMessage(error), {tone: 'danger'});
-}
-
 type SourceDetailProps = {
   source: LinkedSource;
   query: ReturnType<typeof useLinkedSources>;
@@ -86,7 +82,9 @@ function SourceDetail({source, query}: SourceDetailProps) {
                   icon="sync"
                   accessibilityLabel="Sync now"
                   isDisabled={source.isSyncing || sync.isPending}
-                  onPress={() => sync.mutate(undefined, {onError: showError})}
+                  onPress={() =>
+                    sync.mutate(undefined, {onError: showErrorToast})
+                  }
                 />
               )}
               <RoundButton
@@ -113,7 +111,7 @@ function SourceDetail({source, query}: SourceDetailProps) {
                     : source.isOwnSchedule
                 }
                 onValueChange={value =>
-                  setOwnSchedule.mutate(value, {onError: showError})
+                  setOwnSchedule.mutate(value, {onError: showErrorToast})
                 }
               />
             )}
@@ -128,7 +126,7 @@ function SourceDetail({source, query}: SourceDetailProps) {
         confirmLabel="Remove"
         isDestructive
         isLoading={removal.isPending}
-        error={removal.error ? getErrorMessage(removal.error) : undefined}
+        error={removal.error}
         onConfirm={removal.mutate}
       />
     </Screen>

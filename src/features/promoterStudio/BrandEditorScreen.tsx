@@ -156,7 +156,11 @@ function BrandForm({brand}: {brand?: BrandDetail}) {
       footer={
         <SubmitFooter
           label={logoUpload.file ? 'Waiting for your logo' : submitLabel}
-          errorMessage={saving.error && getErrorMessage(saving.error)}
+          errorMessage={
+            saving.error && !logoUpload.file
+              ? getErrorMessage(saving.error)
+              : null
+          }
           isDisabled={logoUpload.file !== null}
           isLoading={saving.isPending}
           onPress={saveBrand}

@@ -1,10 +1,12 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
 
 import {
   buildEventCard,
   buildPage,
   failToConnect,
   GENRES,
+  neverRespond,
   renderScreen,
   respondWithError,
 } from '../../../dev/testing';
@@ -286,4 +288,70 @@ test('an event with unsaved changes links to the editor', async () => {
   await pressButton('Continue');
 
   expect(navigations).toMatchObject([{name: 'EventEditor'}]);
+});
+
+test('deleting an event removes its unsaved changes', async () => {
+  const event = buildManagedEvent({status: 'draft'});
+  const {services} = await renderSavedEvent(EventEditorScreen, event);
+  await fillField('Title', 'Basement Hours');
+  await screen.unmount();
+  const {api} = await renderSavedEvent(ManagedEventScreen, event, services);
+  api.setRoutes({'DELETE /events/:id': null});
+  await pressButton(/Delete draft/);
+
+  await fireEvent.press(await screen.findByLabelText('Delete draft'));
+
+  await waitFor(async () =>
+    expect(await services.storage.getAllKeys()).not.toContainEqual(
+      expect.stringContaining('eventDraft'),
+    ),
+  );
+});
+
+describe('Android back', () => {
+  let addEventListener: jest.SpyInstance;
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  /** The editor is the initial screen, so it subscribes before the navigator. */
+  async function pressAndroidBack() {
+    const [, listener] = addEventListener.mock.calls[0];
+    await act(() => listener());
+  }
+
+  test('opens the previous step', async () => {
+    await renderScreen(EventEditorScreen, {routes: ROUTES});
+    await advanceToLineup();
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
+  });
+
+  test('asks before leaving a changed first step', async () => {
+    await renderScreen(EventEditorScreen, {routes: ROUTES});
+    await fillField('Title', 'Basement Hours');
+
+    await pressAndroidBack();
+
+    expect(await screen.findByText('Leave the editor?')).toBeOnTheScreen();
+  });
+
+  test('keeps the step while a save is pending', async () => {
+    await renderScreen(EventEditorScreen, {
+      routes: {...ROUTES, 'POST /events': neverRespond},
+    });
+    await advanceToLineup();
+    await pressButton('Save draft');
+    await screen.findByRole('button', {busy: true});
+
+    await pressAndroidBack();
+
+    expect(screen.getByText('Step 3 of 4')).toBeOnTheScreen();
+  });
 });

@@ -12,7 +12,6 @@ import {
   EmptyState,
   HeaderBackdrop,
   PagedList,
-  QueryContent,
   Screen,
   ScreenTitle,
   SectionHeader,
@@ -76,14 +75,9 @@ export function PromoterStudioScreen() {
         items={eventsQuery.items}
         keyExtractor={event => event.id}
         renderItem={({item}) => <ManagedEventRow event={item} />}
-        ListEmptyComponent={
-          <QueryContent
-            query={eventsQuery}
-            skeleton={<SkeletonRows count={3} artwork="flyer" />}
-            isCompact>
-            {() => <EmptyState isCompact {...EMPTY_STATES[group]} />}
-          </QueryContent>
-        }
+        isCompact
+        skeleton={<SkeletonRows count={3} artwork="flyer" artworkWidth={64} />}
+        empty={<EmptyState isCompact {...EMPTY_STATES[group]} />}
         ListHeaderComponent={
           <View style={styles.header}>
             <ScreenTitle overline={me?.displayName} title="Promoter Studio" />

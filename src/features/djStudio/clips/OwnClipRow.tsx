@@ -17,6 +17,8 @@ import {
 import {colors, radii, spacing, type ColorName} from '../../../theme';
 
 export const CLIP_COLUMN_COUNT = 3;
+/** Larger text would overflow the tile. */
+const MAX_OVERLAY_FONT_SCALE = 1.3;
 
 const STATUS_LABELS: Record<ClipStatus, {text: string; color: ColorName}> = {
   processing: {text: 'Live soon', color: 'warningText'},
@@ -77,14 +79,22 @@ function renderOverlay(status: ClipStatus) {
       return (
         <>
           <ActivityIndicator size="large" color={colors.textPrimary} />
-          <AppText variant="micro">Processing</AppText>
+          <AppText
+            variant="micro"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+            Processing
+          </AppText>
         </>
       );
     case 'failed':
       return (
         <>
           <Icon name="alert-circle-outline" size={28} color="dangerText" />
-          <AppText variant="micro">See why</AppText>
+          <AppText
+            variant="micro"
+            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+            See why
+          </AppText>
         </>
       );
     case 'removed':

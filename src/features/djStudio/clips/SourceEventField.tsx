@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 
 import {usePlayedEvents} from '../../../api/clips';
 import type {EventCard} from '../../../api/generated';
@@ -96,10 +96,7 @@ export function SourceEventField({
           leading={<IconTile icon="calendar-blank-outline" />}
           {...(selectedEvent && getRowProps(selectedEvent))}
           isDisabled={isDisabled}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsOpen(true);
-          }}
+          onPress={() => setIsOpen(true)}
         />
       </ListGroup>
       <Sheet

@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {getErrorMessage} from '../../../api/apiError';
 import {useDeleteClip, useRetryClip} from '../../../api/clips';
 import type {OwnClip} from '../../../api/generated';
-import {ActionSheet, showToast, type SheetAction} from '../../../components';
+import {
+  ActionSheet,
+  showErrorToast,
+  type SheetAction,
+} from '../../../components';
 import {DeletionSheet} from '../DeletionSheet';
 import {getClipTitle} from './OwnClipRow';
 
@@ -42,7 +45,7 @@ export function useClipActions(clips: OwnClip[]) {
       icon: 'refresh',
       onPress: () =>
         retryClip.mutate(id, {
-          onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+          onError: showErrorToast,
         }),
     };
     return [

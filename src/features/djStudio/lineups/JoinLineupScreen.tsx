@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../../api/apiError';
 import {useJoinableEvents} from '../../../api/djStudio';
 import type {CitySummary, JoinableEvent} from '../../../api/generated';
 import {useRequestLineupSlot} from '../../../api/lineups';
@@ -26,9 +25,8 @@ import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {useSelectedCity} from '../../../offline/preferences';
 import {spacing} from '../../../theme';
 import {useDebouncedValue, type RootScreenProps} from '../../../utils';
-import {SlotStateBadge} from './SlotStateBadge';
+import {SlotRow} from './SlotRow';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 80;
 
 export function JoinLineupScreen({route}: RootScreenProps<'JoinLineup'>) {
@@ -37,7 +35,7 @@ export function JoinLineupScreen({route}: RootScreenProps<'JoinLineup'>) {
   const [searchedCity, setSearchedCity] = useState<CitySummary>();
   const [isCitySheetOpen, setIsCitySheetOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const query = useDebouncedValue(searchText.trim());
   const city = searchedCity ?? selectedCity;
 
   return (
@@ -53,10 +51,7 @@ export function JoinLineupScreen({route}: RootScreenProps<'JoinLineup'>) {
           icon="map-marker-outline"
           label={city?.name ?? 'Choose a city'}
           accessibilityHint="Changes the city"
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsCitySheetOpen(true);
-          }}
+          onPress={() => setIsCitySheetOpen(true)}
           style={styles.city}
         />
       </View>
@@ -89,7 +84,6 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmRequest(event: JoinableEvent) {
-    Keyboard.dismiss();
     requestSlot.reset();
     setChosenEvent(event);
     setIsConfirming(true);
@@ -110,17 +104,23 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
     );
   }
 
-  function renderAction(event: JoinableEvent) {
+  function renderEvent(event: JoinableEvent) {
     if (event.slotState && event.slotState !== 'declined') {
-      return <SlotStateBadge state={event.slotState} />;
+      return <SlotRow event={event} state={event.slotState} />;
     }
     return (
-      <Button
-        label="Join"
-        accessibilityLabel={`Join ${event.title}`}
-        variant="tinted"
+      <EventRow
+        event={event}
         size="small"
-        onPress={() => confirmRequest(event)}
+        trailing={
+          <Button
+            label="Join"
+            accessibilityLabel={`Join ${event.title}`}
+            variant="tinted"
+            size="small"
+            onPress={() => confirmRequest(event)}
+          />
+        }
       />
     );
   }
@@ -132,9 +132,7 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
         items={eventsQuery.items}
         keyExtractor={event => event.id}
         keyboardDismissMode="on-drag"
-        renderItem={({item}) => (
-          <EventRow event={item} size="small" trailing={renderAction(item)} />
-        )}
+        renderItem={({item}) => renderEvent(item)}
         ListHeaderComponent={
           eventsQuery.data && (
             <OfflineBanner query={eventsQuery} style={styles.banner} />
@@ -167,9 +165,7 @@ function JoinableEvents({djId, city, query}: JoinableEventsProps) {
           }
           confirmLabel="Send request"
           isLoading={requestSlot.isPending}
-          error={
-            requestSlot.error ? getErrorMessage(requestSlot.error) : undefined
-          }
+          error={requestSlot.error}
           onConfirm={() => sendRequest(chosenEvent.id)}
           onClose={() => setIsConfirming(false)}
         />

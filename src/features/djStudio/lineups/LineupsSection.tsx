@@ -45,7 +45,12 @@ export function LineupsSection({djId}: {djId: string}) {
             slots
               .slice(0, SHOWN_SLOT_COUNT)
               .map(slot => (
-                <SlotRow key={slot.id} slot={slot} onPress={openActions} />
+                <SlotRow
+                  key={slot.id}
+                  event={slot.event}
+                  state={slot.state}
+                  onPress={() => openActions(slot)}
+                />
               ))
           )
         }

@@ -1,21 +1,34 @@
-import type {DjSlot} from '../../../api/generated';
+import type {ComponentProps} from 'react';
+
+import type {EventCard, SlotState} from '../../../api/generated';
+import {Badge} from '../../../components';
 import {EventRow} from '../../../components/events/EventRow';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
-import {SlotStateBadge} from './SlotStateBadge';
 
-type SlotRowProps = {slot: DjSlot; onPress: (slot: DjSlot) => void};
+const BADGES: Record<SlotState, ComponentProps<typeof Badge>> = {
+  confirmed: {label: 'Confirmed', tone: 'success', icon: 'check'},
+  requested: {label: 'Requested', tone: 'warning', icon: 'clock-outline'},
+  rejected: {label: 'Turned down', tone: 'danger', icon: 'close'},
+  declined: {label: 'Declined', tone: 'neutral', icon: 'minus'},
+};
 
-export function SlotRow({slot, onPress}: SlotRowProps) {
+type SlotRowProps = {
+  event: EventCard;
+  state: SlotState;
+  /** Replaces opening the event. */
+  onPress?: () => void;
+};
+
+/** An event with the state of the DJ's slot on it. */
+export function SlotRow({event, state, onPress}: SlotRowProps) {
   const isNarrow = useIsNarrowLayout();
-  const badge = slot.event.status !== 'cancelled' && (
-    <SlotStateBadge state={slot.state} />
-  );
+  const badge = event.status !== 'cancelled' && <Badge {...BADGES[state]} />;
   return (
     <EventRow
-      event={slot.event}
+      event={event}
       size="small"
       trailing={isNarrow ? null : badge}
-      onPress={() => onPress(slot)}>
+      onPress={onPress}>
       {isNarrow && badge}
     </EventRow>
   );

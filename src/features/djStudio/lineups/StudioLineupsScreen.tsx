@@ -42,7 +42,13 @@ export function StudioLineupsScreen({
         query={slotsQuery}
         items={slotsQuery.items}
         keyExtractor={slot => slot.id}
-        renderItem={({item}) => <SlotRow slot={item} onPress={openActions} />}
+        renderItem={({item}) => (
+          <SlotRow
+            event={item.event}
+            state={item.state}
+            onPress={() => openActions(item)}
+          />
+        )}
         ListHeaderComponent={
           slotsQuery.data && (
             <OfflineBanner query={slotsQuery} style={styles.banner} />

@@ -41,7 +41,7 @@ export function MixEditorScreen({route}: RootScreenProps<'MixEditor'>) {
         control={control}
         name="title"
         label="Title"
-        placeholder="Closing set, Friday night"
+        placeholder="Friday closing set"
         maxLength={120}
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('url')}

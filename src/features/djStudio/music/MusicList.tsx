@@ -9,12 +9,14 @@ import {
   ListGroup,
   QueryContent,
   ScrollScreen,
+  Skeleton,
+  SkeletonGroup,
   StackHeader,
   StickyFooter,
   type EmptyStateProps,
 } from '../../../components';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
-import {spacing} from '../../../theme';
+import {radii, spacing} from '../../../theme';
 
 type MusicListProps<Item> = {
   title: string;
@@ -54,7 +56,7 @@ export function MusicList<Item>({
       contentStyle={styles.content}>
       {query.data && <OfflineBanner query={query} />}
       {children}
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<MusicListSkeleton />}>
         {items =>
           items.length === 0 ? (
             <EmptyState {...empty} message={description} action={addAction} />
@@ -67,6 +69,15 @@ export function MusicList<Item>({
         }
       </QueryContent>
     </ScrollScreen>
+  );
+}
+
+function MusicListSkeleton() {
+  return (
+    <SkeletonGroup style={styles.content}>
+      <Skeleton width="85%" />
+      <Skeleton height={170} radius={radii.card} />
+    </SkeletonGroup>
   );
 }
 

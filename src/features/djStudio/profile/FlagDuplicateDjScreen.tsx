@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {getErrorMessage} from '../../../api/apiError';
 import type {DjMatch} from '../../../api/generated';
 import {useCreateReport} from '../../../api/safety';
 import {
@@ -37,7 +36,6 @@ export function FlagDuplicateDjScreen({
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmFlag(dj: DjMatch) {
-    Keyboard.dismiss();
     createReport.reset();
     setFlaggedDj(dj);
     setIsConfirming(true);
@@ -117,9 +115,7 @@ export function FlagDuplicateDjScreen({
         message="A moderator compares both pages before merging them."
         confirmLabel="Flag as duplicate"
         isLoading={createReport.isPending}
-        error={
-          createReport.error ? getErrorMessage(createReport.error) : undefined
-        }
+        error={createReport.error}
         onConfirm={() => flaggedDj && sendFlag(flaggedDj.id)}
         onClose={() => setIsConfirming(false)}
       />

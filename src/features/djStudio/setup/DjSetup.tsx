@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {getErrorMessage} from '../../../api/apiError';
 import {useCreateOwnDj} from '../../../api/djStudio';
 import type {DjNameMatch} from '../../../api/generated';
 import {
@@ -150,7 +149,6 @@ function NewPageOffer({
           variant={matches.length > 0 ? 'neutral' : 'primary'}
           isDisabled={isDisabled}
           onPress={() => {
-            Keyboard.dismiss();
             createOwnDj.reset();
             setIsConfirming(true);
           }}
@@ -163,9 +161,7 @@ function NewPageOffer({
         message="Check the spelling. An account has one DJ page, and its name stays as it is."
         confirmLabel="Create page"
         isLoading={createOwnDj.isPending}
-        error={
-          createOwnDj.error ? getErrorMessage(createOwnDj.error) : undefined
-        }
+        error={createOwnDj.error}
         onConfirm={() => createOwnDj.mutate({name}, {onError: onFailure})}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,15 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {useMyClaims} from '../../../api/claims';
-import {
-  Avatar,
-  Badge,
-  ListGroup,
-  ListRow,
-  SectionHeader,
-} from '../../../components';
+import {Avatar, ListGroup, ListRow, SectionHeader} from '../../../components';
 import {DJ_MATCH_DIVIDER_INSET} from '../../../components/djs/DjMatchRow';
-import {formatRelativeTime, useNow} from '../../../utils';
+import {formatRelativeTime, joinDetails, useNow} from '../../../utils';
 
 /** The account's pending and rejected claims; nothing when there are none. */
 export function OpenClaims() {
@@ -33,14 +27,11 @@ export function OpenClaims() {
               <Avatar id={dj.id} name={dj.name} url={dj.photoThumbUrl} />
             }
             title={dj.name}
-            subtitle={formatRelativeTime(createdAt, now)}
-            accessory={
-              state === 'pending' ? (
-                <Badge label="Pending" tone="warning" icon="clock-outline" />
-              ) : (
-                <Badge label="Rejected" tone="danger" icon="close" />
-              )
-            }
+            subtitle={joinDetails(
+              state === 'pending' ? 'Pending' : 'Rejected',
+              formatRelativeTime(createdAt, now),
+            )}
+            subtitleColor={state === 'pending' ? 'warningText' : 'dangerText'}
             onPress={() => navigation.navigate('ClaimStatus', {claimId: id})}
           />
         ))}

@@ -37,12 +37,13 @@ export function SourceResults({source, header, onRefresh}: SourceResultsProps) {
   const refetch = () => Promise.all([onRefresh(), events.refetch()]);
   const hasResults = source.lastSyncAt !== null;
   const unlistedCount = source.skippedCount - source.skippedItems.length;
+  const skeleton = <SkeletonRows artwork="flyer" artworkWidth={64} />;
 
   function renderEmptyState() {
     if (hasResults) {
       return <EmptyState isCompact {...EMPTY_STATES[tab]} />;
     }
-    return source.isSyncing ? <SkeletonRows artwork="flyer" /> : undefined;
+    return source.isSyncing ? skeleton : undefined;
   }
 
   return (
@@ -68,7 +69,7 @@ export function SourceResults({source, header, onRefresh}: SourceResultsProps) {
         )
       }
       isCompact
-      skeleton={<SkeletonRows artwork="flyer" />}
+      skeleton={skeleton}
       empty={renderEmptyState()}
       ListHeaderComponent={
         <View style={styles.header}>

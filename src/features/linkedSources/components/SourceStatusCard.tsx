@@ -27,7 +27,7 @@ export function SourceStatusCard({source}: {source: LinkedSource}) {
         <IconTile icon={icon} tone={tone} size={40} />
         <View style={styles.headingText}>
           <View accessible role="heading">
-            <AppText variant="heading" numberOfLines={2}>
+            <AppText variant="heading" numberOfLines={path ? 1 : 2}>
               {hostName}
             </AppText>
             {path ? (

@@ -1,18 +1,19 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {getErrorMessage} from '../../../api/apiError';
 import type {ManagedEvent} from '../../../api/generated';
 import {useDuplicateEvent} from '../../../api/promoterEvents';
 import {
   ListGroup,
   ListRow,
   SectionHeader,
+  showErrorToast,
   showToast,
 } from '../../../components';
 import {hasEventStarted} from '../../../components/events/eventText';
 import {useServices} from '../../../services/ServicesProvider';
 import {formatNightDate, useNow} from '../../../utils';
+import {useEventDraft} from '../editor/useEventDraft';
 import {RepeatSheet} from './RepeatSheet';
 import {MAX_REPEAT_COUNT} from './RepeatStepper';
 import {STATUS_ACTIONS, StatusSheet} from './StatusSheet';
@@ -21,6 +22,7 @@ export function EventActions({event}: {event: ManagedEvent}) {
   const navigation = useNavigation();
   const {generateId} = useServices();
   const now = useNow();
+  const {discardDraft} = useEventDraft(event);
   const [duplicateId] = useState(generateId);
   const duplication = useDuplicateEvent(event.id);
   const [openSheet, setOpenSheet] = useState<'repeat' | 'status'>();
@@ -37,7 +39,7 @@ export function EventActions({event}: {event: ManagedEvent}) {
           StackActions.replace('ManagedEvent', {eventId: id}),
         );
       },
-      onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+      onError: showErrorToast,
     });
   }
 
@@ -79,6 +81,10 @@ export function EventActions({event}: {event: ManagedEvent}) {
         eventId={event.id}
         status={sheetStatus}
         isOpen={openSheet === 'status'}
+        onDeleted={() => {
+          discardDraft();
+          navigation.goBack();
+        }}
         onClose={closeSheet}
       />
     </>

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../../api/apiError';
 import type {ManagedEvent, ManagedSlot} from '../../../api/generated';
 import {useConfirmLineupSlot, useRejectLineupSlot} from '../../../api/lineups';
 import {
@@ -11,9 +10,10 @@ import {
   ListRow,
   RoundButton,
   SectionHeader,
-  showToast,
+  showErrorToast,
 } from '../../../components';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
+import {spacing} from '../../../theme';
 
 /** The DJs' open requests to join `event`. An answer is sent at once. */
 export function LineupRequests({event}: {event: ManagedEvent}) {
@@ -34,10 +34,6 @@ export function LineupRequests({event}: {event: ManagedEvent}) {
   );
 }
 
-function showError(error: unknown) {
-  showToast(getErrorMessage(error), {tone: 'danger'});
-}
-
 function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
   const navigation = useNavigation();
   const confirmation = useConfirmLineupSlot();
@@ -56,14 +52,14 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
       subtitleColor="warningText"
       onPress={() => navigation.navigate('DjProfile', {djId: dj.id})}
       trailing={
-        <>
+        <View style={styles.buttons}>
           <RoundButton
             icon="close"
             accessibilityLabel={`Reject ${dj.name}`}
             variant="neutral"
             size={36}
             isDisabled={isPending}
-            onPress={() => rejection.mutate(id, {onError: showError})}
+            onPress={() => rejection.mutate(id, {onError: showErrorToast})}
           />
           <Button
             label="Confirm"
@@ -71,9 +67,9 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
             variant="tinted"
             size="small"
             isDisabled={isPending}
-            onPress={() => confirmation.mutate(id, {onError: showError})}
+            onPress={() => confirmation.mutate(id, {onError: showErrorToast})}
           />
-        </>
+        </View>
       }
       style={styles.row}
     />
@@ -82,4 +78,5 @@ function RequestRow({slot: {id, dj}}: {slot: ManagedSlot}) {
 
 const styles = StyleSheet.create({
   row: {minHeight: 64},
+  buttons: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 });

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 
-import {getErrorMessage} from '../../../api/apiError';
 import type {ManagedEvent} from '../../../api/generated';
 import {useRepeatEvent} from '../../../api/promoterEvents';
 import {ConfirmSheet, showToast} from '../../../components';
@@ -40,7 +39,7 @@ export function RepeatSheet({event, ...sheetProps}: RepeatSheetProps) {
       message="Each date is its own event, so you can change its lineup and ticket link afterwards."
       confirmLabel={`Publish ${formatCount(weekCount, 'date')}`}
       isLoading={repetition.isPending}
-      error={repetition.error ? getErrorMessage(repetition.error) : undefined}
+      error={repetition.error}
       onConfirm={repeatEvent}>
       <RepeatStepper
         nightDate={event.nightDate}

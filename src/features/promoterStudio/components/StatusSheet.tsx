@@ -1,6 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-
-import {getErrorMessage} from '../../../api/apiError';
 import type {EventStatus} from '../../../api/generated';
 import {useDeleteDraftEvent, useUpdateEvent} from '../../../api/promoterEvents';
 import {ConfirmSheet} from '../../../components';
@@ -39,14 +36,15 @@ type StatusSheetProps = {
   status: EventStatus;
   isOpen: boolean;
   onClose: () => void;
+  onDeleted: () => void;
 };
 
 export function StatusSheet({
   eventId,
   status,
+  onDeleted,
   ...sheetProps
 }: StatusSheetProps) {
-  const navigation = useNavigation();
   const update = useUpdateEvent(eventId);
   const deletion = useDeleteDraftEvent(eventId);
   const action = STATUS_ACTIONS[status];
@@ -54,7 +52,7 @@ export function StatusSheet({
 
   function applyAction() {
     if (status === 'draft') {
-      deletion.mutate(undefined, {onSuccess: () => navigation.goBack()});
+      deletion.mutate(undefined, {onSuccess: onDeleted});
     } else {
       const nextStatus = status === 'published' ? 'cancelled' : 'published';
       update.mutate({status: nextStatus}, {onSuccess: sheetProps.onClose});
@@ -70,7 +68,7 @@ export function StatusSheet({
       cancelLabel={action.cancelLabel}
       isDestructive={action.isDestructive}
       isLoading={update.isPending || deletion.isPending}
-      error={error ? getErrorMessage(error) : undefined}
+      error={error}
       onConfirm={applyAction}
     />
   );

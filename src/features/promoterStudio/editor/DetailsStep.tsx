@@ -33,7 +33,7 @@ export function DetailsStep({
     <>
       <TextField
         label="Title"
-        placeholder="The name of the night"
+        placeholder="Name of the night"
         value={draft.title}
         error={errors.title}
         maxLength={120}

@@ -38,7 +38,7 @@ export function EditorFooter({
       {saveError && (
         <Banner
           tone="danger"
-          title="That didn’t go through"
+          title="Not saved yet"
           message={saveError}
           action={{label: 'Retry', onPress: onRetry}}
         />

@@ -11,6 +11,7 @@ import {
   showToast,
   StackHeader,
   TextButton,
+  useIsLargeText,
 } from '../../../components';
 import {useAndroidBack, useNow} from '../../../utils';
 import {validateDraft} from '../draft/draftValidation';
@@ -42,6 +43,7 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
     event,
     onSaved: finishEditing,
   });
+  const isLargeText = useIsLargeText();
   const [showsErrors, setShowsErrors] = useState(false);
   const [isPasting, setIsPasting] = useState(false);
   const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
@@ -61,6 +63,7 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
   const shownErrors = showsErrors || step !== draft.step ? errors[step] : {};
   const stepErrors = {...serverErrors, ...shownErrors};
   const isUnpublished = !event || event.status === 'draft';
+  const title = event ? 'Edit event' : 'New event';
   const stepProps = {
     draft,
     errors: stepErrors,
@@ -74,15 +77,20 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
     updateDraft(changes);
   }
 
-  function openStep(nextStep: EditorStep, withErrors = false) {
+  function openStep(nextStep: EditorStep, shouldShowErrors = false) {
     Keyboard.dismiss();
     saving.reset();
-    setShowsErrors(withErrors);
+    setShowsErrors(shouldShowErrors);
     updateDraft({...alignSetTimes(draft), step: nextStep});
   }
 
   const openPreviousStep = () => openStep(EDITOR_STEPS[stepIndex - 1]);
-  useAndroidBack(stepIndex > 0 && !isPasting, openPreviousStep);
+  const requestExit = () =>
+    hasChanges ? setIsExitSheetOpen(true) : discardAndClose();
+  useAndroidBack(
+    !isPasting,
+    stepIndex > 0 && !saving.isPending ? openPreviousStep : requestExit,
+  );
 
   function saveEvent(isPublishing: boolean) {
     if (!body) {
@@ -141,9 +149,10 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
       key={step}
       header={
         <StackHeader
-          title={event ? 'Edit event' : 'New event'}
+          // Large text would truncate the title beside the Save button.
+          title={isLargeText ? undefined : title}
           backIcon="close"
-          onBack={hasChanges ? () => setIsExitSheetOpen(true) : discardAndClose}
+          onBack={requestExit}
           trailing={
             <TextButton
               label={isUnpublished ? 'Save draft' : 'Save'}

@@ -41,7 +41,6 @@ export function LineupStep({
     setSlots([...slots, createSlot(generateId(), dj)]);
 
   function openSlot(slot: DraftSlot) {
-    Keyboard.dismiss();
     setEditedKey(slot.key);
     setIsSheetOpen(true);
   }

@@ -3,7 +3,13 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useGenreNames} from '../../../api/genres';
-import {Button, ListGroup, ListRow, Sheet} from '../../../components';
+import {
+  AppText,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  Sheet,
+} from '../../../components';
 import {formatEventHours} from '../../../components/events/eventText';
 import {FeaturedEventCard} from '../../../components/events/FeaturedEventCard';
 import {GenreChips} from '../../../components/genres/GenreChips';
@@ -30,6 +36,7 @@ export function ReviewStep({
   onOpenStep,
 }: ReviewStepProps) {
   const [isGenreSheetOpen, setIsGenreSheetOpen] = useState(false);
+  const closeGenreSheet = () => setIsGenreSheetOpen(false);
   const genreNames = useGenreNames(body.genreIds);
   const card = buildPreviewCard(draft, body);
   if (!card) {
@@ -95,16 +102,20 @@ export function ReviewStep({
           style={styles.repeat}
         />
       )}
-      <Sheet
-        title="Genres"
-        message="Fans of these genres see the night in For You."
-        isOpen={isGenreSheetOpen}
-        onClose={() => setIsGenreSheetOpen(false)}>
+      <Sheet isOpen={isGenreSheetOpen} onClose={closeGenreSheet}>
+        <SectionHeader
+          title="Genres"
+          variant="title"
+          action={{label: 'Done', onPress: closeGenreSheet}}
+          style={styles.sheetHeader}
+        />
+        <AppText color="textSecondary">
+          Fans of these genres see the night in For You.
+        </AppText>
         <GenreChips
           selectedIds={body.genreIds}
           onChange={genreIds => onChange({genreIds})}
         />
-        <Button label="Done" onPress={() => setIsGenreSheetOpen(false)} />
       </Sheet>
     </View>
   );
@@ -112,5 +123,6 @@ export function ReviewStep({
 
 const styles = StyleSheet.create({
   preview: {pointerEvents: 'none'},
+  sheetHeader: {paddingTop: spacing.sm, paddingBottom: 0},
   repeat: {marginTop: spacing.md},
 });

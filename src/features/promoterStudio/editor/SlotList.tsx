@@ -7,7 +7,14 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import {AppText, Avatar, Icon, ListGroup, ListRow} from '../../../components';
+import {
+  AppText,
+  Avatar,
+  Icon,
+  ListGroup,
+  ListRow,
+  useIsLargeText,
+} from '../../../components';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {colors, radii, sizes, spacing, type ColorName} from '../../../theme';
 import {joinDetails} from '../../../utils';
@@ -80,6 +87,8 @@ type SlotRowProps = {
 function SlotRow({slot, status, onPress, onDrop}: SlotRowProps) {
   const {dj, startTime} = slot;
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
+  const timeLabel = startTime || 'Set time';
   const heightRef = useRef(MIN_ROW_HEIGHT);
   const [isDragged, setIsDragged] = useState(false);
   const dragOffset = useSharedValue(0);
@@ -128,15 +137,18 @@ function SlotRow({slot, status, onPress, onDrop}: SlotRowProps) {
         title={dj.name}
         subtitle={status.text}
         subtitleColor={status.color}
+        value={isLargeText ? timeLabel : undefined}
         accessory={
-          <View style={styles.time}>
-            <AppText
-              variant="buttonMedium"
-              isTabular
-              color={startTime ? 'textPrimary' : 'accentText'}>
-              {startTime || 'Set time'}
-            </AppText>
-          </View>
+          !isLargeText && (
+            <View style={styles.time}>
+              <AppText
+                variant="buttonMedium"
+                isTabular
+                color={startTime ? 'textPrimary' : 'accentText'}>
+                {timeLabel}
+              </AppText>
+            </View>
+          )
         }
         onPress={onPress}
         style={styles.content}

@@ -69,7 +69,7 @@ export function SlotSheet({
       </EqualColumns>
       <TextField
         label="Room"
-        placeholder="Only if there are several"
+        placeholder="If there are several"
         value={slot.room}
         maxLength={40}
         autoCapitalize="words"

@@ -154,10 +154,14 @@ test('the partner of a removed b2b DJ keeps the set alone', () => {
   ]);
 });
 
-test('merging gives a listed DJ the new time and adds nobody twice', () => {
-  const slots = [buildSlot('A', '23:00'), buildSlot('B')];
+test('a merged slot with a time replaces the slot of the same DJ', () => {
+  const merged = mergeSlots([buildSlot('A')], [buildSlot('A', '01:00')]);
 
-  const merged = mergeSlots(slots, [buildSlot('A'), buildSlot('B', '01:00')]);
+  expect(describeSlots(merged)).toEqual(['01:00 A']);
+});
 
-  expect(describeSlots(merged)).toEqual(['23:00 A', '01:00 B']);
+test('a merged slot without a time is ignored for a listed DJ', () => {
+  const merged = mergeSlots([buildSlot('A', '23:00')], [buildSlot('A')]);
+
+  expect(describeSlots(merged)).toEqual(['23:00 A']);
 });
