@@ -145,9 +145,10 @@ test('player', async ({page, phone, server}) => {
   await captureScreen(page, 'player/lineup');
 
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Next track').click();
+  await getButton(page, 'Play Oku Lindqvist').click();
+  await expect(getButton(page, 'Try playing again')).toBeVisible();
   await getButton(page, 'Back').click();
-  await captureScreen(page, 'player/feed-offline');
+  await captureScreen(page, 'player/feed-failed');
 });
 
 test('venue with a long name, no position and no events', async ({

@@ -6,6 +6,7 @@ import {spacing} from '../../theme';
 import {AppText} from '../basics/AppText';
 import {Badge} from '../basics/Badge';
 import {Touchable} from '../basics/Touchable';
+import {useIsLargeText} from '../layout/useIsLargeText';
 import {EventFlyer} from './EventFlyer';
 import {NightAndVenue} from './NightAndVenue';
 import {ReasonLine, type Reason} from './ReasonLine';
@@ -41,23 +42,33 @@ export function EventRow({
   onPress,
 }: EventRowProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 3 : 2;
   const openEvent = () =>
     navigation.navigate('EventDetail', {eventId: event.id});
 
   return (
     <View testID="event-row" style={styles.row}>
       <Touchable onPress={onPress ?? openEvent} style={styles.content}>
-        <EventFlyer event={event} width={FLYER_WIDTHS[size]} />
+        <EventFlyer
+          event={event}
+          width={FLYER_WIDTHS[isLargeText ? 'small' : size]}
+        />
         <View style={styles.text}>
           <AppText
             variant={size === 'small' ? 'label' : 'heading'}
-            numberOfLines={2}>
+            numberOfLines={lineCount}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={lineCount}>
             {detail}
           </AppText>
-          {reason && <ReasonLine reason={reason} />}
+          {reason && (
+            <ReasonLine reason={reason} numberOfLines={isLargeText ? 2 : 1} />
+          )}
           {event.status === 'cancelled' && (
             <Badge tone="danger" icon="calendar-remove" label="Cancelled" />
           )}

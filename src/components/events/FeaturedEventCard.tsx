@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {EventCard} from '../../api/generated';
 import {radii, sizes, spacing} from '../../theme';
 import {joinDetails} from '../../utils';
@@ -9,6 +9,8 @@ import {Scrim} from '../artwork/Scrim';
 import {AppText} from '../basics/AppText';
 import {Card} from '../basics/Card';
 import {Touchable} from '../basics/Touchable';
+import {useIsLargeText} from '../layout/useIsLargeText';
+import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {EventFlyer} from './EventFlyer';
 import {formatEventTime} from './eventText';
 import {LineupAvatars} from './LineupAvatars';
@@ -28,7 +30,7 @@ type FeaturedEventCardProps = {
 };
 
 export function useFeaturedFlyerWidth(): number {
-  return useWindowDimensions().width < 360 ? NARROW_FLYER_WIDTH : FLYER_WIDTH;
+  return useIsNarrowLayout() ? NARROW_FLYER_WIDTH : FLYER_WIDTH;
 }
 
 /** The first event of a list. Includes the gap to the next row. */
@@ -40,20 +42,21 @@ export function FeaturedEventCard({
 }: FeaturedEventCardProps) {
   const navigation = useNavigation();
   const flyerWidth = useFeaturedFlyerWidth();
+  const isStacked = useIsLargeText();
 
   return (
     <Card testID="event-row" style={styles.card}>
       <BlurredArtwork id={event.id} url={event.flyerThumbUrl} />
       <Scrim
         isHorizontal
-        opacities={[0.1, 0.8, 0.8]}
+        opacities={[isStacked ? 0.8 : 0.1, 0.8, 0.8]}
         locations={[0, 0.45, 1]}
       />
       <Touchable
         onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}
-        style={styles.content}>
+        style={[styles.content, !isStacked && styles.row]}>
         <EventFlyer event={event} width={flyerWidth} radius={radii.tile} />
-        <View style={styles.text}>
+        <View style={[styles.text, !isStacked && styles.textBesideFlyer]}>
           <AppText variant="title" numberOfLines={3}>
             {event.title}
           </AppText>
@@ -67,7 +70,10 @@ export function FeaturedEventCard({
       <View
         style={[
           styles.actions,
-          {left: spacing.md + flyerWidth + spacing.flyerGap},
+          !isStacked && [
+            styles.actionsBesideFlyer,
+            {left: flyerWidth + spacing.flyerGap},
+          ],
         ]}>
         {actions ?? (
           <>
@@ -86,21 +92,22 @@ export function FeaturedEventCard({
 
 const styles = StyleSheet.create({
   card: {padding: 0, marginBottom: spacing.md},
-  content: {flexDirection: 'row', gap: spacing.flyerGap, padding: spacing.md},
-  // The bottom padding reserves the space of `actions`.
-  text: {
+  content: {gap: spacing.flyerGap, padding: spacing.md},
+  row: {flexDirection: 'row'},
+  text: {gap: 5},
+  // The bottom padding reserves the space of `actionsBesideFlyer`.
+  textBesideFlyer: {
     flex: 1,
-    gap: 5,
     paddingTop: 2,
     paddingBottom: sizes.roundButton + spacing.sm,
   },
   actions: {
-    position: 'absolute',
-    right: spacing.md,
-    bottom: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    margin: spacing.md,
+    marginTop: 0,
     pointerEvents: 'box-none',
   },
+  actionsBesideFlyer: {position: 'absolute', right: 0, bottom: 0},
 });

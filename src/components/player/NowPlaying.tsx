@@ -1,16 +1,14 @@
 import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import {formatPlaybackTime, useStore} from '../../utils';
 import {Avatar} from '../artwork/Avatar';
 import {AppText} from '../basics/AppText';
 import {Touchable} from '../basics/Touchable';
 import {ProgressBar} from '../feedback/ProgressBar';
+import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {progressStore, type PlaybackStatus, type QueueEntry} from './playback';
-
-/** On a narrower screen, the position would leave no room for the DJ's name. */
-const MIN_WIDTH_FOR_POSITION = 360;
 
 type NowPlayingProps = {entry: QueueEntry; status: PlaybackStatus};
 
@@ -21,7 +19,8 @@ export function NowPlaying({entry: {dj, audio}, status}: NowPlayingProps) {
     name: 'DjProfile',
     params: {djId: dj.id},
   });
-  const hasPosition = useWindowDimensions().width >= MIN_WIDTH_FOR_POSITION;
+  // In a narrow layout, the position would leave no room for the DJ's name.
+  const hasPosition = !useIsNarrowLayout();
   const title = audio?.title ?? 'Previews';
 
   return (

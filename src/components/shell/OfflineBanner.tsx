@@ -4,6 +4,7 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import {useIsOnline} from '../../offline/connectivity';
 import {useNow} from '../../utils';
 import {Banner} from '../feedback/Banner';
+import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 
 type OfflineBannerProps = {
   query: {
@@ -18,6 +19,8 @@ type OfflineBannerProps = {
 export function OfflineBanner({query, style}: OfflineBannerProps) {
   const isOnline = useIsOnline();
   const now = useNow();
+  // The banner does not scroll away, so a narrow layout omits its second line.
+  const hasMessage = !useIsNarrowLayout();
   if (isOnline) {
     return null;
   }
@@ -26,7 +29,9 @@ export function OfflineBanner({query, style}: OfflineBannerProps) {
       tone="warning"
       icon="cloud-off-outline"
       title="You’re offline"
-      message={formatLastUpdate(query.dataUpdatedAt, now)}
+      message={
+        hasMessage ? formatLastUpdate(query.dataUpdatedAt, now) : undefined
+      }
       action={{
         label: 'Retry',
         isLoading: query.isFetching,

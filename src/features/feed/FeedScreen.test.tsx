@@ -220,7 +220,7 @@ test('each swipe prefetches the poster of the next page', async () => {
   ]);
 });
 
-test('a tap expands a long caption', async () => {
+test('a tap opens a long caption in full', async () => {
   const item = buildFeedItem('a');
   const caption = `${'Nobody went home. '.repeat(6)}The end.`;
   await renderFeed([{...item, clip: item.clip && {...item.clip, caption}}]);
@@ -228,7 +228,7 @@ test('a tap expands a long caption', async () => {
 
   await pressButton(caption);
 
-  expect(screen.getByText(/The end/)).toBeOnTheScreen();
+  expect(await screen.findByText(/The end/)).toBeOnTheScreen();
 });
 
 test('a clip names its source event', async () => {

@@ -136,6 +136,10 @@ function EmptySaved() {
 }
 
 const styles = StyleSheet.create({
-  banner: {marginTop: spacing.md, marginHorizontal: spacing.gutter},
+  banner: {
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    marginHorizontal: spacing.gutter,
+  },
   headerAfterCard: {paddingTop: spacing.sm},
 });

@@ -4,7 +4,9 @@ import {Fragment} from 'react';
 import {StyleSheet} from 'react-native';
 import type {EventCard, LineupDj} from '../../../api/generated';
 import {AppText, Divider, SectionHeader} from '../../../components';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {playQueue, type QueueEntry} from '../../../components/player/playback';
+import {spacing} from '../../../theme';
 import {LineupRow, TIME_COLUMN_WIDTH} from './LineupRow';
 
 type LineupProps = {
@@ -14,7 +16,8 @@ type LineupProps = {
 };
 
 export function Lineup({event, lineupDjs}: LineupProps) {
-  const hasSetTimes = event.lineup.some(slot => slot.setStart);
+  const isNarrow = useIsNarrowLayout();
+  const hasTimeColumn = !isNarrow && event.lineup.some(slot => slot.setStart);
   const djsById = keyBy(lineupDjs, dj => dj.id);
   const canPlay = lineupDjs?.some(dj => dj.hasTrackPreviews);
 
@@ -44,13 +47,13 @@ export function Lineup({event, lineupDjs}: LineupProps) {
       )}
       {event.lineup.map((slot, index) => (
         <Fragment key={slot.id}>
-          {index > 0 && <Divider style={hasSetTimes && styles.indented} />}
+          {index > 0 && <Divider style={hasTimeColumn && styles.indented} />}
           <LineupRow
             event={event}
             slot={slot}
             dj={djsById[slot.djId]}
             getQueue={() => createQueue(index)}
-            hasTimeColumn={hasSetTimes}
+            hasTimeColumn={hasTimeColumn}
           />
         </Fragment>
       ))}
@@ -60,5 +63,5 @@ export function Lineup({event, lineupDjs}: LineupProps) {
 
 const styles = StyleSheet.create({
   header: {paddingBottom: 6},
-  indented: {marginLeft: TIME_COLUMN_WIDTH + 12},
+  indented: {marginLeft: TIME_COLUMN_WIDTH + spacing.md},
 });

@@ -17,6 +17,7 @@ type LineupRowProps = {
   event: EventCard;
   slot: CardSlot;
   dj: LineupDj | undefined;
+  /** Without the column, the set time is part of the subtitle. */
   hasTimeColumn: boolean;
   getQueue: () => QueueEntry[];
 };
@@ -32,6 +33,7 @@ export function LineupRow({
   const {isActive: isFollowed} = useFollowState('dj', slot.djId);
   const [genreName] = useGenreNames(dj?.genreIds ?? []);
   const partnerNames = getB2bPartnerNames(event.lineup, slot);
+  const setTime = slot.setStart && formatTime(slot.setStart, event.timeZone);
   const lacksTrackPreviews = dj?.hasTrackPreviews === false;
   const control = usePlaybackControl(
     entry => entry.dj.id === slot.djId && entry.audio?.kind !== 'mix',
@@ -49,9 +51,7 @@ export function LineupRow({
               color={control.isCurrent ? 'accentText' : 'textSecondary'}
               isTabular
               style={styles.time}>
-              {slot.setStart
-                ? formatTime(slot.setStart, event.timeZone)
-                : 'TBA'}
+              {setTime ?? 'TBA'}
             </AppText>
           )}
           <Avatar id={slot.djId} name={slot.name} url={slot.photoThumbUrl} />
@@ -59,6 +59,7 @@ export function LineupRow({
       }
       title={<AppText variant="heading">{slot.name}</AppText>}
       subtitle={joinDetails(
+        !hasTimeColumn && setTime,
         slot.room,
         partnerNames.length > 0 && `b2b ${partnerNames.join(', ')}`,
         isFollowed ? 'Following' : !lacksTrackPreviews && genreName,

@@ -1,31 +1,36 @@
 import truncate from 'lodash/truncate';
 import {useState} from 'react';
-import {AppText, Touchable} from '../../../components';
+import {useWindowDimensions} from 'react-native';
+import {AppText, Sheet, Touchable} from '../../../components';
 
-const COLLAPSED_LENGTH = 70;
+/** In characters at a font scale of 1. */
+const MAX_EXCERPT_LENGTH = 70;
 
-/** A long caption starts collapsed, so that it does not cover the clip. */
-export function ClipCaption({text}: {text: string}) {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const excerpt = truncate(text, {
-    length: COLLAPSED_LENGTH,
+type ClipCaptionProps = {text: string; djName: string};
+
+/** A long caption opens in a sheet, because a feed page cannot scroll. */
+export function ClipCaption({text, djName}: ClipCaptionProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const maxLength = MAX_EXCERPT_LENGTH / useWindowDimensions().fontScale;
+  const excerpt = truncate(text.replace(/\s+/g, ' '), {
+    length: maxLength,
     separator: ' ',
     omission: '…',
   });
-  if (excerpt === text) {
-    return <AppText numberOfLines={5}>{text}</AppText>;
+  if (text.length <= maxLength) {
+    return <AppText>{excerpt}</AppText>;
   }
   return (
-    <Touchable
-      accessibilityLabel={text}
-      aria-expanded={isExpanded}
-      onPress={() => setIsExpanded(!isExpanded)}>
-      <AppText numberOfLines={8}>
-        {isExpanded ? text : excerpt}
-        <AppText color="textSecondary">
-          {isExpanded ? ' less' : ' more'}
+    <>
+      <Touchable accessibilityLabel={text} onPress={() => setIsOpen(true)}>
+        <AppText>
+          {excerpt}
+          <AppText color="textSecondary"> more</AppText>
         </AppText>
-      </AppText>
-    </Touchable>
+      </Touchable>
+      <Sheet title={djName} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <AppText selectable>{text}</AppText>
+      </Sheet>
+    </>
   );
 }

@@ -125,7 +125,9 @@ export function ClipPage({
             onPress={toggleMuted}
           />
         </DjByline>
-        {clip.caption ? <ClipCaption text={clip.caption} /> : null}
+        {clip.caption ? (
+          <ClipCaption text={clip.caption} djName={item.dj.name} />
+        ) : null}
         <ClipProgress
           positionSeconds={positionSeconds}
           durationSeconds={clip.durationSec}

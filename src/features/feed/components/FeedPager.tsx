@@ -133,5 +133,6 @@ function getPosterUrl(item: FeedItem | undefined): string | null | undefined {
 
 const styles = StyleSheet.create({
   pager: {flex: 1},
-  page: {overflow: 'hidden'},
+  // With large text, the upcoming event stays visible and the top overflows.
+  page: {justifyContent: 'flex-end', overflow: 'hidden'},
 });

@@ -12,9 +12,13 @@ import {
 } from '../../../components/events/eventText';
 import {LineupAvatars} from '../../../components/events/LineupAvatars';
 import {SaveButton} from '../../../components/events/SaveButton';
+import {useIsLargeText} from '../../../components/layout/useIsLargeText';
 import {useSelectedCity} from '../../../offline/preferences';
 import {colors, spacing} from '../../../theme';
 import {joinDetails, useNow} from '../../../utils';
+
+/** Below this width, the avatars would wrap the buttons onto two rows. */
+const MIN_WIDTH_FOR_AVATARS = 380;
 
 /** Memoized, because its page renders on each playback progress event. */
 export const UpcomingEventCard = memo(function UpcomingEventCardContent({
@@ -25,7 +29,9 @@ export const UpcomingEventCard = memo(function UpcomingEventCardContent({
   const navigation = useNavigation();
   const now = useNow();
   const {city} = useSelectedCity();
-  const isNarrow = useWindowDimensions().width < 380;
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_AVATARS;
+  const isLargeText = useIsLargeText();
   const tonightLabel = getTonightLabel(event, now);
   const openEvent = (section?: 'lineup') =>
     navigation.navigate('EventDetail', {eventId: event.id, section});
@@ -36,9 +42,11 @@ export const UpcomingEventCard = memo(function UpcomingEventCardContent({
   }
   return (
     <Card style={styles.card}>
-      <Touchable aria-hidden focusable={false} onPress={() => openEvent()}>
-        <EventFlyer event={event} width={84} />
-      </Touchable>
+      {!isLargeText && (
+        <Touchable aria-hidden focusable={false} onPress={() => openEvent()}>
+          <EventFlyer event={event} width={isNarrow ? 64 : 84} />
+        </Touchable>
+      )}
       <View style={styles.content}>
         <Touchable onPress={() => openEvent()} style={styles.text}>
           <AppText

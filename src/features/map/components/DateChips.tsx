@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {Chip, Sheet} from '../../../components';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {spacing} from '../../../theme';
 import {formatNightRange, type DateFilter} from '../dateFilter';
 import {NightRangePicker} from './NightRangePicker';
@@ -15,11 +16,18 @@ type DateChipsProps = {
 
 export function DateChips({filter, tonight, onChange}: DateChipsProps) {
   const [isPickerOpen, setPickerOpen] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const isNarrow = useIsNarrowLayout();
   const range = typeof filter === 'string' ? undefined : filter;
   return (
     <>
       <ScrollView
+        ref={scrollRef}
         horizontal
+        // The chip of a picked range is the last one and may not fit.
+        onContentSizeChange={() =>
+          range && scrollRef.current?.scrollToEnd({animated: false})
+        }
         showsHorizontalScrollIndicator={false}
         style={styles.scroller}
         contentContainerStyle={styles.chips}>
@@ -35,7 +43,7 @@ export function DateChips({filter, tonight, onChange}: DateChipsProps) {
         />
         <Chip
           label={range ? formatNightRange(range) : 'Pick dates'}
-          icon="calendar-range"
+          icon={isNarrow ? undefined : 'calendar-range'}
           isSelected={range !== undefined}
           onPress={() => setPickerOpen(true)}
         />

@@ -72,7 +72,7 @@ function LoadedEventPreview({pin, event}: {pin: VenuePin; event: EventCard}) {
               variant="caption"
               color="accentText"
               numberOfLines={2}
-              style={styles.fill}>
+              style={styles.followedDj}>
               You follow {followedSlot.name}
             </AppText>
           )}
@@ -92,7 +92,7 @@ function LoadedEventPreview({pin, event}: {pin: VenuePin; event: EventCard}) {
           onPress={() =>
             navigation.navigate('EventDetail', {eventId: event.id})
           }
-          style={styles.fill}
+          style={styles.viewButton}
         />
       </View>
     </>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingTop: spacing.xs,
   },
-  actions: {flexDirection: 'row', gap: spacing.buttonGap},
-  fill: {flex: 1},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.buttonGap},
+  followedDj: {flex: 1},
+  viewButton: {flexGrow: 1},
 });

@@ -4,6 +4,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {getErrorMessage} from '../../../api/apiError';
 import type {VenuePin} from '../../../api/generated';
 import {AppText, Banner} from '../../../components';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {useIsOnline} from '../../../offline/connectivity';
 import {colors, radii, spacing} from '../../../theme';
@@ -17,7 +18,10 @@ type MapStatusProps = {
 
 /** Says why the map shows no pins, or old ones. */
 export function MapStatus({query, filter, onShowWeek}: MapStatusProps) {
-  if (!useIsOnline()) {
+  const isOnline = useIsOnline();
+  // The banner covers the map, so a narrow layout omits its message.
+  const isNarrow = useIsNarrowLayout();
+  if (!isOnline) {
     return <OfflineBanner query={query} />;
   }
   if (query.isPending) {
@@ -50,7 +54,7 @@ export function MapStatus({query, filter, onShowWeek}: MapStatusProps) {
       tone="accent"
       icon="weather-night"
       title={isToday ? 'Nothing on today' : 'Nothing on these nights'}
-      message="Try other dates or another city."
+      message={isNarrow ? undefined : 'Try other dates or another city.'}
       action={isToday ? {label: 'This week', onPress: onShowWeek} : undefined}
     />
   );

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {VenuePin} from '../../../api/generated';
 import {AppText, Flyer} from '../../../components';
+import {useIsLargeText} from '../../../components/layout/useIsLargeText';
 import {spacing} from '../../../theme';
 
 type PinHeadingProps = {
@@ -22,6 +23,7 @@ export function PinHeading({
   detail,
   children,
 }: PinHeadingProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <Flyer
@@ -29,7 +31,7 @@ export function PinHeading({
         title={pin.title}
         nightDate={pin.nightDate}
         url={pin.flyerThumbUrl}
-        width={92}
+        width={isLargeText ? 48 : 92}
       />
       <View style={styles.text}>
         <AppText

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import type {EventCard} from '../../../api/generated';
+import type {CardSlot, EventCard} from '../../../api/generated';
 import {
   AppText,
   Avatar,
@@ -14,6 +14,7 @@ import {
   RemoteImage,
   Touchable,
 } from '../../../components';
+import {useIsLargeText} from '../../../components/layout/useIsLargeText';
 import {applyOpacity, colors, spacing} from '../../../theme';
 import {
   formatDuration,
@@ -47,33 +48,15 @@ export function NowCard({event, timetable, nowMs}: NowCardProps) {
 }
 
 function FeaturedSet({set, event, nowMs}: SetProps) {
-  const [{djId, name, photoThumbUrl}] = set.slots;
+  const hasPhoto = !useIsLargeText();
   const isPlaying = set.startMs <= nowMs;
   const timeText = isPlaying
     ? `Until ${formatTime(set.endMs, event.timeZone)} · ${formatDuration(nowMs, set.endMs)} left`
     : `${formatTime(set.startMs, event.timeZone)} · in ${formatDuration(nowMs, set.startMs)}`;
   return (
     <View style={styles.featured}>
-      <View aria-hidden style={styles.photo}>
-        <RemoteImage
-          url={photoThumbUrl}
-          fallback={
-            <View style={[StyleSheet.absoluteFill, styles.fallback]}>
-              <FallbackGradient id={djId} />
-              <AppText variant="display" color="white">
-                {getInitials(name)}
-              </AppText>
-            </View>
-          }
-        />
-        <Gradient
-          angle={90}
-          colors={[colors.surface, applyOpacity(colors.surface, 0)]}
-          locations={[0, 0.45]}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
-      <View style={styles.featuredText}>
+      {hasPhoto && <DjPhoto slot={set.slots[0]} />}
+      <View style={[styles.featuredText, hasPhoto && styles.besidePhoto]}>
         <Badge
           tone={isPlaying ? 'tonight' : 'accent'}
           icon={isPlaying ? 'access-point' : 'clock-outline'}
@@ -94,6 +77,30 @@ function FeaturedSet({set, event, nowMs}: SetProps) {
           />
         )}
       </View>
+    </View>
+  );
+}
+
+function DjPhoto({slot: {djId, name, photoThumbUrl}}: {slot: CardSlot}) {
+  return (
+    <View aria-hidden style={styles.photo}>
+      <RemoteImage
+        url={photoThumbUrl}
+        fallback={
+          <View style={[StyleSheet.absoluteFill, styles.fallback]}>
+            <FallbackGradient id={djId} />
+            <AppText variant="display" color="white">
+              {getInitials(name)}
+            </AppText>
+          </View>
+        }
+      />
+      <Gradient
+        angle={90}
+        colors={[colors.surface, applyOpacity(colors.surface, 0)]}
+        locations={[0, 0.45]}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }
@@ -135,7 +142,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: spacing.xxl,
   },
-  featuredText: {width: '66%', gap: 2, padding: 14},
+  featuredText: {gap: 2, padding: 14},
+  besidePhoto: {width: '66%'},
   name: {marginTop: spacing.md},
   progress: {width: '84%', marginTop: spacing.md},
   next: {

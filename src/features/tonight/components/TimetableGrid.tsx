@@ -22,12 +22,16 @@ type TimetableGridProps = {
   nowMs: number;
 };
 
-/** One column per room. With more than two, the columns scroll sideways. */
+/** One column per room. Columns that do not fit scroll horizontally. */
 export function TimetableGrid(props: TimetableGridProps) {
   const {timetable, clashingSets, timeZone, nowMs} = props;
   const {columns, sets} = timetable;
   const {width, fontScale} = useWindowDimensions();
   const scale = createTimeScale(sets, timeZone, fontScale);
+  const columnWidth = Math.max(
+    getColumnWidth(width, columns.length),
+    MIN_COLUMN_WIDTH * fontScale,
+  );
   const hasRooms = columns.some(column => column.room);
   const headerHeight = hasRooms ? ROOM_HEADER_HEIGHT * fontScale : 0;
   const getLabelTop = (instantMs: number) =>
@@ -61,14 +65,12 @@ export function TimetableGrid(props: TimetableGridProps) {
       )}
       <ScrollView
         horizontal
-        scrollEnabled={columns.length > 2}
+        alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         style={styles.columnScroller}
         contentContainerStyle={styles.columns}>
         {columns.map(column => (
-          <View
-            key={column.sets[0].id}
-            style={{width: getColumnWidth(width, columns.length)}}>
+          <View key={column.sets[0].id} style={{width: columnWidth}}>
             {hasRooms && (
               <AppText
                 role="heading"
@@ -107,9 +109,7 @@ export function TimetableGrid(props: TimetableGridProps) {
 function getColumnWidth(screenWidth: number, columnCount: number): number {
   const availableWidth = screenWidth - 2 * spacing.gutter - TIME_COLUMN_WIDTH;
   const visibleCount = Math.min(columnCount, 2.1);
-  const width =
-    (availableWidth - (visibleCount - 1) * spacing.sm) / visibleCount;
-  return Math.max(width, MIN_COLUMN_WIDTH);
+  return (availableWidth - (visibleCount - 1) * spacing.sm) / visibleCount;
 }
 
 /** Drawn behind the columns; each playing block continues it. */
