@@ -7,6 +7,7 @@ import type {
   EventCard,
   GenreSummary,
   Me,
+  VenuePin,
 } from '../../src/api/generated';
 
 /** Friday 15 January 2027, 20:00 in Berlin. */
@@ -104,6 +105,23 @@ export function buildEventCard(overrides: Partial<EventCard> = {}): EventCard {
     },
     brand: null,
     lineup: [buildCardSlot()],
+    ...overrides,
+  };
+}
+
+/** The pin of a default event card, at the center of Berlin. */
+export function buildVenuePin(overrides: Partial<VenuePin> = {}): VenuePin {
+  const {venue, title, nightDate} = buildEventCard();
+  return {
+    venueId: venue.id,
+    venueName: venue.name,
+    lat: BERLIN.lat,
+    lng: BERLIN.lng,
+    eventCount: 1,
+    eventId: 'event-pinned',
+    title,
+    nightDate,
+    flyerThumbUrl: null,
     ...overrides,
   };
 }

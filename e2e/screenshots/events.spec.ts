@@ -122,7 +122,7 @@ test('an empty For You, and past events that fail to load', async ({
   );
   await phone.launch({account: await server.getDemoAccount('fan')});
   await openTab(page, 'Events');
-  await expect(page.getByText('Nothing for you just yet')).toBeVisible();
+  await expect(page.getByText('Nothing for you yet')).toBeVisible();
   await captureScreen(page, 'events/for-you-empty');
 
   await openTab(page, 'Saved');

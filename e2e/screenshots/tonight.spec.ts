@@ -117,6 +117,10 @@ test('Tonight while loading, after an error, and with 40 DJs', async ({
   await expect(page.getByRole('button', {name: /^Next:/})).toBeVisible();
   await captureScreen(page, 'tonight/forty-djs');
 
+  await page.mouse.move(30, 500);
+  await page.mouse.wheel(0, 600);
+  await captureScreen(page, 'tonight/forty-djs-timetable');
+
   await phone.stubRequests(path, {...event, status: 'cancelled'});
   await phone.restart();
   await page.getByText('Follow DJs to fill your feed').waitFor();

@@ -2,10 +2,10 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import type {ComponentType} from 'react';
 
 import {
-  BERLIN,
   buildDjSummary,
   buildEventCard,
   buildPage,
+  buildVenuePin,
   neverRespond,
   renderScreen,
 } from '../../dev/testing';
@@ -64,18 +64,8 @@ test('Events renders from one request', async () => {
 });
 
 test('Map renders from one request', async () => {
-  const pin = {
-    venueId: EVENT.venue.id,
-    venueName: EVENT.venue.name,
-    lat: BERLIN.lat,
-    lng: BERLIN.lng,
-    eventCount: 1,
-    eventId: EVENT.id,
-    title: EVENT.title,
-    nightDate: EVENT.nightDate,
-  };
   const {api} = await renderTab(MapScreen, {
-    'GET /events/pins': buildPage([pin]),
+    'GET /events/pins': buildPage([buildVenuePin()]),
   });
 
   expect(await screen.findByLabelText(/at Kesselwerk/)).toBeOnTheScreen();

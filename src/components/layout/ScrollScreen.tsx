@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useRef, type RefObject} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -13,19 +13,22 @@ import {useBottomPadding} from './useBottomPadding';
 import {useRevealFocusedInput} from './useRevealFocusedInput';
 
 export type ScrollScreenProps = ScreenProps & {
+  scrollRef?: RefObject<ScrollViewInstance | null>;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
 };
 
 /** A `Screen` whose content scrolls inside the screen gutter. */
 export function ScrollScreen({
+  scrollRef,
   onRefresh,
   contentStyle,
   children,
   ...screenProps
 }: ScrollScreenProps) {
   const bottomPadding = useBottomPadding();
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const defaultRef = useRef<ScrollViewInstance>(null);
+  const scrollViewRef = scrollRef ?? defaultRef;
   useRevealFocusedInput(scrollViewRef);
   return (
     <Screen {...screenProps}>

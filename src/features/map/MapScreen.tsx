@@ -20,7 +20,7 @@ import {useMarkers} from './useMarkers';
 
 const NO_PINS: VenuePin[] = [];
 const HEADER_SCRIM_HEIGHT = 176;
-/** A selected pin moves this fraction of the map's height above its centre. */
+/** A selected pin moves this fraction of the map's height above its center. */
 const SELECTED_PIN_OFFSET = 0.04;
 
 export function MapScreen() {
@@ -79,14 +79,14 @@ function CityMap({city, filter, onFilterChange}: CityMapProps) {
     onSelect: selectPins,
     onZoom: nextRegion => mapRef.current?.animateToRegion(nextRegion),
   });
-  const recentreButton = (
+  const recenterButton = (
     <RoundButton
       icon="crosshairs-gps"
       accessibilityLabel="Centre on my location"
       size={sizes.touchTarget}
       isDisabled={camera.isLocating}
-      onPress={camera.recentre}
-      style={styles.recentre}
+      onPress={camera.recenterMap}
+      style={styles.recenter}
     />
   );
 
@@ -131,11 +131,11 @@ function CityMap({city, filter, onFilterChange}: CityMapProps) {
         <PinSheet
           pins={selectedPins}
           area={area}
-          mapControls={recentreButton}
+          mapControls={recenterButton}
           onClose={clearSelection}
         />
       ) : (
-        recentreButton
+        recenterButton
       )}
     </Screen>
   );
@@ -143,5 +143,5 @@ function CityMap({city, filter, onFilterChange}: CityMapProps) {
 
 const styles = StyleSheet.create({
   status: {paddingHorizontal: spacing.gutter, pointerEvents: 'box-none'},
-  recentre: {position: 'absolute', right: spacing.lg, bottom: spacing.lg},
+  recenter: {position: 'absolute', right: spacing.lg, bottom: spacing.lg},
 });

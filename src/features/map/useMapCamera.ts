@@ -13,23 +13,23 @@ import {getDistanceKm} from '../../utils';
 const CITY_RADIUS_KM = 40;
 const CITY_SPAN = {latitudeDelta: 0.1, longitudeDelta: 0.1};
 
-function getCityCentre({lat, lng}: CitySummary): Coordinates {
+function getCityCenter({lat, lng}: CitySummary): Coordinates {
   return {latitude: lat, longitude: lng};
 }
 
 function isInCity(position: Coordinates, city: CitySummary): boolean {
-  return getDistanceKm(position, getCityCentre(city)) <= CITY_RADIUS_KM;
+  return getDistanceKm(position, getCityCenter(city)) <= CITY_RADIUS_KM;
 }
 
-/** Centres on the device while it is in `city`, and otherwise on `city`. */
+/** Centers on the device while it is in `city`, and otherwise on `city`. */
 export function useMapCamera(city: CitySummary) {
   const mapRef = useRef<MapHandle>(null);
   const {links} = useServices();
   const {selectCity} = useSelectedCity();
   const {position, isLocating, requestPosition} = useDevicePosition();
-  const centre =
-    position && isInCity(position, city) ? position : getCityCentre(city);
-  const [initialRegion] = useState({...centre, ...CITY_SPAN});
+  const center =
+    position && isInCity(position, city) ? position : getCityCenter(city);
+  const [initialRegion] = useState({...center, ...CITY_SPAN});
   const [region, setRegion] = useState<MapRegion>(initialRegion);
 
   // Only the first position moves the map; later ones would undo a pan.
@@ -43,10 +43,10 @@ export function useMapCamera(city: CitySummary) {
     }
   }, [city, position]);
 
-  async function recentre() {
+  async function recenterMap() {
     const result = await requestPosition();
     if (result.status !== 'found') {
-      mapRef.current?.animateToRegion({...getCityCentre(city), ...CITY_SPAN});
+      mapRef.current?.animateToRegion({...getCityCenter(city), ...CITY_SPAN});
       showToast(`We can’t see your location, so here’s ${city.name}.`, {
         action:
           result.status === 'blocked'
@@ -71,6 +71,6 @@ export function useMapCamera(city: CitySummary) {
     setRegion,
     hasPosition: position !== undefined,
     isLocating,
-    recentre,
+    recenterMap,
   };
 }

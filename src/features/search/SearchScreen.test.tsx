@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {range} from 'lodash';
+import {ScrollView} from 'react-native';
 
 import {
   buildDjSummary,
@@ -56,6 +57,17 @@ test('one character shows suggestions instead of results', async () => {
   await typeText('m');
 
   expect(await screen.findByText('DJs you might like')).toBeOnTheScreen();
+});
+
+test('new results start at the top of the scroll view', async () => {
+  await renderSearch(buildResults('Madra Vey'));
+  await screen.findByText('Oku');
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await typeText('mad');
+
+  await screen.findByText('Madra Vey');
+  expect(scrollTo).toHaveBeenCalledWith({y: 0, animated: false});
 });
 
 test('the match is highlighted', async () => {

@@ -1,6 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {
+  Keyboard,
+  StyleSheet,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 
 import {ScrollScreen, SearchField} from '../../components';
 import {TabHeader} from '../../components/shell/TabHeader';
@@ -19,6 +24,12 @@ export function SearchScreen() {
   const text = useDebouncedValue(input.trim(), DEBOUNCE_MS);
   const isSearching = text.length >= MIN_TEXT_LENGTH;
   const {addRecentSearch} = useRecentSearches();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  useScrollToTop(scrollRef);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0, animated: false});
+  }, [text]);
 
   function finishSearch() {
     Keyboard.dismiss();
@@ -37,6 +48,7 @@ export function SearchScreen() {
 
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       header={
         <>
           <TabHeader title="Search" overline="All cities" />

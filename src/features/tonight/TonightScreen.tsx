@@ -4,7 +4,7 @@ import {hasErrorStatus} from '../../api/apiError';
 import {useEventDetail} from '../../api/events';
 import type {EventCard} from '../../api/generated';
 import {
-  Banner,
+  EmptyState,
   HeaderBackdrop,
   QueryContent,
   RoundButton,
@@ -28,7 +28,7 @@ import {TimetableContent} from './components/TimetableContent';
 
 const CLOCK_INTERVAL_MS = 10_000;
 
-export function TonightScreen({route}: RootScreenProps<'Tonight'>) {
+export function TonightScreen({route, navigation}: RootScreenProps<'Tonight'>) {
   const {query, event} = useEventDetail(route.params.eventId);
   const now = useNow(CLOCK_INTERVAL_MS);
   if (hasErrorStatus(query.error, 404)) {
@@ -50,11 +50,15 @@ export function TonightScreen({route}: RootScreenProps<'Tonight'>) {
             <TonightTitle event={card} now={now} />
             <OfflineBanner query={query} />
             {card.status === 'cancelled' ? (
-              <Banner
+              <EmptyState
                 tone="danger"
                 icon="calendar-remove-outline"
                 title="This event is cancelled"
                 message="Its set times no longer apply."
+                action={{
+                  label: 'Browse events',
+                  onPress: () => navigation.popTo('Tabs', {screen: 'Events'}),
+                }}
               />
             ) : (
               <TimetableContent event={card} now={now} />

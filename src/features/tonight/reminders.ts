@@ -8,7 +8,7 @@ import {buildTimetable} from './timetable';
 const DOORS_LEAD_MS = 60 * 60_000;
 const SET_LEAD_MS = 15 * 60_000;
 /** Android holds 50 scheduled notifications, and iOS 64. */
-export const MAX_REMINDER_COUNT = 48;
+const MAX_REMINDER_COUNT = 48;
 
 export interface Reminder {
   notification: LocalNotification;

@@ -21,7 +21,7 @@ export interface TimetableColumn {
 }
 
 /** Two sets by followed DJs that overlap from `startMs` to `endMs`. */
-export interface Clash {
+export interface Conflict {
   sets: [DjSet, DjSet];
   startMs: number;
   endMs: number;
@@ -31,7 +31,7 @@ export interface Timetable {
   /** By start time. */
   sets: DjSet[];
   columns: TimetableColumn[];
-  clashes: Clash[];
+  conflicts: Conflict[];
   unscheduledSlots: CardSlot[];
 }
 
@@ -46,7 +46,7 @@ export function buildTimetable(
   return {
     sets,
     columns: groupByRoom(sets).flatMap(splitIntoColumns),
-    clashes: findClashes(sets),
+    conflicts: findConflicts(sets),
     unscheduledSlots: event.lineup.filter(
       slot => !scheduledSlots.includes(slot),
     ),
@@ -146,13 +146,13 @@ function splitIntoColumns(roomSets: DjSet[]): TimetableColumn[] {
   return columns;
 }
 
-function findClashes(sets: DjSet[]): Clash[] {
+function findConflicts(sets: DjSet[]): Conflict[] {
   const followedSets = sets.filter(set => set.isFollowed);
   return followedSets.flatMap((first, index) =>
     followedSets
       .slice(index + 1)
       .filter(second => second.startMs < first.endMs)
-      .map((second): Clash => ({
+      .map((second): Conflict => ({
         sets: [first, second],
         startMs: second.startMs,
         endMs: Math.min(first.endMs, second.endMs),

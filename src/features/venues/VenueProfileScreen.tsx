@@ -72,7 +72,7 @@ function VenueProfileContent({venue}: {venue: VenueDetail}) {
           isCompact
           icon="calendar-blank-outline"
           title="Nothing coming up"
-          message={`No events are listed at ${venue.name} yet. Check back soon.`}
+          message="No events are listed here yet. Check back soon."
         />
       }>
       <ProfileName name={venue.name} />

@@ -34,7 +34,7 @@ export function EmptyForYou({onShowAll}: {onShowAll: () => void}) {
   return (
     <EmptyState
       icon="account-music-outline"
-      title="Nothing for you just yet"
+      title="Nothing for you yet"
       message="Nights with the DJs you follow and the sounds you like show up here."
       action={{label: 'See all events', onPress: onShowAll}}
     />

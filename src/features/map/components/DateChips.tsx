@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, type ScrollViewInstance} from 'react-native';
 
 import {Chip, Sheet} from '../../../components';
 import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
@@ -15,8 +15,8 @@ type DateChipsProps = {
 };
 
 export function DateChips({filter, tonight, onChange}: DateChipsProps) {
-  const [isPickerOpen, setPickerOpen] = useState(false);
-  const scrollRef = useRef<ScrollView>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   const isNarrow = useIsNarrowLayout();
   const range = typeof filter === 'string' ? undefined : filter;
   return (
@@ -45,18 +45,18 @@ export function DateChips({filter, tonight, onChange}: DateChipsProps) {
           label={range ? formatNightRange(range) : 'Pick dates'}
           icon={isNarrow ? undefined : 'calendar-range'}
           isSelected={range !== undefined}
-          onPress={() => setPickerOpen(true)}
+          onPress={() => setIsPickerOpen(true)}
         />
       </ScrollView>
       <Sheet
         title="Pick your nights"
         isOpen={isPickerOpen}
-        onClose={() => setPickerOpen(false)}>
+        onClose={() => setIsPickerOpen(false)}>
         <NightRangePicker
           tonight={tonight}
           initialRange={range}
           onConfirm={nextRange => {
-            setPickerOpen(false);
+            setIsPickerOpen(false);
             onChange(nextRange);
           }}
         />

@@ -8,6 +8,7 @@ import Animated, {
 
 import type {ListVenuePinsParams, VenuePin} from '../../../api/generated';
 import {sheetAppearanceProps} from '../../../components';
+import {useIosAnnouncement} from '../../../components/feedback/useIosAnnouncement';
 import {spacing} from '../../../theme';
 import {useAndroidBack} from '../../../utils';
 import {EventPreview} from './EventPreview';
@@ -31,6 +32,7 @@ export function PinSheet({pins, area, mapControls, onClose}: PinSheetProps) {
   const sheetTop = useSharedValue(height);
   const uncoveredStyle = useAnimatedStyle(() => ({height: sheetTop.get()}));
   useAndroidBack(true, onClose);
+  useIosAnnouncement(`${pins[0].venueName} is open below the map`);
 
   return (
     <>
@@ -47,6 +49,7 @@ export function PinSheet({pins, area, mapControls, onClose}: PinSheetProps) {
         <BottomSheetScrollView>
           <View
             testID="pin-sheet"
+            aria-live="polite"
             onAccessibilityEscape={onClose}
             style={styles.content}>
             {hasOneEvent ? (

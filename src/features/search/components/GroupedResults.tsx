@@ -75,7 +75,7 @@ function ResultGroup({results, group}: ResultGroupProps) {
   if (rows.length === 0) {
     return null;
   }
-  const seeAll = {
+  const seeAllAction = {
     label: 'See all',
     onPress: () =>
       navigation.navigate('SearchGroup', {group, text: results.text}),
@@ -84,7 +84,7 @@ function ResultGroup({results, group}: ResultGroupProps) {
     <>
       <SectionHeader
         title={GROUP_TITLES[group]}
-        action={results[group].length > rows.length ? seeAll : undefined}
+        action={results[group].length > rows.length ? seeAllAction : undefined}
         style={styles.header}
       />
       {rows}

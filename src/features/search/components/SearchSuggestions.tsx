@@ -1,5 +1,3 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useGenres} from '../../../api/genres';
@@ -8,6 +6,7 @@ import {Chip, QueryContent, SectionHeader} from '../../../components';
 import {DjRow} from '../../../components/follows/DjRow';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
+import {useRefetchOnFocus} from '../../../utils/useRefetchOnFocus';
 import {useRecentSearches} from '../useRecentSearches';
 import {GenreLinks} from './GenreLinks';
 
@@ -22,14 +21,8 @@ export function SearchSuggestions({
   const {recentSearches, clearRecentSearches} = useRecentSearches();
   const suggestionsQuery = useSuggestedDjs({limit: SUGGESTED_DJ_COUNT});
   const {data: genres} = useGenres();
-
-  // A tab stays mounted, so each visit loads the ranking after new follows.
-  const {refetch} = suggestionsQuery;
-  useFocusEffect(
-    useCallback(() => {
-      refetch({cancelRefetch: false});
-    }, [refetch]),
-  );
+  // New follows change the ranking.
+  useRefetchOnFocus(suggestionsQuery);
 
   return (
     <>

@@ -56,26 +56,28 @@ function FeaturedSet({set, event, nowMs}: SetProps) {
   return (
     <View style={styles.featured}>
       {hasPhoto && <DjPhoto slot={set.slots[0]} />}
-      <View style={[styles.featuredText, hasPhoto && styles.besidePhoto]}>
+      <View style={styles.featuredContent}>
         <Badge
           tone={isPlaying ? 'tonight' : 'accent'}
           icon={isPlaying ? 'access-point' : 'clock-outline'}
           label={joinDetails(isPlaying ? 'On now' : 'Coming up', set.room)}
         />
-        <AppText variant="title" numberOfLines={3} style={styles.name}>
-          {set.name}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" isTabular>
-          {timeText}
-        </AppText>
-        {isPlaying && (
-          <ProgressBar
-            progress={(nowMs - set.startMs) / (set.endMs - set.startMs)}
-            accessibilityLabel="Set progress"
-            color="secondaryAccent"
-            style={styles.progress}
-          />
-        )}
+        <View style={[styles.featuredText, hasPhoto && styles.besidePhoto]}>
+          <AppText variant="title" numberOfLines={3}>
+            {set.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" isTabular>
+            {timeText}
+          </AppText>
+          {isPlaying && (
+            <ProgressBar
+              progress={(nowMs - set.startMs) / (set.endMs - set.startMs)}
+              accessibilityLabel="Set progress"
+              color="secondaryAccent"
+              style={styles.progress}
+            />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -125,7 +127,11 @@ function NextSet({set, nowMs}: Omit<SetProps, 'event'>) {
         <AppText variant="label" numberOfLines={1} style={styles.nextName}>
           {set.name}
         </AppText>
-        <AppText variant="caption" color="textSecondary" isTabular>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isTabular
+          style={styles.nextDetail}>
           {detail}
         </AppText>
       </View>
@@ -142,9 +148,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: spacing.xxl,
   },
-  featuredText: {gap: 2, padding: 14},
-  besidePhoto: {width: '66%'},
-  name: {marginTop: spacing.md},
+  featuredContent: {gap: 14, padding: 14},
+  featuredText: {gap: 2},
+  besidePhoto: {width: '63%'},
   progress: {width: '84%', marginTop: spacing.md},
   next: {
     flexDirection: 'row',
@@ -161,5 +167,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
+  nextDetail: {flexShrink: 1},
   nextName: {flexGrow: 1, maxWidth: '100%'},
 });

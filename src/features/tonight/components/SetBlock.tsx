@@ -35,7 +35,7 @@ const DETAIL_COLORS: Record<SetStatus, ColorName> = {
 type SetBlockProps = {
   set: DjSet;
   status: SetStatus;
-  hasClash: boolean;
+  hasConflict: boolean;
   timeZone: string;
   top: number;
   height: number;
@@ -44,12 +44,12 @@ type SetBlockProps = {
 };
 
 export function SetBlock(props: SetBlockProps) {
-  const {set, status, hasClash, timeZone, top, height, nowOffset} = props;
+  const {set, status, hasConflict, timeZone, top, height, nowOffset} = props;
   const navigation = useNavigation();
   const unscaledHeight = height / useWindowDimensions().fontScale;
   const hours = formatTimeRange(set.startMs, set.endMs, timeZone);
   const detailColor = DETAIL_COLORS[status];
-  const spareLineCount = Math.floor(
+  const extraLineCount = Math.floor(
     (unscaledHeight - MIN_HEIGHT_FOR_FOOTER) / NAME_LINE_HEIGHT,
   );
   const isPlaying = status === 'playing';
@@ -62,7 +62,7 @@ export function SetBlock(props: SetBlockProps) {
     set.room,
     STATUS_LABELS[status],
     set.isFollowed && 'Following',
-    hasClash && 'Clash',
+    hasConflict && 'Clash',
   ];
 
   return (
@@ -89,7 +89,7 @@ export function SetBlock(props: SetBlockProps) {
         <AppText
           variant="buttonSmall"
           color={isEnded ? 'textMuted' : 'textPrimary'}
-          numberOfLines={clamp(1 + spareLineCount, 1, MAX_NAME_LINE_COUNT)}
+          numberOfLines={clamp(1 + extraLineCount, 1, MAX_NAME_LINE_COUNT)}
           style={styles.name}>
           {set.name}
         </AppText>
@@ -104,12 +104,12 @@ export function SetBlock(props: SetBlockProps) {
       <View style={textLineStyle}>
         <AppText
           variant="micro"
-          color={hasClash ? 'warningText' : detailColor}
+          color={hasConflict ? 'warningText' : detailColor}
           numberOfLines={1}
           isTabular>
           {hours}
         </AppText>
-        {hasClash && <Icon name="alert" size={14} color="warningText" />}
+        {hasConflict && <Icon name="alert" size={14} color="warningText" />}
       </View>
       {unscaledHeight >= MIN_HEIGHT_FOR_FOOTER && (
         <View style={[styles.line, styles.footer]}>

@@ -14,11 +14,11 @@ import {
 import {isEventTonight} from '../../../components/events/eventText';
 import {spacing} from '../../../theme';
 import {formatTimeRange, joinDetails} from '../../../utils';
-import {buildTimetable, type Clash} from '../timetable';
+import {buildTimetable, type Conflict} from '../timetable';
 import {NowCard} from './NowCard';
 import {TimetableGrid} from './TimetableGrid';
 
-const MAX_LISTED_CLASH_COUNT = 3;
+const MAX_LISTED_CONFLICT_COUNT = 3;
 
 export function TimetableContent({event, now}: {event: EventCard; now: Date}) {
   const {followedDjIds} = useLibrary();
@@ -27,20 +27,24 @@ export function TimetableContent({event, now}: {event: EventCard; now: Date}) {
     [event, followedDjIds],
   );
   const nowMs = now.getTime();
-  const clashes = timetable.clashes.filter(clash => clash.endMs > nowMs);
+  const conflicts = timetable.conflicts.filter(
+    conflict => conflict.endMs > nowMs,
+  );
 
   return (
     <>
       {isEventTonight(event, now) && (
         <NowCard event={event} timetable={timetable} nowMs={nowMs} />
       )}
-      {clashes.length > 0 && (
+      {conflicts.length > 0 && (
         <Banner
           tone="warning"
-          title={clashes.length === 1 ? 'Clash' : `${clashes.length} clashes`}
-          message={clashes
-            .slice(0, MAX_LISTED_CLASH_COUNT)
-            .map(clash => describeClash(clash, event.timeZone))
+          title={
+            conflicts.length === 1 ? 'Clash' : `${conflicts.length} clashes`
+          }
+          message={conflicts
+            .slice(0, MAX_LISTED_CONFLICT_COUNT)
+            .map(conflict => formatConflict(conflict, event.timeZone))
             .join('\n')}
         />
       )}
@@ -48,7 +52,7 @@ export function TimetableContent({event, now}: {event: EventCard; now: Date}) {
         <View style={styles.grid}>
           <TimetableGrid
             timetable={timetable}
-            clashingSets={clashes.flatMap(clash => clash.sets)}
+            conflictingSets={conflicts.flatMap(conflict => conflict.sets)}
             timeZone={event.timeZone}
             nowMs={nowMs}
           />
@@ -78,8 +82,8 @@ export function TimetableContent({event, now}: {event: EventCard; now: Date}) {
   );
 }
 
-function describeClash(
-  {sets, startMs, endMs}: Clash,
+function formatConflict(
+  {sets, startMs, endMs}: Conflict,
   timeZone: string,
 ): string {
   const hours = formatTimeRange(startMs, endMs, timeZone);

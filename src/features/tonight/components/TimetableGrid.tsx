@@ -16,15 +16,15 @@ const MAX_LABEL_FONT_SCALE = 1.1;
 
 type TimetableGridProps = {
   timetable: Timetable;
-  /** The sets to flag as clashing. */
-  clashingSets: DjSet[];
+  /** The sets to flag as conflicting. */
+  conflictingSets: DjSet[];
   timeZone: string;
   nowMs: number;
 };
 
 /** One column per room. Columns that do not fit scroll horizontally. */
 export function TimetableGrid(props: TimetableGridProps) {
-  const {timetable, clashingSets, timeZone, nowMs} = props;
+  const {timetable, conflictingSets, timeZone, nowMs} = props;
   const {columns, sets} = timetable;
   const {width, fontScale} = useWindowDimensions();
   const scale = createTimeScale(sets, timeZone, fontScale);
@@ -89,7 +89,7 @@ export function TimetableGrid(props: TimetableGridProps) {
                     key={set.id}
                     set={set}
                     status={getSetStatus(set, column, nowMs)}
-                    hasClash={clashingSets.includes(set)}
+                    hasConflict={conflictingSets.includes(set)}
                     timeZone={timeZone}
                     nowOffset={nowOffset}
                     top={top + BLOCK_GAP / 2}
