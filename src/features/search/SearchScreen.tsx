@@ -17,11 +17,10 @@ import {useRecentSearches} from './useRecentSearches';
 
 const MIN_TEXT_LENGTH = 2;
 const MAX_TEXT_LENGTH = 100;
-const DEBOUNCE_MS = 250;
 
 export function SearchScreen() {
   const [input, setInput] = useState('');
-  const text = useDebouncedValue(input.trim(), DEBOUNCE_MS);
+  const text = useDebouncedValue(input.trim());
   const isSearching = text.length >= MIN_TEXT_LENGTH;
   const {addRecentSearch} = useRecentSearches();
   const scrollRef = useRef<ScrollViewInstance>(null);
