@@ -14,7 +14,7 @@ export function ClipCaption({text, djName}: ClipCaptionProps) {
   const maxLength = MAX_EXCERPT_LENGTH / useWindowDimensions().fontScale;
   const excerpt = truncate(text.replace(/\s+/g, ' '), {
     length: maxLength,
-    separator: ' ',
+    separator: /[.,]? /,
     omission: '…',
   });
   if (text.length <= maxLength) {

@@ -13,6 +13,7 @@ export function SourceEventLink({event}: {event: SourceEvent}) {
   return (
     <Touchable
       hitSlop={{bottom: 26}}
+      style={styles.link}
       onPress={() => navigation.navigate('EventDetail', {eventId: event.id})}>
       <AppText variant="caption" numberOfLines={isNarrow ? 1 : 2}>
         {'From '}
@@ -26,5 +27,6 @@ export function SourceEventLink({event}: {event: SourceEvent}) {
 }
 
 const styles = StyleSheet.create({
+  link: {maxWidth: '100%'},
   title: {fontFamily: fonts.bold},
 });

@@ -54,7 +54,7 @@ export function MapStatus({query, filter, onShowWeek}: MapStatusProps) {
       tone="accent"
       icon="weather-night"
       title={isToday ? 'Nothing on today' : 'Nothing on these nights'}
-      message={isNarrow ? undefined : 'Try other dates or another city.'}
+      message={isNarrow ? undefined : 'Try other dates or cities.'}
       action={isToday ? {label: 'This week', onPress: onShowWeek} : undefined}
     />
   );
