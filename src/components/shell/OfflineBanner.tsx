@@ -4,6 +4,7 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import {useIsOnline} from '../../offline/connectivity';
 import {useNow} from '../../utils';
 import {Banner} from '../feedback/Banner';
+import {useIsLargeText} from '../layout/useIsLargeText';
 import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 
 type OfflineBannerProps = {
@@ -19,8 +20,9 @@ type OfflineBannerProps = {
 export function OfflineBanner({query, style}: OfflineBannerProps) {
   const isOnline = useIsOnline();
   const now = useNow();
-  // The banner does not scroll away, so a narrow layout omits its second line.
+  // The banner does not scroll away, so it omits what would add a line.
   const hasMessage = !useIsNarrowLayout();
+  const hasAction = !useIsLargeText();
   if (isOnline) {
     return null;
   }
@@ -32,11 +34,15 @@ export function OfflineBanner({query, style}: OfflineBannerProps) {
       message={
         hasMessage ? formatLastUpdate(query.dataUpdatedAt, now) : undefined
       }
-      action={{
-        label: 'Retry',
-        isLoading: query.isFetching,
-        onPress: () => query.refetch(),
-      }}
+      action={
+        hasAction
+          ? {
+              label: 'Retry',
+              isLoading: query.isFetching,
+              onPress: () => query.refetch(),
+            }
+          : undefined
+      }
       style={style}
     />
   );
