@@ -15,7 +15,7 @@ export function EventDetailScreen({route}: RootScreenProps<'EventDetail'>) {
   }
   if (!event) {
     return (
-      <ScrollScreen header={<StackHeader />}>
+      <ScrollScreen isEdgeToEdge={!query.error} header={<StackHeader />}>
         <QueryContent query={query} skeleton={<EventDetailSkeleton />}>
           {() => null}
         </QueryContent>

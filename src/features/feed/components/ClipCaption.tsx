@@ -2,6 +2,7 @@ import truncate from 'lodash/truncate';
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {AppText, Sheet, Touchable} from '../../../components';
+import {spacing} from '../../../theme';
 
 /** In characters at a font scale of 1. */
 const MAX_EXCERPT_LENGTH = 70;
@@ -22,7 +23,10 @@ export function ClipCaption({text, djName}: ClipCaptionProps) {
   }
   return (
     <>
-      <Touchable accessibilityLabel={text} onPress={() => setIsOpen(true)}>
+      <Touchable
+        accessibilityLabel={text}
+        hitSlop={spacing.xs}
+        onPress={() => setIsOpen(true)}>
         <AppText>
           {excerpt}
           <AppText color="textSecondary"> more</AppText>
