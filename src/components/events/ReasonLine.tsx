@@ -1,5 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {typography} from '../../theme';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../basics/AppText';
 import {Icon, type IconName} from '../basics/Icon';
 
@@ -9,14 +8,9 @@ type ReasonLineProps = {reason: Reason; numberOfLines: number};
 
 /** Why an event is recommended. */
 export function ReasonLine({reason, numberOfLines}: ReasonLineProps) {
-  const lineHeight =
-    typography.caption.lineHeight *
-    Math.min(useWindowDimensions().fontScale, 2);
   return (
     <View style={styles.line}>
-      <View style={[styles.icon, {height: lineHeight}]}>
-        <Icon name={reason.icon} size={15} color="accentText" />
-      </View>
+      <Icon name={reason.icon} size={15} color="accentText" />
       <AppText
         variant="caption"
         color="accentText"
@@ -29,7 +23,6 @@ export function ReasonLine({reason, numberOfLines}: ReasonLineProps) {
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', gap: 5},
-  icon: {justifyContent: 'center'},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 5},
   text: {flex: 1},
 });
