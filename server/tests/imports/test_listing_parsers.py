@@ -167,6 +167,18 @@ def test_page_past_the_cpu_budget_is_refused(monkeypatch):
         parse_node()
 
 
+@pytest.mark.parametrize(
+    ("name", "expected_title"),
+    [
+        ('<b>Low</b> <span class="red">Orbit</span>', "Low Orbit"),
+        ("Low&lt;br /&gt;Orbit", "Low Orbit"),
+        ("Nova <live> <a secret set> <3", "Nova <live> <a secret set> <3"),
+    ],
+)
+def test_only_html_tags_are_removed_from_a_title(name, expected_title):
+    assert parse_node(name=name).title == expected_title
+
+
 def test_placeholders_are_not_names():
     event = parse_node(performer=["", {"name": "Organization"}], location={"name": "TBA"})
 

@@ -18,6 +18,9 @@ _ENCODINGS = ["utf-8", "windows-1252"]
 _UNPRINTABLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\u200b\u2060\ufeff]")
 # `html.unescape` also replaces entities without a semicolon, which would corrupt "Rock&noted".
 _HTML_ENTITY = re.compile(r"&#?\w{1,30};")
+# Only known tags are removed, because titles use angle brackets too, as in "Nova <live>".
+_HTML_BREAK = re.compile(r"</?(?:br|div|li|p)(?: [^<>]*)?/?>", re.IGNORECASE)
+_HTML_INLINE_TAG = re.compile(r"</?(?:a|b|em|i|span|strong|u)(?: [\w-]+=[^<>]*)?>", re.IGNORECASE)
 _PLACEHOLDER = re.compile(
     r"(?:(?:venue|location) )?(?:t\.?b\.?[acd]\.?|to be (?:announced|confirmed))(?: [-–(].*)?"
     r"|#?n/?a|null|unknown|unbekannt|organi[sz]ation|various(?: artists)?|[-–—?]*",
@@ -46,9 +49,10 @@ def is_calendar(content: bytes) -> bool:
 
 
 def clean_text(text: str, max_length: int = MAX_TEXT_LENGTH) -> str:
-    """Return `text` in NFC on one line, with HTML entities decoded."""
+    """Return `text` in NFC on one line, with HTML entities decoded and tags removed."""
     unescaped_text = _HTML_ENTITY.sub(lambda match: html.unescape(match[0]), text[:max_length])
-    printable_text = _UNPRINTABLE_CHARACTERS.sub("", unescaped_text)
+    plain_text = _HTML_INLINE_TAG.sub("", _HTML_BREAK.sub(" ", unescaped_text))
+    printable_text = _UNPRINTABLE_CHARACTERS.sub("", plain_text)
     return " ".join(unicodedata.normalize("NFC", printable_text).split())
 
 
