@@ -65,6 +65,12 @@ test.each([
   expect(navigations).toMatchObject([{name: routeName}]);
 });
 
+test('a collapsed bio has no full stop before its ellipsis', async () => {
+  await renderProfile({bio: 'Techno. '.repeat(40)});
+
+  expect(await screen.findByText(/Techno…$/)).toBeOnTheScreen();
+});
+
 test('Follow on a merged page targets the returned id', async () => {
   const {api} = await renderProfile({id: 'dj-kept'}, {'POST /follows': null});
 

@@ -30,7 +30,7 @@ const FEED_URL = 'https://api.example.com/calendar/feeds/secret.ics';
 
 describe('Profile', () => {
   test('opening DJ Studio adds the role', async () => {
-    const {api, navigations} = await renderScreen(ProfileScreen, {
+    const {api} = await renderScreen(ProfileScreen, {
       routes: {'PATCH /me': buildUser({roles: ['fan', 'dj']})},
     });
 
@@ -40,6 +40,15 @@ describe('Profile', () => {
     expect(api.listRequests('PATCH /me')[0].body).toEqual({
       roles: ['fan', 'dj'],
     });
+  });
+
+  test('DJ Studio opens even when adding the role fails', async () => {
+    const {navigations} = await renderScreen(ProfileScreen, {
+      routes: {'PATCH /me': failToConnect},
+    });
+
+    await pressButton('DJ Studio');
+
     expect(navigations).toMatchObject([{name: 'DjStudio'}]);
   });
 
