@@ -7,6 +7,7 @@ import {AppText} from '../basics/AppText';
 import {FadeIn} from '../basics/FadeIn';
 import {Icon} from '../basics/Icon';
 import {TextButton} from '../controls/TextButton';
+import {useIsLargeText} from '../layout/useIsLargeText';
 import {TONE_ICONS} from './Banner';
 import {hideToast, toastStore} from './toast';
 
@@ -18,6 +19,7 @@ const ACTION_TIMEOUT_MS = 10_000;
 export function ToastHost() {
   const toast = useStore(toastStore);
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   useEffect(() => {
     if (!toast) {
@@ -42,9 +44,17 @@ export function ToastHost() {
         !action && styles.passive,
         {top: insets.top + sizes.tabHeader},
       ]}>
-      <FadeIn key={message} slideDistance={-12} style={styles.toast}>
-        <Icon name={TONE_ICONS[tone]} color={tones[tone].text} />
-        <AppText role="alert" variant="label" style={styles.message}>
+      <FadeIn
+        key={message}
+        slideDistance={-12}
+        style={[styles.toast, !isLargeText && styles.row]}>
+        {!isLargeText && (
+          <Icon name={TONE_ICONS[tone]} color={tones[tone].text} />
+        )}
+        <AppText
+          role="alert"
+          variant="label"
+          style={!isLargeText && styles.message}>
           {message}
         </AppText>
         {action && (
@@ -65,8 +75,6 @@ const styles = StyleSheet.create({
   host: {position: 'absolute', left: spacing.md, right: spacing.md},
   passive: {pointerEvents: 'none'},
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: 14,
     borderRadius: radii.card,
@@ -74,5 +82,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surfaceRaised,
   },
+  row: {flexDirection: 'row', alignItems: 'center'},
   message: {flex: 1},
 });
