@@ -14,7 +14,7 @@ type ConfirmSheetProps = Omit<SheetProps, 'children'> & {
   onConfirm: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
-  error?: Error | string | null;
+  error?: Error | null;
   children?: ReactNode;
 };
 
@@ -31,12 +31,7 @@ export function ConfirmSheet({
   return (
     <Sheet {...sheetProps}>
       {children}
-      {error ? (
-        <Banner
-          tone="danger"
-          title={typeof error === 'string' ? error : getErrorMessage(error)}
-        />
-      ) : null}
+      {error ? <Banner tone="danger" title={getErrorMessage(error)} /> : null}
       <View style={styles.buttons}>
         <Button
           label={confirmLabel}
