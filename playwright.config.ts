@@ -23,7 +23,7 @@ function findChromium(): string {
 
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.mjs',
-  workers: 1,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -40,10 +40,11 @@ export default defineConfig({
     },
   },
   projects: [
-    {name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**'},
+    {name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**', workers: 1},
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
+      fullyParallel: true,
       timeout: 300_000,
       use: {deviceScaleFactor: 2},
     },
