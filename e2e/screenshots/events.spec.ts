@@ -131,6 +131,13 @@ test('an empty For You, and past events that fail to load', async ({
   await captureScreen(page, 'saved/past-error');
 });
 
+test('saved without saves', async ({page, phone, server}) => {
+  await phone.launch({account: await server.createAccount()});
+  await openTab(page, 'Saved');
+  await expect(page.getByText('No nights lined up')).toBeVisible();
+  await captureScreen(page, 'saved/no-saves');
+});
+
 test('player', async ({page, phone, server}) => {
   const eventId = await server.getDemoId('events', 'Hollow Frequencies');
   await phone.launch({

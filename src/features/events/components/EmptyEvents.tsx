@@ -11,7 +11,7 @@ export function EmptyCity() {
     <EmptyState
       icon="calendar-blank-outline"
       title="No events listed yet"
-      message={`Nothing is coming up in ${city?.name ?? 'this city'}. Check back soon.`}
+      message={`Nothing is coming up in ${city?.name ?? 'this city'}.`}
       action={{
         label: 'Try another city',
         icon: 'map-marker-outline',

@@ -10,7 +10,7 @@ export function EmptyFeed({hasFollows}: {hasFollows: boolean}) {
   const navigation = useNavigation();
   const window = useWindowDimensions();
   const imageWidth = Math.min(window.width - 36, window.height * 0.42);
-  const isShortScreen = window.height < 700;
+  const isShortScreen = window.height / window.fontScale < 700;
   const width = isShortScreen ? imageWidth * 0.75 : imageWidth;
 
   return (
