@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import {ScrollScreen, SearchField} from '../../components';
+import {useIsLargeText} from '../../components/layout/useIsLargeText';
 import {TabHeader} from '../../components/shell/TabHeader';
 import {spacing} from '../../theme';
 import {useDebouncedValue} from '../../utils';
@@ -23,6 +24,7 @@ export function SearchScreen() {
   const text = useDebouncedValue(input.trim());
   const isSearching = text.length >= MIN_TEXT_LENGTH;
   const {addRecentSearch} = useRecentSearches();
+  const isLargeText = useIsLargeText();
   const scrollRef = useRef<ScrollViewInstance>(null);
   useScrollToTop(scrollRef);
 
@@ -53,7 +55,9 @@ export function SearchScreen() {
           <TabHeader title="Search" overline="All cities" />
           <View style={styles.field}>
             <SearchField
-              placeholder="DJs, events, genres, brands"
+              placeholder={
+                isLargeText ? 'DJs, events…' : 'DJs, events, genres, brands'
+              }
               accessibilityLabel="Search"
               maxLength={MAX_TEXT_LENGTH}
               value={input}

@@ -2,7 +2,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {useGenres} from '../../../api/genres';
 import {useSuggestedDjs} from '../../../api/suggestions';
-import {Chip, QueryContent, SectionHeader} from '../../../components';
+import {
+  Chip,
+  QueryContent,
+  SectionHeader,
+  SkeletonRows,
+} from '../../../components';
 import {DjRow} from '../../../components/follows/DjRow';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
 import {spacing} from '../../../theme';
@@ -50,7 +55,10 @@ export function SearchSuggestions({
       {suggestionsQuery.data?.items.length !== 0 && (
         <SectionHeader title="DJs you might like" />
       )}
-      <QueryContent query={suggestionsQuery} isCompact>
+      <QueryContent
+        query={suggestionsQuery}
+        isCompact
+        skeleton={<SkeletonRows count={SUGGESTED_DJ_COUNT} />}>
         {({items}) => items.map(dj => <DjRow key={dj.id} dj={dj} />)}
       </QueryContent>
       {genres && (
