@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Role} from '../../../api/generated';
 import {useUpdateMe} from '../../../api/me';
@@ -9,6 +9,9 @@ import {AppText, Badge, Scrim, Touchable} from '../../../components';
 import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {colors, radii, spacing} from '../../../theme';
 import {ROLE_LABELS} from '../roleLabels';
+
+/** Multiplied by the font scale, so that the text stays on the dark part of the scrim. */
+const CARD_HEIGHT = 116;
 
 const STUDIOS = [
   {
@@ -29,6 +32,7 @@ const STUDIOS = [
 export function StudioCards({roles}: {roles: Role[]}) {
   const navigation = useNavigation();
   const updateMe = useUpdateMe();
+  const {fontScale} = useWindowDimensions();
 
   function openStudio({role, routeName}: (typeof STUDIOS)[number]) {
     // Permissions follow ownership, so the studio need not wait for the role.
@@ -46,7 +50,7 @@ export function StudioCards({roles}: {roles: Role[]}) {
           accessibilityLabel={studio.title}
           accessibilityHint={ROLE_LABELS[studio.role].subtitle}
           onPress={() => openStudio(studio)}
-          style={styles.card}>
+          style={[styles.card, {minHeight: CARD_HEIGHT * fontScale}]}>
           <Image source={studio.image} style={styles.image} />
           <Scrim opacities={[0, 0.68, 0.92]} locations={[0.15, 0.6, 1]} />
           {roles.includes(studio.role) && (
@@ -67,7 +71,6 @@ export function StudioCards({roles}: {roles: Role[]}) {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minHeight: 116,
     borderWidth: 1,
     borderColor: colors.artworkBorder,
     borderRadius: radii.card,
