@@ -95,12 +95,13 @@ test('Tonight while loading, after an error, and with 40 DJs', async ({
   await pressReminder(page, eventId);
   await captureScreen(page, 'tonight/loading');
 
+  await phone.setAirplaneMode(true);
   const retryButton = page.getByRole('button', {name: 'Try again'});
   await expect(retryButton).toBeVisible();
-  await captureScreen(page, 'tonight/unreachable');
+  await captureScreen(page, 'tonight/offline-uncached');
 
   await phone.failRequests(path);
-  await retryButton.click();
+  await phone.setAirplaneMode(false);
   await expect(page.getByText(/Please try again/)).toBeVisible();
   await captureScreen(page, 'tonight/error');
 
