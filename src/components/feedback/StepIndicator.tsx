@@ -1,5 +1,5 @@
 import times from 'lodash/times';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
 import {AppText} from '../basics/AppText';
 
@@ -7,12 +7,11 @@ type StepIndicatorProps = {
   /** Counts from 1. */
   step: number;
   stepCount: number;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function StepIndicator({step, stepCount, style}: StepIndicatorProps) {
+export function StepIndicator({step, stepCount}: StepIndicatorProps) {
   return (
-    <View style={[styles.indicator, style]}>
+    <View style={styles.indicator}>
       {times(stepCount, index => (
         <View
           key={index}

@@ -3,7 +3,7 @@ import {spacing} from '../../theme';
 import {DiscardChangesSheet} from '../sheets/DiscardChangesSheet';
 import {ScrollScreen, type ScrollScreenProps} from './ScrollScreen';
 
-type FormScreenProps = ScrollScreenProps & {
+type FormScreenProps = Omit<ScrollScreenProps, 'contentStyle'> & {
   /** While true, leaving the screen asks for confirmation. */
   hasUnsavedChanges?: boolean;
   /** Called when the user confirms leaving without saving. */
@@ -14,15 +14,11 @@ type FormScreenProps = ScrollScreenProps & {
 export function FormScreen({
   hasUnsavedChanges = false,
   onDiscard,
-  contentStyle,
   ...screenProps
 }: FormScreenProps) {
   return (
     <>
-      <ScrollScreen
-        {...screenProps}
-        contentStyle={[styles.fields, contentStyle]}
-      />
+      <ScrollScreen {...screenProps} contentStyle={styles.fields} />
       <DiscardChangesSheet
         hasUnsavedChanges={hasUnsavedChanges}
         onDiscard={onDiscard}
