@@ -81,6 +81,20 @@ describe('editing the profile', () => {
     expect(api.listRequests('POST /media')).toEqual([]);
   });
 
+  test('names an unsent photo in place of an earlier save error', async () => {
+    await renderEditor({
+      routes: {'PATCH /djs/:id': failToConnect, 'POST /media': failToConnect},
+    });
+    await pressButton('Save');
+    await screen.findByText('Not saved yet');
+
+    await pressButton('Choose photo');
+
+    expect(
+      await screen.findByRole('button', {name: 'Waiting for your image'}),
+    ).toBeDisabled();
+  });
+
   test('cannot be saved until a failed photo upload is retried', async () => {
     const {api} = await renderEditor({routes: {'POST /media': failToConnect}});
     await pressButton('Choose photo');
