@@ -11,7 +11,6 @@ import {
   showToast,
   StackHeader,
   TextButton,
-  useIsLargeText,
 } from '../../../components';
 import {useAndroidBack, useNow} from '../../../utils';
 import {validateDraft} from '../draft/draftValidation';
@@ -43,7 +42,6 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
     event,
     onSaved: finishEditing,
   });
-  const isLargeText = useIsLargeText();
   const [showsErrors, setShowsErrors] = useState(false);
   const [isPasting, setIsPasting] = useState(false);
   const [isExitSheetOpen, setIsExitSheetOpen] = useState(false);
@@ -63,7 +61,6 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
   const shownErrors = showsErrors || step !== draft.step ? errors[step] : {};
   const stepErrors = {...serverErrors, ...shownErrors};
   const isUnpublished = !event || event.status === 'draft';
-  const title = event ? 'Edit event' : 'New event';
   const stepProps = {
     draft,
     errors: stepErrors,
@@ -149,8 +146,7 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
       key={step}
       header={
         <StackHeader
-          // Large text would truncate the title beside the Save button.
-          title={isLargeText ? undefined : title}
+          title={event ? 'Edit event' : 'New event'}
           backIcon="close"
           onBack={requestExit}
           trailing={
