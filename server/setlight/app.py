@@ -30,6 +30,7 @@ from setlight.events.router import router as events_router
 from setlight.feed.router import router as feed_router
 from setlight.follows.router import router as follows_router
 from setlight.genres.router import router as genres_router
+from setlight.imports.flyers.router import router as flyer_readings_router
 from setlight.imports.router import router as imports_router
 from setlight.lineups.router import router as lineups_router
 from setlight.media.router import router as media_router
@@ -63,6 +64,7 @@ _ROUTERS = [
     follows_router,
     genres_router,
     imports_router,
+    flyer_readings_router,
     lineups_router,
     media_router,
     mixes_router,

@@ -13,15 +13,8 @@ from setlight.events.models import Event
 from setlight.events.timeline import EventTimeline, Period
 from setlight.imports import service
 from setlight.imports.fetching.http_fetcher import MAX_PAGE_MEGABYTES
-from setlight.imports.flyers import reading
 from setlight.imports.models import ImportRecord
-from setlight.imports.schemas import (
-    FlyerReading,
-    FlyerReadingCreate,
-    LinkedSourceCreate,
-    LinkedSourceResponse,
-    LinkedSourceUpdate,
-)
+from setlight.imports.schemas import LinkedSourceCreate, LinkedSourceResponse, LinkedSourceUpdate
 from setlight.media.multipart import OPENAPI_REQUEST_BODY, define_file_limit, open_file_part
 from setlight.moderation.visibility import is_event_public
 
@@ -119,17 +112,3 @@ async def list_linked_source_events(
 ) -> Response:
     await service.get_own_source(context, user_id, source_id)
     return await _SOURCE_EVENTS.fetch_page(context, period, cursor, limit, source_id=source_id)
-
-
-@router.post("/flyer-readings", status_code=202)
-async def start_flyer_reading(
-    context: RequestContext, user_id: CurrentUserId, body: FlyerReadingCreate
-) -> FlyerReading:
-    return await reading.start_reading(context, user_id, body.media_id)
-
-
-@router.get("/flyer-readings/{media_id:uuid}")
-async def get_flyer_reading(
-    context: RequestContext, user_id: CurrentUserId, media_id: UUID
-) -> FlyerReading:
-    return await reading.get_reading(context, user_id, media_id)
