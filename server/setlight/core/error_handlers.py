@@ -62,7 +62,9 @@ def _render_error(request: Request, error: ApiError) -> Response:
     if request.headers.get("accept", "").startswith("text/html"):
         settings = request.app.state.resources.settings
         is_outage = error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR
-        return render_page(settings, "error_page.html", error.status_code, is_outage=is_outage)
+        page = render_page(settings, "error_page.html", error.status_code, is_outage=is_outage)
+        page.headers.update(error.headers or {})
+        return page
     body = ErrorResponse(code=error.code, message=error.message, field_errors=error.field_errors)
     return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 

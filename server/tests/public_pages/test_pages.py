@@ -129,6 +129,12 @@ async def test_outage_shows_a_page_that_says_to_try_again(anonymous_client, monk
     assert (page.status_code, "Try again" in page.text) == (503, True)
 
 
+async def test_error_page_keeps_the_headers_of_its_error(anonymous_client):
+    page = await anonymous_client.post("/terms", headers=BROWSER_HEADERS)
+
+    assert (page.status_code, "GET" in page.headers["Allow"]) == (405, True)
+
+
 async def test_back_to_back_djs_share_a_set(anonymous_client, factory):
     event = await factory.create_event()
     for sort_index, (name, b2b_group) in enumerate([("Juno", 1), ("Tamsin", 1), ("Nova", None)]):
