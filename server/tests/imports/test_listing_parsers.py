@@ -95,6 +95,10 @@ def test_page_without_structured_data_names_the_alternatives():
         ("Fri, 05 Feb 2027 23:00:00 +0100", "2027-02-05T23:00:00+01:00"),
         ("Fri, 05 Feb 2027 23:00:00 -0000", "2027-02-05T23:00:00+00:00"),
         ("5 Feb 2027 23:00 EST", "2027-02-05T23:00:00-05:00"),
+        ("February 5, 2027 8:00 PM EST", "2027-02-05T20:00:00-05:00"),
+        ("February 5, 2027 23:00 CET", "2027-02-05T23:00:00+01:00"),
+        ("Fri Feb 05 2027 23:00:00 GMT+0100 (Central European Time)", "2027-02-05T23:00:00+01:00"),
+        ("5 Feb 2027 23:00 IST", "2027-02-05"),
         ("Fri, 5 Feb 2027 11:00 PM", "2027-02-05T23:00:00"),
         ("Thurs 4th Feb 2027", "2027-02-04"),
         ("Freitag, 5. Februar 2027 um 23 Uhr", "2027-02-05T23:00:00"),
@@ -150,7 +154,6 @@ def test_false_zero_offset_is_dropped_for_a_site_known_to_write_it():
         "03/04/2027",
         "Mardi 03/04/2027",
         "5 listopada 2027",
-        "5 Feb 2027 23:00 IST",
         "5 Feb 2027 23:00 +01",
     ],
 )

@@ -36,6 +36,8 @@ def parse_sets(*times):
         CLEAN_TEXT.replace("2019-03-15", "Fri 15 March 2019").encode(),
         CLEAN_TEXT.replace("2019-03-15", "Fr. 15.03.2019").encode(),
         CLEAN_TEXT.replace("2019-03-15", "15.03.2019 (Fr)", 1).encode(),
+        CLEAN_TEXT.replace("2019-03-15", "2019-03-15 Fri", 1).encode(),
+        CLEAN_TEXT.replace("2019-03-15", "2019 03 15", 1).encode(),
         CLEAN_TEXT.replace("2019-03-15", "15. März 2019").encode(),
         CLEAN_TEXT.replace("2019-03-15", "15-Mar-19").encode(),
         build_lineup_csv("Säule,2019-03-15,Tiefbau,Berlin,Hall,Røza,23h,0130"),

@@ -2,7 +2,6 @@
 
 import re
 from datetime import date, datetime, timedelta
-from email.utils import parsedate_to_datetime
 
 from dateutil.parser import isoparse
 
@@ -11,9 +10,18 @@ from setlight.imports.parsers.spreadsheet_dates import parse_unambiguous_start
 # These sites write the venue's local time with the offset +00:00.
 _FALSE_UTC_HOSTS = {"skiddle.com"}
 _ISO_DATE = re.compile(r"(?P<date>\d{4}-\d\d?-\d\d?|\d{8})(?:[T ]+(?P<time>\d[^\[]*)(?:\[.+\])?)?")
-_RFC_822_DATE = re.compile(
-    r"(?:\w{3}, )?\d\d? \w{3} \d{2,4} \d\d?:\d\d(?::\d\d)? (?:[+-]\d{4}|GMT|UTC?|Z|[ECMP][SD]T)"
+# The zone is "+0100", an abbreviation, or JavaScript's "GMT+0100 (Central European Time)".
+_ZONED_DATE = re.compile(
+    r"(?P<local_text>.+\d(?: ?[AaPp][Mm])?) (?:GMT(?=[+-]))?"
+    r"(?P<zone>[+-]\d{4}|[A-Z]{2,3}T|UTC?|Z)(?: \(.+\))?"
 )
+# fmt: off
+_OFFSETS_BY_ZONE = {
+    "Z": "+0000", "UT": "+0000", "UTC": "+0000", "GMT": "+0000", "CET": "+0100", "CEST": "+0200",
+    "EST": "-0500", "EDT": "-0400", "CST": "-0600", "CDT": "-0500",
+    "MST": "-0700", "MDT": "-0600", "PST": "-0800", "PDT": "-0700",
+}
+# fmt: on
 _SINGLE_DIGIT = re.compile(r"(?<!\d)(?=\d(?!\d))")
 _SINGLE_DIGIT_HOUR = re.compile(r"(?<![\d:])(?=\d:\d\d)")
 
@@ -36,9 +44,8 @@ def parse_listing_date(text: str, host: str) -> date | datetime | None:
 def _parse_date(text: str) -> date | datetime | None:
     if match := _ISO_DATE.fullmatch(text):
         return _parse_iso_date(match["date"], match["time"])
-    if _RFC_822_DATE.fullmatch(text):
-        # "-0000" is UTC as well, but would give a naive datetime.
-        return parsedate_to_datetime(text.replace("-0000", "+0000"))
+    if match := _ZONED_DATE.fullmatch(text):
+        return _parse_zoned_date(match["local_text"], match["zone"])
     # A number alone would be read as a spreadsheet's serial number.
     return None if text.isdigit() else parse_unambiguous_start(text)
 
@@ -50,3 +57,12 @@ def _parse_iso_date(date_text: str, time_text: str | None) -> date | datetime:
         return day
     clock_time = _SINGLE_DIGIT_HOUR.sub("0", time_text.replace(" ", "").replace("UTC", "Z"))
     return isoparse(f"{day}T{clock_time}")
+
+
+def _parse_zoned_date(local_text: str, zone: str) -> date | datetime | None:
+    """Return only the date for a `zone` such as "IST", whose offset is unknown."""
+    value = parse_unambiguous_start(local_text)
+    if not isinstance(value, datetime):
+        return value
+    offset = _OFFSETS_BY_ZONE.get(zone, zone)
+    return value.date() if offset.isalpha() else isoparse(value.isoformat() + offset)

@@ -13,7 +13,7 @@ from setlight.imports.parsers.types import ImportFileError, InvalidItemError
 
 _SPREADSHEET_EPOCH = datetime.combine(date(1899, 12, 30), time())
 _SERIAL_NUMBER = re.compile(r"(?:\d{5}(?:[.,]\d+)?|0[.,]\d{3,})")
-_YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/.] ?(\d\d?)[-/.] ?(\d\d?)\.?|(\d{4})(\d\d)(\d\d)")
+_YEAR_FIRST_DATE = re.compile(r"(\d{4})[-/. ] ?(\d\d?)[-/. ] ?(\d\d?)\.?|(\d{4})(\d\d)(\d\d)")
 _YEAR_LAST_DATE = re.compile(r"(\d\d?)([-/. ]) ?(\d\d?)[-/. ] ?(\d{4}|\d{2})\b")
 _CLOCK_TIME = re.compile(
     r"(?:^|,? (?:at )?|(?<=\d)T)(?P<hour>\d{1,2})(?=[:.h]\d\d| ?(?:[ap]\.?m|uhr|h))"
@@ -24,7 +24,8 @@ _CLOCK_TIME = re.compile(
 _WEEKDAY = re.compile(
     r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? "
     # A word beside a numeric date is its weekday, in any language.
-    r"|^[^\W\d]+\.?,? (?=\d+[-/.] ?\d+[-/.] ?\d)|(?<=[-/.]\d{4}),? \(?[^\W\d]+\.?\)?$",
+    r"|^[^\W\d]+\.?,? (?=\d+[-/.] ?\d+[-/.] ?\d)"
+    r"|(?:(?<=[-/.]\d{4})|(?<=[-/.]\d\d[-/.]\d\d)),? \(?[^\W\d]+\.?\)?$",
     re.IGNORECASE,
 )
 # A day and a year are the only numbers, so the month is a word and cannot be taken for the day.
