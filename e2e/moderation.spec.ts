@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {getButton, openFromProfile} from './support/navigation';
+import {clickButton, getButton, openFromProfile} from './support/navigation';
 import {publishEvent} from './support/publishEvent';
 
 test('acceptance check 9: a claim reads pending, and after approval the edit controls appear', async ({
@@ -12,15 +12,15 @@ test('acceptance check 9: a claim reads pending, and after approval the edit con
   const link = `setlight://djs/${dj.id}`;
   await phone.launch({account, link});
 
-  await getButton(page, 'Claim this page').click();
+  await clickButton(page, 'Claim this page');
   await page.getByRole('button', {name: /^Copy code/}).click();
   const code = (await phone.getState()).clipboardText;
   await page
     .getByLabel(/Link to where you posted it/)
     .fill('social.example.com/wren');
-  await getButton(page, 'Send claim').click();
+  await clickButton(page, 'Send claim');
   await expect(page.getByText('Pending', {exact: true})).toBeVisible();
-  await getButton(page, 'View DJ page').click();
+  await clickButton(page, 'View DJ page');
   await expect(page.getByText('Claim pending')).toBeVisible();
   await expect(getButton(page, 'Edit page')).toHaveCount(0);
 
@@ -29,11 +29,11 @@ test('acceptance check 9: a claim reads pending, and after approval the edit con
   const card = page.getByTestId(`claim-${dj.id}`);
   await expect(card).toContainText(code);
   await card.getByRole('button', {name: 'Approve'}).click();
-  await getButton(page, 'Approve claim').click();
+  await clickButton(page, 'Approve claim');
   await expect(page.getByText('Claim approved')).toBeVisible();
 
   await phone.launch({account, link});
-  await getButton(page, 'Edit page').click();
+  await clickButton(page, 'Edit page');
   await expect(getButton(page, 'Edit profile')).toBeVisible();
   await expect(getButton(page, 'Post a clip')).toBeVisible();
 });
@@ -49,10 +49,10 @@ test('a reported event is removed by a moderator and restored from the log', asy
   });
   const fan = await server.createAccount();
   await phone.launch({account: fan, link: `setlight://events/${eventId}`});
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Report event').click();
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Report event');
   await page.getByRole('radio', {name: 'Spam or scam'}).click();
-  await getButton(page, 'Send report').click();
+  await clickButton(page, 'Send report');
   await expect(page.getByText('A moderator will take a look')).toBeVisible();
 
   await phone.launch({account: await server.getDemoAccount('moderator')});
@@ -61,14 +61,14 @@ test('a reported event is removed by a moderator and restored from the log', asy
   const card = page.getByTestId(`content-${eventId}`);
   await card.getByRole('button', {name: 'Remove', exact: true}).click();
   await page.getByLabel('Reason').fill('Sells fake tickets.');
-  await getButton(page, 'Remove event').click();
+  await clickButton(page, 'Remove event');
   await expect(card).toBeHidden();
   await expect(fan.api.get(`/events/${eventId}`)).rejects.toThrow('404');
 
-  await getButton(page, 'Moderation log').click();
-  await getButton(page, 'Restore').first().click();
+  await clickButton(page, 'Moderation log');
+  await clickButton(page, 'Restore');
   await page.getByRole('checkbox', {name: 'Mistake'}).click();
-  await getButton(page, 'Restore event').click();
+  await clickButton(page, 'Restore event');
   await expect(page.getByText('Undone')).toBeVisible();
   expect(await fan.api.get(`/events/${eventId}`)).toMatchObject({
     id: eventId,

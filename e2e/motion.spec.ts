@@ -1,7 +1,7 @@
 import type {Locator} from '@playwright/test';
 
 import {expect, test} from './support/fixtures';
-import {getButton} from './support/navigation';
+import {clickButton, getButton} from './support/navigation';
 
 const BOUNCE_SCALE_THRESHOLD = 1.15;
 /** Longer than a bounce, so that an animation would have been recorded. */
@@ -62,7 +62,7 @@ test.describe('with Reduce Motion', () => {
 
   test('a skeleton does not animate', async ({page, phone}) => {
     await phone.holdRequests('/events');
-    await getButton(page, 'Back').click();
+    await clickButton(page, 'Back');
     await page.getByRole('tab', {name: 'Events'}).click();
     const listTransforms = await recordTransforms(
       page.getByRole('progressbar', {name: 'Loading'}).last(),

@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
+import {clickButton} from './support/navigation';
 import {
   chooseVenueAndDate,
-  clickButton,
   openPromoterStudio,
   PASTED_LINEUP,
   pasteLineup,

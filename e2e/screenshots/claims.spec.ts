@@ -1,6 +1,6 @@
 import {createDjAccount, openDjStudio} from '../support/djStudio';
 import {expect, getDemoFilePath, test} from '../support/fixtures';
-import {getButton} from '../support/navigation';
+import {clickButton, getButton} from '../support/navigation';
 import {captureQueryStates, captureState} from '../support/queryStates';
 import {captureScreen} from '../support/screenshots';
 
@@ -9,30 +9,30 @@ test('claim flow', async ({page, phone, server}) => {
   const moderator = await server.getDemoAccount('moderator');
   const djId = await server.getDemoId('djs', 'Otis Varrow');
   await phone.launch({account, link: `setlight://djs/${djId}`});
-  await getButton(page, 'Claim this page').click();
+  await clickButton(page, 'Claim this page');
   await expect(getButton(page, /^Copy code/)).toBeVisible();
   await captureScreen(page, 'claims/code');
 
   await page.getByRole('radio', {name: 'Send evidence'}).click();
-  await getButton(page, 'Send claim').click();
+  await clickButton(page, 'Send claim');
   await captureScreen(page, 'claims/evidence');
 
   await page.getByRole('radio', {name: 'Post a code'}).click();
   await page.getByLabel(/Link to where/).fill('@otisvarrow');
-  await getButton(page, 'Send claim').click();
+  await clickButton(page, 'Send claim');
   await captureState(page, 'claim-invalid', 'Enter the https link');
 
   await page.getByLabel(/Link to where/).fill('giglist.example/otisvarrow');
-  await getButton(page, 'Send claim').click();
+  await clickButton(page, 'Send claim');
   await expect(page.getByText('With a moderator')).toBeVisible();
   await captureScreen(page, 'claims/pending');
 
-  await getButton(page, 'Withdraw claim').click();
+  await clickButton(page, 'Withdraw claim');
   const restoreRequests = await phone.failRequests(/^\/claims\//);
-  await getButton(page, 'Withdraw').click();
+  await clickButton(page, 'Withdraw');
   await captureState(page, 'claim-withdraw-failed', 'Something went wrong');
   await restoreRequests();
-  await getButton(page, 'Cancel').click();
+  await clickButton(page, 'Cancel');
 
   const [claim] = (await account.api.get('/claims')).items;
   await moderator.api.post(`/moderation/claims/${claim.id}/reject`, {
@@ -41,7 +41,7 @@ test('claim flow', async ({page, phone, server}) => {
   await expect(page.getByText('Not approved')).toBeVisible();
   await captureScreen(page, 'claims/rejected');
 
-  await getButton(page, 'Send a new claim').click();
+  await clickButton(page, 'Send a new claim');
   await page.getByRole('radio', {name: 'Send evidence'}).click();
   await phone.pickFile(
     getButton(page, 'Choose image'),
@@ -49,7 +49,7 @@ test('claim flow', async ({page, phone, server}) => {
   );
   await expect(getButton(page, 'Replace image')).toBeVisible();
   await captureScreen(page, 'claims/evidence-attached');
-  await getButton(page, 'Send claim').click();
+  await clickButton(page, 'Send claim');
   await expect(page.getByText('With a moderator')).toBeVisible();
   const [newClaim] = (await account.api.get('/claims')).items;
   await moderator.api.post(`/moderation/claims/${newClaim.id}/approve`);
@@ -98,7 +98,7 @@ test('claim by an account that has a page', async ({page, phone, server}) => {
     account: await createDjAccount(server),
     link: `setlight://djs/${djId}`,
   });
-  await getButton(page, 'Claim this page').click();
+  await clickButton(page, 'Claim this page');
   await captureState(page, 'claim-unavailable', 'You already have a page');
 });
 
@@ -109,7 +109,7 @@ test('revoked ownership of a created page', async ({page, phone, server}) => {
     reason: 'This page belongs to someone else.',
   });
   await phone.launch({account});
-  await getButton(page, /^Notifications/).click();
-  await getButton(page, /^Unread/).click();
+  await clickButton(page, /^Notifications/);
+  await clickButton(page, /^Unread/);
   await captureState(page, 'claim-revoked-creator', 'belongs to someone else');
 });

@@ -7,7 +7,7 @@ import {chooseVenueAndDate} from '../support/promoterSteps';
 import {REDUCED_MOTION} from '../support/queryStates';
 import {captureScreen} from '../support/screenshots';
 
-function getButton(page: Page, name: string | RegExp) {
+function getLastButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name}).last();
 }
 
@@ -27,10 +27,10 @@ test('without a page', async ({page, phone, server}) => {
   await capture(page, 'setup', 'Post highlights');
   await page.getByLabel('Your DJ name').fill('Oku Lindkvist');
   await capture(page, 'setup-matches', 'Is this you?');
-  await getButton(page, 'Create my page').click();
+  await getLastButton(page, 'Create my page').click();
   await capture(page, 'setup-confirm', 'Check the spelling');
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Create page').click();
+  await getLastButton(page, 'Create page').click();
   await capture(page, 'setup-failed', 'Can’t reach Setlight');
 });
 
@@ -69,65 +69,65 @@ test('home and clips', async ({page, phone, server}) => {
   await phone.launch({account});
   await openDjStudio(page);
   await capture(page, 'home', 'Live soon');
-  await getButton(page, 'Flag a duplicate page').scrollIntoViewIfNeeded();
+  await getLastButton(page, 'Flag a duplicate page').scrollIntoViewIfNeeded();
   await capture(page, 'home-bottom', 'Your page');
-  await getButton(page, 'See all').click();
+  await getLastButton(page, 'See all').click();
   await capture(page, 'clips', 'Removed');
-  await getButton(page, /failed/).click();
+  await getLastButton(page, /failed/).click();
   await capture(page, 'clip-failed', 'Try again');
-  await getButton(page, 'Delete clip').click();
+  await getLastButton(page, 'Delete clip').click();
   await capture(page, 'clip-delete', 'Delete this clip?');
 });
 
 test('posting a clip', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('dj')});
   await openDjStudio(page);
-  await getButton(page, 'Post a clip').click();
+  await getLastButton(page, 'Post a clip').click();
   await capture(page, 'post-empty', 'Choose a video');
-  await phone.pickFile(getButton(page, 'Choose a video'), writeVideo(75));
+  await phone.pickFile(getLastButton(page, 'Choose a video'), writeVideo(75));
   await capture(page, 'post-too-long', 'trim it first');
   await phone.pickFile(
-    getButton(page, 'Choose a video'),
+    getLastButton(page, 'Choose a video'),
     getDemoFilePath('clips/blue-laser-fan.mp4'),
   );
-  await getButton(page, /Choose a past gig/).click();
+  await getLastButton(page, /Choose a past gig/).click();
   await expect(page.getByRole('radio').first()).toBeVisible();
   await capture(page, 'post-events', 'Your past gigs');
   await page.getByRole('radio').first().click();
   await page.getByLabel('Caption (optional)').fill('Lights up, nobody left.');
   await capture(page, 'post-ready', 'Replace');
   await phone.holdRequests('/media');
-  await getButton(page, 'Post clip').click();
+  await getLastButton(page, 'Post clip').click();
   await capture(page, 'post-uploading', 'Uploading');
-  await getButton(page, 'Cancel upload').click();
+  await getLastButton(page, 'Cancel upload').click();
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Post clip').click();
+  await getLastButton(page, 'Post clip').click();
   await capture(page, 'post-failed', 'Not saved yet');
-  await getButton(page, 'Close').click();
+  await getLastButton(page, 'Close').click();
   await capture(page, 'home-offline', 'isn’t posted yet');
-  await getButton(page, 'Resume').click();
-  await getButton(page, 'Discard').click();
+  await getLastButton(page, 'Resume').click();
+  await getLastButton(page, 'Discard').click();
   await capture(page, 'post-discard', 'Discard this clip?');
 });
 
 test('an upload that outlives its form', async ({page, phone, server}) => {
   await phone.launch({account: await createDjAccount(server)});
   await openDjStudio(page);
-  await getButton(page, 'Post a clip').click();
-  await getButton(page, /Choose a past gig/).click();
+  await getLastButton(page, 'Post a clip').click();
+  await getLastButton(page, /Choose a past gig/).click();
   await capture(page, 'post-events-empty', 'No past gigs yet');
   await phone.restart();
   await openDjStudio(page);
-  await getButton(page, 'Post a clip').click();
-  await phone.pickFile(getButton(page, 'Choose a video'), writeVideo(1));
+  await getLastButton(page, 'Post a clip').click();
+  await phone.pickFile(getLastButton(page, 'Choose a video'), writeVideo(1));
   let rejectUpload = () => {};
   await page.route('**/api/media?*', route => {
     const message = 'This video is damaged or incomplete.';
     rejectUpload = () =>
       route.fulfill({status: 422, json: {code: 'invalid_input', message}});
   });
-  await getButton(page, 'Post clip').click();
-  await getButton(page, 'Close').click();
+  await getLastButton(page, 'Post clip').click();
+  await getLastButton(page, 'Close').click();
   await capture(page, 'home-uploading', 'Uploading');
   rejectUpload();
   await capture(page, 'home-upload-rejected', 'Your clip wasn’t posted');
@@ -136,17 +136,17 @@ test('an upload that outlives its form', async ({page, phone, server}) => {
 test('profile', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('dj')});
   await openDjStudio(page);
-  await getButton(page, 'Edit profile').click();
+  await getLastButton(page, 'Edit profile').click();
   await capture(page, 'edit-profile', 'Techno');
   await page.getByLabel('Other names').fill(LONG_DJ_NAME.repeat(3));
-  await getButton(page, 'Save').click();
+  await getLastButton(page, 'Save').click();
   await capture(page, 'edit-profile-invalid', 'up to 80 characters');
   await page.getByLabel('Other names').fill(LONG_DJ_NAME);
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Save').click();
+  await getLastButton(page, 'Save').click();
   await capture(page, 'edit-profile-failed', 'Not saved yet');
   await phone.pickFile(
-    getButton(page, 'Replace photo'),
+    getLastButton(page, 'Replace photo'),
     getDemoFilePath('portraits/liv-tornby.jpg'),
   );
   await capture(page, 'edit-profile-photo-failed', 'Not uploaded yet');
@@ -155,23 +155,23 @@ test('profile', async ({page, phone, server}) => {
 test('tracks', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('dj')});
   await openDjStudio(page);
-  await getButton(page, /Track previews/).click();
-  await getButton(page, 'Add a track').click();
+  await getLastButton(page, /Track previews/).click();
+  await getLastButton(page, 'Add a track').click();
   await capture(page, 'add-track-empty', 'Choose a track');
   await phone.pickFile(
-    getButton(page, 'Choose a track'),
+    getLastButton(page, 'Choose a track'),
     getDemoFilePath('tracks/harbour-fog.m4a'),
   );
   await capture(page, 'add-track', 'harbour-fog.m4a');
   await phone.failRequests('/media', 503);
   await page.getByLabel('Title').fill('');
-  await getButton(page, 'Add track').click();
+  await getLastButton(page, 'Add track').click();
   await capture(page, 'add-track-invalid', 'Give the track a title.');
   await page.getByLabel('Title').fill('Harbour Fog');
-  await getButton(page, 'Add track').click();
+  await getLastButton(page, 'Add track').click();
   await capture(page, 'add-track-failed', 'Not saved yet');
-  await getButton(page, 'Close').click();
-  await getButton(page, /^Play /).click();
+  await getLastButton(page, 'Close').click();
+  await getLastButton(page, /^Play /).click();
   await capture(page, 'tracks', 'isn’t added yet');
 });
 
@@ -183,19 +183,19 @@ test('mixes', async ({page, phone, server}) => {
   });
   await phone.launch({account});
   await openDjStudio(page);
-  await getButton(page, /Mixes/).click();
+  await getLastButton(page, /Mixes/).click();
   await capture(page, 'mixes-long', 'Opens outside');
-  await getButton(page, 'Add a mix').click();
-  await getButton(page, 'Save mix').click();
+  await getLastButton(page, 'Add a mix').click();
+  await getLastButton(page, 'Save mix').click();
   await capture(page, 'mix-invalid', 'Give the mix a title.');
   await page.getByLabel('Title').fill('Sunrise set');
   await page.getByLabel('Link', {exact: true}).fill('https://mixes.example/a');
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Save mix').click();
+  await getLastButton(page, 'Save mix').click();
   await capture(page, 'mix-failed', 'Not saved yet');
-  await getButton(page, 'Close').click();
+  await getLastButton(page, 'Close').click();
   await page.getByRole('dialog').getByLabel('Discard').click();
-  await getButton(page, /^Delete The Tenth/).click();
+  await getLastButton(page, /^Delete The Tenth/).click();
   await page.getByRole('dialog').getByLabel('Delete').click();
   await capture(page, 'mix-delete-failed', 'Delete this mix?');
 });
@@ -217,53 +217,53 @@ test('lineups', async ({page, phone, server}) => {
   });
   await phone.launch({account});
   await openDjStudio(page);
-  await getButton(page, 'All lineups').click();
+  await getLastButton(page, 'All lineups').click();
   await capture(page, 'lineups', 'Your lineups');
-  await getButton(page, /Tenth Anniversary/).click();
+  await getLastButton(page, /Tenth Anniversary/).click();
   await capture(page, 'slot-actions', 'View event');
-  await getButton(page, 'Withdraw request').click();
+  await getLastButton(page, 'Withdraw request').click();
   await capture(page, 'slot-withdraw', 'Withdraw your request?');
 });
 
 test('joining a lineup', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('dj')});
   await openDjStudio(page);
-  await getButton(page, 'Join a lineup').click();
+  await getLastButton(page, 'Join a lineup').click();
   await page.getByLabel('Search events or venues').fill('warehouse 9');
   await capture(page, 'join-empty', 'No matching events');
-  await getButton(page, 'Clear search').click();
-  await getButton(page, 'Berlin').click();
+  await getLastButton(page, 'Clear search').click();
+  await getLastButton(page, 'Berlin').click();
   await capture(page, 'join-city', 'London');
   await page.getByRole('dialog').getByText('London').first().click();
-  await getButton(page, /^Join (?!a lineup)/).click();
+  await getLastButton(page, /^Join (?!a lineup)/).click();
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Send request').click();
+  await getLastButton(page, 'Send request').click();
   await capture(page, 'join-failed', 'Can’t reach Setlight');
 });
 
 test('adding an event', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('dj')});
   await openDjStudio(page);
-  await getButton(page, 'Add a gig').click();
-  await getButton(page, 'Publish gig').click();
+  await getLastButton(page, 'Add a gig').click();
+  await getLastButton(page, 'Publish gig').click();
   await capture(page, 'add-event-invalid', 'Give the gig a name.');
   await page.getByLabel('Event name').fill('Basement Hours');
   await chooseVenueAndDate(page);
   await capture(page, 'add-event', 'Berlin time');
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Publish gig').click();
+  await getLastButton(page, 'Publish gig').click();
   await capture(page, 'add-event-failed', 'Not saved yet');
 });
 
 test('flagging a duplicate', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('dj')});
   await openDjStudio(page);
-  await getButton(page, 'Flag a duplicate page').click();
+  await getLastButton(page, 'Flag a duplicate page').click();
   await page.getByLabel('Search DJs').fill('Oku');
   await capture(page, 'flag-duplicate', 'Oku Lindquist');
-  await getButton(page, 'Flag Oku Lindquist').click();
+  await getLastButton(page, 'Flag Oku Lindquist').click();
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Flag as duplicate').click();
+  await getLastButton(page, 'Flag as duplicate').click();
   await capture(page, 'flag-duplicate-failed', 'Can’t reach Setlight');
 });
 

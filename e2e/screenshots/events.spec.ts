@@ -3,7 +3,7 @@ import {subMinutes} from 'date-fns';
 import type {EventCard} from '../../src/api/generated';
 import {expect, test} from '../support/fixtures';
 import {createLongEvent, LONG_DJ_NAME} from '../support/longContent';
-import {getButton, openTab} from '../support/navigation';
+import {clickButton, getButton, openTab} from '../support/navigation';
 import {EMPTY_PAGE} from '../support/queryStates';
 import {captureScreen} from '../support/screenshots';
 
@@ -126,7 +126,7 @@ test('an empty For You, and past events that fail to load', async ({
   await captureScreen(page, 'events/for-you-empty');
 
   await openTab(page, 'Saved');
-  await getButton(page, /Past events/).click();
+  await clickButton(page, /Past events/);
   await getButton(page, 'Try again').scrollIntoViewIfNeeded();
   await captureScreen(page, 'saved/past-error');
 });
@@ -144,17 +144,17 @@ test('player', async ({page, phone, server}) => {
     account: await server.getDemoAccount('fan'),
     link: `setlight://events/${eventId}`,
   });
-  await getButton(page, 'Play Madra Vey').click();
+  await clickButton(page, 'Play Madra Vey');
   await expect(page.getByTestId('mini-player').last()).toContainText(
     /0:0[1-9]/,
   );
-  await getButton(page, 'Pause').click();
+  await clickButton(page, 'Pause');
   await captureScreen(page, 'player/lineup');
 
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Play Oku Lindqvist').click();
+  await clickButton(page, 'Play Oku Lindqvist');
   await expect(getButton(page, 'Try playing again')).toBeVisible();
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await captureScreen(page, 'player/feed-failed');
 });
 
@@ -173,7 +173,7 @@ test('venue with a long name, no position and no events', async ({
   });
   await phone.stubRequests('/events', EMPTY_PAGE);
   await phone.launch({account, link: `setlight://events/${eventId}`});
-  await getButton(page, /^Kesselwerk/).click();
+  await clickButton(page, /^Kesselwerk/);
   await expect(page.getByText('Nothing coming up')).toBeVisible();
   await captureScreen(page, 'venue/long-empty');
 });

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {expect, test} from '../support/fixtures';
 import {createLongEvent} from '../support/longContent';
-import {getButton, openTab} from '../support/navigation';
+import {clickButton, getButton, openTab} from '../support/navigation';
 import {captureScreen} from '../support/screenshots';
 
 /** Opens clusters until a pin that matches `name` is on the map. */
@@ -100,6 +100,6 @@ test('pin sheet of an uncached event with long names', async ({
   await phone.stubRequests(eventPath, event);
   await phone.setAirplaneMode(false);
   await expect(getButton(page, 'View event')).toBeVisible();
-  await getButton(page, 'Centre on my location').click();
+  await clickButton(page, 'Centre on my location');
   await captureScreen(page, 'map/sheet-long-location-off');
 });

@@ -2,7 +2,7 @@ import type {QueueItem} from '../../src/api/generated';
 import {createDjAccount, postClip} from '../support/djStudio';
 import {expect, test} from '../support/fixtures';
 import {LONG_DJ_NAME} from '../support/longContent';
-import {getButton, openFromProfile} from '../support/navigation';
+import {clickButton, getButton, openFromProfile} from '../support/navigation';
 import {captureState, EMPTY_PAGE} from '../support/queryStates';
 import {captureScreen} from '../support/screenshots';
 
@@ -39,33 +39,33 @@ test('review queue', async ({page, phone, server}) => {
   await expect(getButton(page, 'Approve')).toBeVisible();
   await captureScreen(page, 'moderation/queue');
 
-  await getButton(page, 'View image').click();
+  await clickButton(page, 'View image');
   await expect(page.getByLabel('Uploaded evidence')).toBeVisible();
   await captureScreen(page, 'moderation/claim-review');
 
-  await getButton(page, 'Reject').click();
-  await getButton(page, 'Reject claim').click();
+  await clickButton(page, 'Reject');
+  await clickButton(page, 'Reject claim');
   await captureState(page, 'reason-invalid', 'Give a reason.');
   await page.getByRole('checkbox', {name: 'Not enough'}).click();
   await captureScreen(page, 'moderation/reason-sheet');
   await phone.failRequests(/\/reject$/);
-  await getButton(page, 'Reject claim').click();
+  await clickButton(page, 'Reject claim');
   await captureState(page, 'reason-failed', 'Something went wrong');
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Back');
 
   await page.getByRole('radio', {name: /^Duplicates/}).click();
   await expect(getButton(page, 'Merge')).toBeVisible();
   await captureScreen(page, 'moderation/duplicates');
-  await getButton(page, 'Merge').click();
+  await clickButton(page, 'Merge');
   await captureState(page, 'merge-sheet', 'Merge into');
-  await getButton(page, 'Cancel').click();
+  await clickButton(page, 'Cancel');
 
   await page.getByRole('radio', {name: /^Reports/}).click();
   await expect(getButton(page, 'Dismiss')).toBeVisible();
   await captureScreen(page, 'moderation/reports');
 
-  await getButton(page, /open report/).click();
+  await clickButton(page, /open report/);
   await expect(getButton(page, 'Play clip')).toBeVisible();
   await captureScreen(page, 'moderation/content-review');
 });
@@ -94,16 +94,16 @@ test('log and removed content', async ({page, phone, server}) => {
   await account.api.post(`${clipPath}/remove`, body);
   await phone.launch({account});
   await openFromProfile(page, 'Moderator queue');
-  await getButton(page, 'Moderation log').click();
+  await clickButton(page, 'Moderation log');
   await expect(getButton(page, 'Restore')).toBeVisible();
   await captureScreen(page, 'moderation/log');
 
-  await getButton(page, 'View clip').click();
+  await clickButton(page, 'View clip');
   await expect(getButton(page, 'Play clip')).toBeVisible();
   await captureScreen(page, 'moderation/removed-clip');
 
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await phone.failRequests(clipPath, 404);
-  await getButton(page, 'View clip').click();
+  await clickButton(page, 'View clip');
   await captureState(page, 'content-review-not-found', 'Nothing to review');
 });

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures';
 import {LONG_DJ_NAME} from '../support/longContent';
-import {getButton} from '../support/navigation';
+import {clickButton} from '../support/navigation';
 import {captureState, EMPTY_PAGE} from '../support/queryStates';
 import {captureScreen} from '../support/screenshots';
 
@@ -63,7 +63,7 @@ test('settings without the permission, after a failed save', async ({
     device: {notificationPermission: 'blocked'},
   });
   await page.getByRole('button', BELL).click();
-  await getButton(page, 'Notification settings').click();
+  await clickButton(page, 'Notification settings');
   await page.getByText('Daily digest').waitFor();
   await phone.failRequests('/me/notification-settings');
   await page.getByRole('switch', {name: 'Gigs from DJs I follow'}).click();

@@ -1,6 +1,6 @@
 import {test} from '../support/fixtures';
 import {LONG_DJ_NAME} from '../support/longContent';
-import {getButton} from '../support/navigation';
+import {clickButton} from '../support/navigation';
 import {
   captureQueryStates,
   captureState,
@@ -16,19 +16,19 @@ test('onboarding', async ({page, phone, server}) => {
   }
   await captureState(page, 'onboarding-genres', 'play these sounds');
 
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await page.getByText('0/5').waitFor();
   for (const index of [0, 1, 3]) {
     await page.getByRole('checkbox').nth(index).click();
   }
   await captureState(page, 'onboarding-djs', '3/5');
 
-  await getButton(page, 'Continue with 3').click();
+  await clickButton(page, 'Continue with 3');
   await page.getByRole('radio', {name: /Berlin/}).click();
   await captureState(page, 'onboarding-city', 'Show me Berlin');
 
   await phone.update({locationPermission: 'blocked'});
-  await getButton(page, 'Use my location').click();
+  await clickButton(page, 'Use my location');
   await captureState(page, 'onboarding-city-denied', 'Location is off');
 });
 
@@ -38,7 +38,7 @@ test('onboarding without suggestions', async ({page, phone, server}) => {
     account: await server.createAccount({isOnboarded: false}),
   });
   await page.getByRole('checkbox', {name: 'Disco'}).click();
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await captureState(page, 'onboarding-djs-empty', 'No DJs to suggest');
 });
 
@@ -58,26 +58,26 @@ test('onboarding with long names and failed requests', async ({
     ],
   });
   await phone.launch({account});
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await captureState(page, 'onboarding-sign-out', 'Sign out?');
-  await getButton(page, 'Cancel').click();
+  await clickButton(page, 'Cancel');
 
   for (let index = 0; index < 10; index++) {
     await page.getByRole('checkbox').nth(index).click();
   }
   const restoreRequests = await phone.failRequests('/me');
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await captureState(page, 'onboarding-genres-failed', 'Something went wrong');
 
   await restoreRequests();
-  await getButton(page, 'Retry').click();
+  await clickButton(page, 'Retry');
   await page.getByRole('checkbox', {name: `Follow ${LONG_DJ_NAME}`}).click();
   await captureState(page, 'onboarding-djs-long', '1/5');
 
   await captureQueryStates(
     {page, phone},
     {name: 'onboarding-city', apiPath: '/cities', hasOfflineBanner: false},
-    () => getButton(page, 'Continue with 1').click(),
+    () => clickButton(page, 'Continue with 1'),
   );
   await page.getByLabel('Search cities').fill('Llanfairpwllgwyngyllgogerych');
   await page.getByText('No city called').scrollIntoViewIfNeeded();
@@ -86,7 +86,7 @@ test('onboarding with long names and failed requests', async ({
   await page.getByLabel('Search cities').fill('');
   await page.getByRole('radio', {name: /Berlin/}).click();
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Use my location').click();
-  await getButton(page, 'Show me Berlin').click();
+  await clickButton(page, 'Use my location');
+  await clickButton(page, 'Show me Berlin');
   await captureState(page, 'onboarding-city-failed', 'Not saved yet');
 });

@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {createDjAccount} from '../support/djStudio';
 import {expect, test} from '../support/fixtures';
 import {createLongEvent, LONG_DJ_NAME} from '../support/longContent';
-import {getButton} from '../support/navigation';
+import {clickButton, getButton} from '../support/navigation';
 import {
   captureQueryStates,
   captureState,
@@ -24,12 +24,12 @@ test('DJ profile', async ({page, phone, server}) => {
   await captureScreen(page, 'dj/overview');
 
   await scrollDown(page, 600);
-  await getButton(page, /^Play /).click();
+  await clickButton(page, /^Play /);
   await expect(page.getByTestId('mini-player').last()).toContainText('0:01');
-  await getButton(page, /^Pause$/).click();
+  await clickButton(page, /^Pause$/);
   await captureScreen(page, 'dj/previews');
 
-  await getButton(page, 'Close player').click();
+  await clickButton(page, 'Close player');
   for (const tabName of ['Gigs', 'Mixes', 'Clips']) {
     await page.getByRole('tab', {name: tabName}).click();
     await captureScreen(page, `dj/${tabName.toLowerCase()}`);
@@ -99,7 +99,7 @@ test('DJ profile whose sections fail', async ({page, phone, server}) => {
   await scrollDown(page, 600);
   await captureScreen(page, 'dj/sections-error');
 
-  await getButton(page, 'More options').click();
+  await clickButton(page, 'More options');
   await captureState(page, 'dj-menu', 'Report page');
 });
 

@@ -1,9 +1,9 @@
 import type {ManagedEvent} from '../../src/api/generated';
 import {expect, test} from '../support/fixtures';
+import {clickButton} from '../support/navigation';
 import {createLongEvent, LONG_DJ_NAME} from '../support/longContent';
 import {
   chooseVenueAndDate,
-  clickButton,
   openPromoterStudio,
   PASTED_LINEUP,
   pasteLineup,

@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {getButton, openFromProfile} from '../support/navigation';
+import {clickButton, getButton, openFromProfile} from '../support/navigation';
 import {captureState} from '../support/queryStates';
 import {captureScreen} from '../support/screenshots';
 
@@ -9,24 +9,24 @@ test('report and block', async ({page, phone, server}) => {
   const djId = await server.getDemoId('djs', 'Madra Vey');
   await account.api.post('/blocks', {targetType: 'dj', targetId: djId});
   await phone.launch({account, link: `setlight://events/${eventId}`});
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Report event').click();
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Report event');
   await page.getByRole('radio', {name: 'Wrong information'}).click();
   await captureScreen(page, 'safety/report');
   await phone.failRequests('/reports');
-  await getButton(page, 'Send report').click();
+  await clickButton(page, 'Send report');
   await getButton(page, 'Retry').scrollIntoViewIfNeeded();
   await captureState(page, 'report-failed', 'Something went wrong');
 
   await phone.restart(`setlight://events/${eventId}`);
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Block promoter').click();
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Block promoter');
   await captureScreen(page, 'safety/block');
   const restoreRequests = await phone.failRequests('/blocks');
-  await getButton(page, 'Block').click();
+  await clickButton(page, 'Block');
   await captureState(page, 'block-failed', 'Something went wrong');
   await restoreRequests();
-  await getButton(page, 'Block').click();
+  await clickButton(page, 'Block');
   await expect(page.getByText(/^Blocked the promoter/)).toBeVisible();
 
   await phone.restart();

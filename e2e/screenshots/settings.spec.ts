@@ -1,19 +1,19 @@
 import {test} from '../support/fixtures';
 import {LONG_DJ_NAME} from '../support/longContent';
-import {getButton, openFromProfile} from '../support/navigation';
+import {clickButton, openFromProfile} from '../support/navigation';
 import {captureQueryStates, captureState} from '../support/queryStates';
 
 test('profile', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('dj')});
-  await getButton(page, 'Profile').click();
+  await clickButton(page, 'Profile');
   await captureState(page, 'profile', 'Switch role');
 
   await page.getByText('Delete account').scrollIntoViewIfNeeded();
   await captureState(page, 'profile-end', 'Delete account');
-  await getButton(page, 'Delete account').click();
+  await clickButton(page, 'Delete account');
   await captureState(page, 'delete-account', 'This can’t be undone');
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Delete my account').click();
+  await clickButton(page, 'Delete my account');
   await page.getByText('Can’t reach Setlight').scrollIntoViewIfNeeded();
   await captureState(page, 'delete-account-failed', 'Can’t reach Setlight');
 });
@@ -24,20 +24,20 @@ test('profile with a long name, offline', async ({page, phone, server}) => {
     displayName: 'Maximiliane Wolfeschlegelsteinhausen-Bergerdorff',
   });
   await phone.launch({account});
-  await getButton(page, 'Profile').click();
+  await clickButton(page, 'Profile');
 
   await page.getByText('Following', {exact: true}).last().click();
   await captureState(page, 'following-empty', 'No DJs yet');
   await page.getByText('Brands', {exact: true}).click();
   await captureState(page, 'following-brands-empty', 'No brands yet');
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
 
-  await getButton(page, /Roles/).click();
+  await clickButton(page, /Roles/);
   await captureState(page, 'roles', 'Always on');
   await phone.setAirplaneMode(true);
   await page.getByRole('switch', {name: 'DJ', exact: true}).click();
   await captureState(page, 'roles-error', 'Can’t reach Setlight');
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
 
   await page.getByText(/^Maximiliane/).scrollIntoViewIfNeeded();
   await captureState(page, 'profile-offline', 'Switch role');
@@ -49,15 +49,15 @@ test('name editor', async ({page, phone, server}) => {
   await captureState(page, 'edit-name', 'Edit profile');
 
   await page.getByLabel('Name', {exact: true}).fill(' ');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await captureState(page, 'edit-name-invalid', 'Enter a name.');
 
   await page.getByLabel('Name', {exact: true}).fill(LONG_DJ_NAME);
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await captureState(page, 'edit-name-failed', 'Not saved yet');
 
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await captureState(page, 'edit-name-discard', 'Discard changes?');
 });
 
@@ -69,7 +69,7 @@ test('genre editor', async ({page, phone, server}) => {
 
   await page.getByRole('checkbox', {name: 'House', exact: true}).click();
   await phone.failRequests('/me');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await captureState(page, 'edit-genres-failed', 'Not saved yet');
 });
 
@@ -84,12 +84,12 @@ test('city picker', async ({page, phone, server}) => {
   await captureState(page, 'city-picker-saving', 'Saving your home city');
   await releaseRequests();
 
-  await getButton(page, /Home city/).click();
+  await clickButton(page, /Home city/);
   await phone.failRequests('/me');
   await page.getByRole('radio', {name: /Berlin/}).click();
   await captureState(page, 'city-picker-failed', 'Something went wrong');
 
-  await getButton(page, 'Use my location').click();
+  await clickButton(page, 'Use my location');
   await page.getByLabel('Search cities').fill('zzqq');
   await captureState(page, 'city-picker-empty', 'No city called');
 });
@@ -122,14 +122,14 @@ test('following with long names', async ({page, phone, server}) => {
 
 test('calendar subscription', async ({page, phone, server}) => {
   await phone.launch({account: await server.createAccount()});
-  await getButton(page, 'Profile').click();
-  await getButton(page, /Calendar subscription/).click();
+  await clickButton(page, 'Profile');
+  await clickButton(page, /Calendar subscription/);
   await page.getByRole('switch', {name: 'Private calendar link'}).click();
   await captureState(page, 'calendar', 'Copy link');
 
   await page.getByRole('switch', {name: 'Private calendar link'}).click();
   await captureState(page, 'calendar-turn-off', 'Turn the link off?');
   await phone.failRequests('/me/calendar-feed');
-  await getButton(page, 'Turn off').click();
+  await clickButton(page, 'Turn off');
   await captureState(page, 'calendar-failed', 'Something went wrong');
 });

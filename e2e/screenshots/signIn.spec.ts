@@ -1,5 +1,5 @@
 import {generateEmail, test} from '../support/fixtures';
-import {getButton} from '../support/navigation';
+import {clickButton} from '../support/navigation';
 import {captureState} from '../support/queryStates';
 
 test('sign-in', async ({page, phone}) => {
@@ -11,12 +11,12 @@ test('sign-in', async ({page, phone}) => {
 
   await page.getByLabel('Email address').fill(generateEmail());
   const releaseEmailRequest = await phone.holdRequests('/auth/email');
-  await getButton(page, 'Email me a sign-in link').click();
+  await clickButton(page, 'Email me a sign-in link');
   await captureState(page, 'welcome-loading', 'Email me a sign-in link');
   await captureState(page, 'welcome-timeout', 'Check your connection');
 
   await releaseEmailRequest();
-  await getButton(page, 'Retry').click();
+  await clickButton(page, 'Retry');
   await page.getByLabel('Six-digit code').fill('481');
   await captureState(page, 'code', 'Check your email');
 
@@ -27,18 +27,18 @@ test('sign-in', async ({page, phone}) => {
 test('sign-in failures', async ({page, phone}) => {
   await phone.launch();
   await page.getByLabel('Email address').fill('lena@');
-  await getButton(page, 'Email me a sign-in link').click();
+  await clickButton(page, 'Email me a sign-in link');
   await captureState(page, 'welcome-invalid', 'Enter an email address');
 
   await page
     .getByLabel('Email address')
     .fill('maximiliane.wolfeschlegelsteinhausen@nachtleben.example.com');
   const restoreRequests = await phone.failRequests('/auth/email');
-  await getButton(page, 'Email me a sign-in link').click();
+  await clickButton(page, 'Email me a sign-in link');
   await captureState(page, 'welcome-error', 'Sign-in failed');
 
   await restoreRequests();
-  await getButton(page, 'Retry').click();
+  await clickButton(page, 'Retry');
   const releaseRequests = await phone.holdRequests('/auth/code');
   await page.getByLabel('Six-digit code').fill('000000');
   await captureState(page, 'code-loading', 'Check your email');

@@ -1,6 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {expect, test, type Page} from '@playwright/test';
+import {openFromProfile} from './navigation';
 
 import type {Account, TestServer} from './TestServer';
 
@@ -30,8 +31,7 @@ export async function postClip({api, djId}: DjAccount): Promise<string> {
 
 /** Opens DJ Studio from any tab. */
 export async function openDjStudio(page: Page): Promise<void> {
-  await page.getByRole('button', {name: 'Profile', exact: true}).click();
-  await page.getByRole('button', {name: 'DJ Studio'}).click();
+  await openFromProfile(page, 'DJ Studio');
   await expect(page.getByRole('button', {name: 'Back'}).last()).toBeVisible();
 }
 

@@ -8,12 +8,16 @@ export function getButton(page: Page, name: string | RegExp) {
     .first();
 }
 
+export async function clickButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', {name, exact: true}).click();
 }
 
 /** Opens Profile from a tab, then the row whose name contains `rowName`. */
 export async function openFromProfile(page: Page, rowName: string) {
-  await getButton(page, 'Profile').click();
-  await getButton(page, new RegExp(rowName)).click();
+  await clickButton(page, 'Profile');
+  await clickButton(page, new RegExp(rowName));
 }

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {getDemoFilePath} from './fixtures';
+import {clickButton, openFromProfile} from './navigation';
 import type {Phone} from './Phone';
 
 /** Eight DJs, of whom Pia Halden has no page in the demo data. */
@@ -13,13 +14,8 @@ export const PASTED_LINEUP = [
   '05:00 Pia Halden',
 ].join('\n');
 
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
-export async function openPromoterStudio(page: Page): Promise<void> {
-  await clickButton(page, 'Profile');
-  await clickButton(page, 'Promoter Studio');
+export function openPromoterStudio(page: Page): Promise<void> {
+  return openFromProfile(page, 'Promoter Studio');
 }
 
 /** Opens a new event from a tab, and gives it a title and a demo flyer. */

@@ -1,6 +1,6 @@
 import {expect, type Page} from '@playwright/test';
 
-import {getButton, openTab} from './navigation';
+import {clickButton, openTab} from './navigation';
 import type {ApiPath, Phone} from './Phone';
 import {captureScreen} from './screenshots';
 import type {DemoAccountName, TestServer} from './TestServer';
@@ -56,7 +56,7 @@ export async function captureQueryStates(
   await captureState(page, `${name}-error`, 'That didn’t load');
 
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Try again').click();
+  await clickButton(page, 'Try again');
   await captureState(page, `${name}-offline-uncached`, 'you’re back online');
   await restoreRequests();
 
@@ -93,7 +93,7 @@ export async function captureRoutedScreen(
       await openTab(page, tabName);
     }
     for (const buttonName of buttonNames) {
-      await getButton(page, buttonName).click();
+      await clickButton(page, buttonName);
     }
   }
 

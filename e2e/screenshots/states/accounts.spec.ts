@@ -1,5 +1,5 @@
 import {test} from '../../support/fixtures';
-import {getButton} from '../../support/navigation';
+import {clickButton} from '../../support/navigation';
 import {
   captureQueryStates,
   captureRoutedScreen,
@@ -82,6 +82,6 @@ test('onboarding', async ({page, phone, server}) => {
   await captureQueryStates(
     {page, phone},
     {name: 'onboarding-djs', apiPath: '/djs/suggestions'},
-    () => getButton(page, 'Continue').click(),
+    () => clickButton(page, 'Continue'),
   );
 });

@@ -1,6 +1,6 @@
 import {openDjStudio} from '../../support/djStudio';
 import {expect, test} from '../../support/fixtures';
-import {getButton} from '../../support/navigation';
+import {clickButton, getButton} from '../../support/navigation';
 import {
   captureQueryStates,
   captureRoutedScreen,
@@ -72,7 +72,7 @@ test('genre-events', async ({page, phone, server}) => {
   async function openGenreEvents() {
     await phone.launch({account});
     await page.getByRole('tab', {name: 'Search'}).click();
-    await getButton(page, 'Techno').click();
+    await clickButton(page, 'Techno');
     await page.getByRole('tab', {name: 'Events in Berlin'}).click();
   }
   await captureQueryStates(
@@ -92,8 +92,8 @@ test('clip-viewer', async ({page, phone, server}) => {
   async function openClip() {
     await phone.launch({account});
     await openDjStudio(page);
-    await getButton(page, /, live$/).click();
-    await getButton(page, 'Watch').click();
+    await clickButton(page, /, live$/);
+    await clickButton(page, 'Watch');
   }
   await captureQueryStates(
     {page, phone},
@@ -124,18 +124,18 @@ test('search-group', async ({page, phone, server}) => {
   await captureQueryStates(
     {page, phone},
     {name: 'search-group', apiPath: '/search'},
-    () => getButton(page, 'See all').click(),
+    () => clickButton(page, 'See all'),
   );
 
   await phone.setAirplaneMode(false);
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await phone.stubRequests('/search', {
     djs: [],
     events: [],
     genres: [],
     brands: [],
   });
-  await getButton(page, 'See all').click();
+  await clickButton(page, 'See all');
   await captureState(page, 'search-group-empty', 'No matches');
 });
 
@@ -146,6 +146,6 @@ test('flyer', async ({page, phone, server}) => {
     account: await server.getDemoAccount('fan'),
     link: `setlight://events/${eventId}`,
   });
-  await getButton(page, 'View the flyer').click();
+  await clickButton(page, 'View the flyer');
   await captureState(page, 'flyer-error', 'The flyer didn’t load');
 });

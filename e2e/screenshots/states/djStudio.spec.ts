@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {createDjAccount, openDjStudio} from '../../support/djStudio';
 import {test} from '../../support/fixtures';
-import {getButton} from '../../support/navigation';
+import {clickButton} from '../../support/navigation';
 import type {ApiPath, Phone} from '../../support/Phone';
 import {
   captureQueryStates,
@@ -88,7 +88,7 @@ for (const list of [
   test(list.name, async ({page, phone, server}) => {
     await phone.launch({account: await server.getDemoAccount('dj')});
     await openDjStudio(page);
-    await getButton(page, list.buttonName).click();
+    await clickButton(page, list.buttonName);
     await captureOfflineAndEmpty({page, phone}, list);
   });
 }
@@ -103,7 +103,7 @@ test('linked-sources', async ({page, phone, server}) => {
   }
   await phone.launch({account});
   await openDjStudio(page);
-  await getButton(page, /See all 3 sources/).click();
+  await clickButton(page, /See all 3 sources/);
   await captureOfflineAndEmpty(
     {page, phone},
     {
@@ -125,7 +125,7 @@ test('linked-source', async ({page, phone, server}) => {
   await captureQueryStates(
     {page, phone},
     {name: 'linked-source', apiPath: /^\/linked-sources\/[^/]+\/events$/},
-    () => getButton(page, /giglist/).click(),
+    () => clickButton(page, /giglist/),
   );
 });
 

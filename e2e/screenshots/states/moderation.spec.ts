@@ -1,5 +1,9 @@
 import {expect, test} from '../../support/fixtures';
-import {getButton, openFromProfile} from '../../support/navigation';
+import {
+  clickButton,
+  getButton,
+  openFromProfile,
+} from '../../support/navigation';
 import {
   captureQueryStates,
   captureRoutedScreen,
@@ -45,7 +49,7 @@ test('content-review', async ({page, phone, server}) => {
   await captureQueryStates(
     {page, phone},
     {name: 'content-review', apiPath: /^\/moderation\/content\//},
-    () => getButton(page, /open report/).click(),
+    () => clickButton(page, /open report/),
   );
 });
 
@@ -55,19 +59,19 @@ test('claim-status', async ({page, phone, server}) => {
     name: 'The Transcontinental Midnight Sound System Orchestra',
   });
   await phone.launch({account, link: `setlight://djs/${dj.id}`});
-  await getButton(page, 'Claim this page').click();
+  await clickButton(page, 'Claim this page');
   await expect(getButton(page, /^Copy code/)).toBeVisible();
   await captureScreen(page, 'claims/code-long-name');
   await page.getByLabel(/Link to where/).fill('giglist.example/orchestra');
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Send claim').click();
+  await clickButton(page, 'Send claim');
   await captureScreen(page, 'claims/code-offline');
   await phone.setAirplaneMode(false);
 
   await captureQueryStates(
     {page, phone},
     {name: 'claim-status', apiPath: /^\/claims\/[\da-f-]{36}$/},
-    () => getButton(page, 'Retry').click(),
+    () => clickButton(page, 'Retry'),
   );
 
   // Other screenshots show the demo data's queue.

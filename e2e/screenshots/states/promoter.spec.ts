@@ -1,5 +1,5 @@
 import {test} from '../../support/fixtures';
-import {getButton, openFromProfile} from '../../support/navigation';
+import {clickButton, openFromProfile} from '../../support/navigation';
 import {
   captureRoutedScreen,
   captureState,
@@ -47,17 +47,17 @@ for (const screen of SCREENS) {
 test('new-brand', async ({page, phone, server}) => {
   await phone.launch({account: await server.getDemoAccount('promoter')});
   await openFromProfile(page, 'Promoter Studio');
-  await getButton(page, 'New brand').click();
-  await getButton(page, 'Create brand').click();
+  await clickButton(page, 'New brand');
+  await clickButton(page, 'Create brand');
   await captureState(page, 'new-brand-invalid', 'Give the brand a name.');
 
   await page
     .getByLabel('Name', {exact: true})
     .fill('Gesellschaft für Unterirdische Klangforschung');
   await phone.setAirplaneMode(true);
-  await getButton(page, 'Create brand').click();
+  await clickButton(page, 'Create brand');
   await captureState(page, 'new-brand-offline', 'Can’t reach Setlight');
 
-  await getButton(page, 'Discard').click();
+  await clickButton(page, 'Discard');
   await captureState(page, 'new-brand-discard', 'Discard this brand?');
 });
