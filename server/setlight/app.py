@@ -97,7 +97,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
 
     app = FastAPI(
         title="Setlight",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=manage_resources,
         generate_unique_id_function=_get_operation_id,
         responses={"default": {"model": ErrorResponse}},
