@@ -72,7 +72,7 @@ test('DJ profile states', async ({page, phone, server}) => {
 });
 
 test('DJ profile without content', async ({page, phone, server}) => {
-  const account = await createDjAccount(server, 'Pia Halden');
+  const account = await createDjAccount(server, 'Edda Marlow');
   await phone.launch({account, link: `setlight://djs/${account.djId}`});
   await page.getByText('No previews available').scrollIntoViewIfNeeded();
   await captureScreen(page, 'dj/own-empty');
