@@ -33,6 +33,10 @@ test('feed with long names and a clip that fails', async ({
   await expect(page.getByRole('button', {name: /Try again/})).toBeVisible();
   await captureScreen(page, 'feed/long-failed');
 
+  await phone.setAirplaneMode(true);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(page, 'feed/long-failed-offline');
+
   await page.getByRole('button', {name: /^Last record/}).click();
   await captureScreen(page, 'feed/long-caption');
 });

@@ -41,7 +41,11 @@ export function ClipViewerScreen({
         header={
           <>
             <StackHeader isOverArtwork />
-            <OfflineBanner query={clipsQuery} style={styles.banner} />
+            <OfflineBanner
+              query={clipsQuery}
+              isCollapsible
+              style={styles.banner}
+            />
           </>
         }>
         <FeedPager

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {focusManager} from '@tanstack/react-query';
-import {Image} from 'react-native';
+import {Dimensions, Image} from 'react-native';
 
 import {
   buildCardSlot,
@@ -206,6 +206,20 @@ test('a clip that failed to play can be retried', async () => {
   await pressButton(/Try again/);
 
   expect(queryVideos()).toHaveLength(1);
+});
+
+test('offline on a small phone, a failed clip shows only the play button', async () => {
+  const getDimensions = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 1});
+  const {device} = await renderFeed([buildFeedItem('a')]);
+  getDimensions.mockRestore();
+  await act(() => device.update({isAirplaneMode: true}));
+
+  await fireEvent(queryVideos()[0], 'error', new Error('Network lost.'));
+
+  expect(screen.getByRole('button', {name: 'Play clip'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Try again/})).toBeNull();
 });
 
 test('each swipe prefetches the poster of the next page', async () => {

@@ -30,7 +30,11 @@ export function FeedScreen() {
         header={
           <>
             {header}
-            <OfflineBanner query={feedQuery} style={styles.banner} />
+            <OfflineBanner
+              query={feedQuery}
+              isCollapsible
+              style={styles.banner}
+            />
           </>
         }>
         <FeedPager query={feedQuery} items={feedQuery.items} />

@@ -56,6 +56,7 @@ function CityMap({city, filter, onFilterChange}: CityMapProps) {
   const selectedPins = pins.filter(pin =>
     selectedVenueIds.includes(pin.venueId),
   );
+  const hasSelection = selectedPins.length > 0;
   const clearSelection = () => setSelectedVenueIds([]);
 
   function selectPins(nextPins: VenuePin[]) {
@@ -105,6 +106,7 @@ function CityMap({city, filter, onFilterChange}: CityMapProps) {
             <MapStatus
               query={pinsQuery}
               filter={filter}
+              hasSelection={hasSelection}
               onShowWeek={() => changeFilter('thisWeek')}
             />
           </View>
@@ -127,7 +129,7 @@ function CityMap({city, filter, onFilterChange}: CityMapProps) {
         opacities={[0.96, 0.86, 0]}
         locations={[0, 0.55, 1]}
       />
-      {selectedPins.length > 0 ? (
+      {hasSelection ? (
         <PinSheet
           pins={selectedPins}
           area={area}

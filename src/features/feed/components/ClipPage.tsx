@@ -9,6 +9,8 @@ import {
   RoundButton,
   Video,
 } from '../../../components';
+import {useIsNarrowLayout} from '../../../components/layout/useIsNarrowLayout';
+import {useIsOnline} from '../../../offline/connectivity';
 import {spacing} from '../../../theme';
 import {ClipCaption} from './ClipCaption';
 import {ClipMenu} from './ClipMenu';
@@ -47,6 +49,10 @@ export function ClipPage({
   const state = chosenState ?? (isAutoplayEnabled ? 'playing' : 'poster');
   const isPlaying = state === 'playing';
   const hasPlayer = isActive && (isPlaying || state === 'paused');
+  const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowLayout();
+  // In a narrow layout, the offline badge would cover the message.
+  const hasErrorMessage = state === 'failed' && (isOnline || !isNarrow);
   const startPlayback = () => setChosenState('playing');
   const toggleMuted = () => onMutedChange(!isMuted);
 
@@ -91,7 +97,7 @@ export function ClipPage({
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.center}>
-        {state === 'failed' && (
+        {hasErrorMessage && (
           <Button
             label="This clip didn’t load. Try again"
             icon="refresh"
@@ -100,7 +106,7 @@ export function ClipPage({
             onPress={startPlayback}
           />
         )}
-        {(state === 'poster' || state === 'paused') && (
+        {!isPlaying && !hasErrorMessage && (
           <RoundButton
             icon="play"
             accessibilityLabel="Play clip"

@@ -13,16 +13,22 @@ import type {DateFilter} from '../dateFilter';
 type MapStatusProps = {
   query: UseQueryResult<VenuePin[]>;
   filter: DateFilter;
+  hasSelection: boolean;
   onShowWeek: () => void;
 };
 
 /** Says why the map shows no pins, or old ones. */
-export function MapStatus({query, filter, onShowWeek}: MapStatusProps) {
+export function MapStatus({
+  query,
+  filter,
+  hasSelection,
+  onShowWeek,
+}: MapStatusProps) {
   const isOnline = useIsOnline();
   // The banner covers the map, so a narrow layout omits its message.
   const isNarrow = useIsNarrowLayout();
   if (!isOnline) {
-    return <OfflineBanner query={query} />;
+    return <OfflineBanner query={query} isCollapsible={hasSelection} />;
   }
   if (query.isPending) {
     return (
