@@ -5,6 +5,8 @@ export const colors = {
   border: 'rgba(255, 255, 255, 0.08)',
   borderStrong: 'rgba(255, 255, 255, 0.14)',
   artworkBorder: 'rgba(255, 255, 255, 0.1)',
+  /** Translucent: it matches `surface` on a screen and `surfaceRaised` on a card. */
+  skeleton: 'rgba(200, 215, 255, 0.08)',
   controlOutline: '#6B7485',
   textPrimary: '#F0F2F5',
   textSecondary: '#AEB5C2',

@@ -25,12 +25,12 @@ export function joinDetails(
   return parts.filter(Boolean).join(' · ');
 }
 
-/** The first character of each of the first two words of `name`. */
-export function getInitials(name: string): string {
+/** The first character of each of the first `maxCount` words of `name`. */
+export function getInitials(name: string, maxCount = 2): string {
   return name
     .trim()
     .split(/\s+/)
-    .slice(0, 2)
+    .slice(0, maxCount)
     .map(([firstCharacter = '']) => firstCharacter.toUpperCase())
     .join('');
 }

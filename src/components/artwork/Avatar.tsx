@@ -11,6 +11,7 @@ export type AvatarProps = {
   url?: string | null;
   size?: number;
   shape?: 'circle' | 'rounded' | 'square';
+  maxInitialCount?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -22,6 +23,7 @@ export function Avatar({
   url,
   size = 44,
   shape = 'circle',
+  maxInitialCount,
   style,
 }: AvatarProps) {
   const fontSize = size * 0.36;
@@ -45,7 +47,7 @@ export function Avatar({
                 styles.initials,
                 {fontSize, lineHeight: fontSize * 1.25},
               ]}>
-              {getInitials(name)}
+              {getInitials(name, maxInitialCount)}
             </AppText>
           </>
         }

@@ -26,7 +26,12 @@ export function AvatarStack({
         <View
           key={avatar.id}
           style={[styles.ring, index > 0 && {marginLeft: -size * 0.33}]}>
-          <Avatar {...avatar} size={size - 2 * RING_WIDTH} />
+          {/* The next avatar would cover a second initial. */}
+          <Avatar
+            {...avatar}
+            size={size - 2 * RING_WIDTH}
+            maxInitialCount={avatars.length > 1 ? 1 : 2}
+          />
         </View>
       ))}
       {hasOverflowCount && overflowCount > 0 && (

@@ -38,6 +38,7 @@ export function Flyer({radius = radii.thumbnail, style, ...props}: FlyerProps) {
 
 function FlyerFallback({id, title, nightDate, width, topInset}: FlyerProps) {
   const monthSize = Math.max(8, Math.min(width * 0.19, 14));
+  const titleSize = Math.min(width * 0.115, 26);
   const daySize = width * 0.54;
   return (
     <>
@@ -63,7 +64,8 @@ function FlyerFallback({id, title, nightDate, width, topInset}: FlyerProps) {
             variant="title"
             color="white"
             allowFontScaling={false}
-            numberOfLines={2}>
+            numberOfLines={3}
+            style={{fontSize: titleSize, lineHeight: titleSize * 1.15}}>
             {title}
           </AppText>
         )}

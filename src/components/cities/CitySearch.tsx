@@ -6,6 +6,7 @@ import type {CityListing, CitySummary} from '../../api/generated';
 import {spacing} from '../../theme';
 import {formatCount, joinDetails, useDebouncedValue} from '../../utils';
 import {Avatar} from '../artwork/Avatar';
+import {Card} from '../basics/Card';
 import {RadioMark} from '../controls/RadioMark';
 import {EmptyState} from '../feedback/EmptyState';
 import {QueryContent} from '../feedback/QueryContent';
@@ -79,7 +80,11 @@ export function CitySearch({
       />
       <QueryContent
         query={citiesQuery}
-        skeleton={<SkeletonRows count={3} />}
+        skeleton={
+          <Card style={styles.skeleton}>
+            <SkeletonRows count={3} artworkWidth={40} />
+          </Card>
+        }
         isCompact>
         {renderCities}
       </QueryContent>
@@ -124,5 +129,6 @@ function CityRow({city, isSelected, onPress}: CityRowProps) {
 
 const styles = StyleSheet.create({
   search: {gap: spacing.buttonGap},
+  skeleton: {paddingVertical: 0},
   row: {minHeight: 64},
 });

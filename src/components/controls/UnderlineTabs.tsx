@@ -5,6 +5,9 @@ import {Touchable} from '../basics/Touchable';
 import type {SingleChoiceProps} from './SegmentedControl';
 import {tabListProps} from './tabListProps';
 
+/** At this scale, four labels still fit the width of a phone. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 export function UnderlineTabs<Value extends string>({
   options,
   value,
@@ -28,6 +31,7 @@ export function UnderlineTabs<Value extends string>({
               ]}>
               <AppText
                 variant="label"
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 color={
                   option.value === value ? 'textPrimary' : 'textSecondary'
                 }>

@@ -12,6 +12,7 @@ import {FadeIn} from '../basics/FadeIn';
 import {Icon, type IconName} from '../basics/Icon';
 import {Button} from '../controls/Button';
 import {useIsLargeText} from '../layout/useIsLargeText';
+import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {useIosAnnouncement} from './useIosAnnouncement';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
@@ -42,6 +43,9 @@ export function Banner({
 }: BannerProps) {
   const {text, tint} = tones[tone];
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
+  // Between an icon and a button, a message would wrap after every few words.
+  const hasIcon = !isLargeText && !(isNarrow && message && action);
   useIosAnnouncement(
     tone === 'danger' || tone === 'warning' ? title : undefined,
   );
@@ -57,7 +61,7 @@ export function Banner({
         },
         style,
       ]}>
-      {!isLargeText && <Icon name={icon} size={22} color={text} />}
+      {hasIcon && <Icon name={icon} size={22} color={text} />}
       <View
         accessible
         role="alert"

@@ -83,12 +83,12 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: {alignItems: 'center', gap: spacing.xs},
-  compact: {paddingVertical: spacing.xxl},
+  compact: {paddingVertical: spacing.xxl, paddingHorizontal: spacing.sm},
   centered: {flexGrow: 1, justifyContent: 'center'},
   fullSize: {gap: spacing.md, paddingVertical: 40},
   shortScreen: {paddingVertical: spacing.md},
   title: {maxWidth: 320, marginTop: spacing.md},
   message: {maxWidth: 300},
   action: {marginTop: spacing.md},
-  wideAction: {minWidth: 220},
+  wideAction: {minWidth: 220, paddingHorizontal: spacing.xl},
 });

@@ -117,7 +117,7 @@ export function SkeletonRows({
 }
 
 const styles = StyleSheet.create({
-  shape: {backgroundColor: colors.surfaceRaised, overflow: 'hidden'},
+  shape: {backgroundColor: colors.skeleton, overflow: 'hidden'},
   rows: {paddingTop: spacing.md},
   row: {
     flexDirection: 'row',

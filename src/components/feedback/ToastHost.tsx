@@ -14,6 +14,8 @@ import {hideToast, toastStore} from './toast';
 const MESSAGE_TIMEOUT_MS = 4500;
 /** Long enough to reach the action with a screen reader. */
 const ACTION_TIMEOUT_MS = 10_000;
+/** The height of a tab's header at a font scale of 2. */
+const LARGE_TEXT_HEADER_HEIGHT = 82;
 
 /** Renders the toast below the header, where no keyboard or footer covers it. */
 export function ToastHost() {
@@ -36,13 +38,14 @@ export function ToastHost() {
   if (!toast) {
     return null;
   }
+  const headerHeight = isLargeText ? LARGE_TEXT_HEADER_HEIGHT : sizes.tabHeader;
   const {message, tone = 'neutral', action} = toast;
   return (
     <View
       style={[
         styles.host,
         !action && styles.passive,
-        {top: insets.top + sizes.tabHeader},
+        {top: insets.top + headerHeight + spacing.sm},
       ]}>
       <FadeIn
         key={message}

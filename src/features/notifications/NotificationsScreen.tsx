@@ -44,7 +44,10 @@ export function NotificationsScreen() {
   }
 
   return (
-    <Screen header={<StackHeader trailing={<HeaderActions />} />}>
+    <Screen
+      header={
+        <StackHeader trailing={<HeaderActions hasItems={rows.length > 0} />} />
+      }>
       <PagedList
         query={inbox}
         items={rows}
@@ -76,13 +79,13 @@ export function NotificationsScreen() {
   );
 }
 
-function HeaderActions() {
+function HeaderActions({hasItems}: {hasItems: boolean}) {
   const navigation = useNavigation();
   const unreadCount = useUnreadNotificationCount();
   const markRead = useMarkRead();
   return (
     <>
-      {unreadCount > 0 && (
+      {hasItems && unreadCount > 0 && (
         <TextButton
           label="Mark all read"
           isDisabled={markRead.isPending}

@@ -67,7 +67,9 @@ function GenreDjs({genreId, name}: GenreProps) {
       items={query.data}
       keyExtractor={dj => dj.id}
       renderItem={({item: dj}) => <DjRow dj={dj} />}
-      ListHeaderComponent={query.data && <OfflineBanner query={query} />}
+      ListHeaderComponent={
+        query.data && <OfflineBanner query={query} style={styles.djsBanner} />
+      }
       contentContainerStyle={styles.djs}
       empty={
         <EmptyState
@@ -108,4 +110,5 @@ const styles = StyleSheet.create({
   banner: {marginTop: spacing.md},
   intro: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
   djs: {paddingTop: spacing.md},
+  djsBanner: {marginBottom: spacing.sm},
 });

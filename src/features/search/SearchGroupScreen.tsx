@@ -1,6 +1,9 @@
+import {StyleSheet} from 'react-native';
+
 import {useSearchResults} from '../../api/search';
 import {EmptyState, PagedList, Screen, StackHeader} from '../../components';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
+import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {createResultRows, GROUP_TITLES} from './components/resultRows';
 
@@ -21,7 +24,9 @@ export function SearchGroupScreen({
         items={query.data && createResultRows(query.data, group)}
         keyExtractor={row => String(row.key)}
         renderItem={({item: row}) => row}
-        ListHeaderComponent={query.data && <OfflineBanner query={query} />}
+        ListHeaderComponent={
+          query.data && <OfflineBanner query={query} style={styles.banner} />
+        }
         empty={
           <EmptyState
             icon="magnify"
@@ -34,3 +39,7 @@ export function SearchGroupScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginVertical: spacing.sm},
+});

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Skeleton, SkeletonGroup, SkeletonRow} from '../../../components';
-import {radii, spacing} from '../../../theme';
+import {Card, Skeleton, SkeletonGroup, SkeletonRow} from '../../../components';
+import {spacing} from '../../../theme';
 
 export function FeedSkeleton() {
   return (
@@ -8,11 +8,14 @@ export function FeedSkeleton() {
       <SkeletonRow artworkWidth={44} />
       <Skeleton width="72%" />
       <Skeleton height={3} />
-      <Skeleton height={126} radius={radii.card} />
+      <Card style={styles.card}>
+        <SkeletonRow artwork="flyer" artworkWidth={88} />
+      </Card>
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
   page: {flex: 1, justifyContent: 'flex-end', gap: spacing.md},
+  card: {marginHorizontal: -spacing.sm, paddingBottom: 0},
 });

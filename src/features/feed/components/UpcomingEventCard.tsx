@@ -14,7 +14,7 @@ import {LineupAvatars} from '../../../components/events/LineupAvatars';
 import {SaveButton} from '../../../components/events/SaveButton';
 import {useIsLargeText} from '../../../components/layout/useIsLargeText';
 import {useSelectedCity} from '../../../offline/preferences';
-import {colors, spacing} from '../../../theme';
+import {colors, sizes, spacing} from '../../../theme';
 import {joinDetails, useNow} from '../../../utils';
 
 /** Below this width, the avatars would wrap the buttons onto two rows. */
@@ -44,7 +44,7 @@ export const UpcomingEventCard = memo(function UpcomingEventCardContent({
     <Card style={styles.card}>
       {!isLargeText && (
         <Touchable aria-hidden focusable={false} onPress={() => openEvent()}>
-          <EventFlyer event={event} width={isNarrow ? 64 : 84} />
+          <EventFlyer event={event} width={isNarrow ? 64 : 88} />
         </Touchable>
       )}
       <View style={styles.content}>
@@ -89,12 +89,13 @@ export const UpcomingEventCard = memo(function UpcomingEventCardContent({
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.buttonGap,
     borderColor: colors.borderStrong,
   },
-  content: {flex: 1, justifyContent: 'space-between', gap: spacing.sm},
+  content: {flex: 1, gap: spacing.sm},
   text: {gap: 2, paddingTop: 2},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  action: {flexGrow: 1},
+  action: {flexGrow: 1, minHeight: sizes.touchTarget},
 });

@@ -15,7 +15,10 @@ import type {DjSet, SetStatus} from '../timetable';
 
 const BORDER_WIDTH = 1;
 const MIN_HEIGHT_FOR_FOOTER = 92;
-const NAME_LINE_HEIGHT = 20;
+/** The border, the padding and the line with the hours. */
+const BASE_HEIGHT = 34;
+const FOOTER_HEIGHT = 30;
+const NAME_LINE_HEIGHT = 18;
 const MAX_NAME_LINE_COUNT = 4;
 export const NOW_LINE_HEIGHT = 1.5;
 
@@ -49,9 +52,10 @@ export function SetBlock(props: SetBlockProps) {
   const unscaledHeight = height / useWindowDimensions().fontScale;
   const hours = formatTimeRange(set.startMs, set.endMs, timeZone);
   const detailColor = DETAIL_COLORS[status];
-  const extraLineCount = Math.floor(
-    (unscaledHeight - MIN_HEIGHT_FOR_FOOTER) / NAME_LINE_HEIGHT,
-  );
+  const hasFooter = unscaledHeight >= MIN_HEIGHT_FOR_FOOTER;
+  const nameHeight =
+    unscaledHeight - BASE_HEIGHT - (hasFooter ? FOOTER_HEIGHT : 0);
+  const nameLineCount = Math.floor(nameHeight / NAME_LINE_HEIGHT);
   const isPlaying = status === 'playing';
   // The text's background hides the line, which would look like a strikethrough.
   const textLineStyle = [styles.line, isPlaying && styles.mask];
@@ -89,7 +93,7 @@ export function SetBlock(props: SetBlockProps) {
         <AppText
           variant="buttonSmall"
           color={isEnded ? 'textMuted' : 'textPrimary'}
-          numberOfLines={clamp(1 + extraLineCount, 1, MAX_NAME_LINE_COUNT)}
+          numberOfLines={clamp(nameLineCount, 1, MAX_NAME_LINE_COUNT)}
           style={styles.name}>
           {set.name}
         </AppText>
@@ -111,7 +115,7 @@ export function SetBlock(props: SetBlockProps) {
         </AppText>
         {hasConflict && <Icon name="alert" size={14} color="warningText" />}
       </View>
-      {unscaledHeight >= MIN_HEIGHT_FOR_FOOTER && (
+      {hasFooter && (
         <View style={[styles.line, styles.footer]}>
           <View style={[styles.avatars, isEnded && styles.dimmed]}>
             <AvatarStack
