@@ -61,14 +61,16 @@ async def announce_event_change(
     context: Context, event_id: UUID, change: EventChange, change_id: UUID
 ) -> None:
     event = await find_upcoming_event(context, event_id)
-    if event is not None:
-        content = compose_content(
-            _EVENT_CHANGE_KINDS[change],
-            f"event_change:{change_id}",
-            describe_event(event) | {"state": "cancelled"},
-            event_id=event.id,
-        )
-        enqueue_batch(context, Audience.SAVERS, event.id, content)
+    if event is None:
+        return
+    content = compose_content(
+        _EVENT_CHANGE_KINDS[change],
+        f"event_change:{change_id}",
+        describe_event(event) | {"state": "cancelled"},
+        event_id=event.id,
+    )
+    enqueue_batch(context, Audience.SAVERS, event.id, content)
+    enqueue_batch(context, Audience.LINEUP, event.id, content)
 
 
 async def announce_slot_change(

@@ -8,11 +8,12 @@ from sqlalchemy.orm import joinedload
 
 from setlight.accounts.models import User
 from setlight.core.context import Context
+from setlight.core.json_queries import Expression
 from setlight.djs.models import Dj
-from setlight.events.models import Event, EventStatus
+from setlight.events.models import Event, EventStatus, LineupSlot
 from setlight.follows.models import BrandFollow, DjFollow
 from setlight.moderation.models import Block
-from setlight.moderation.visibility import is_event_public
+from setlight.moderation.visibility import is_event_public, is_slot_confirmed
 from setlight.notifications.delivery import deliver_notification, has_user_id_in
 from setlight.notifications.models import Notification, NotificationKind
 from setlight.notifications.wording import NotificationContent
@@ -28,14 +29,26 @@ class Audience(StrEnum):
     DJ_FOLLOWERS = "dj_followers"
     BRAND_FOLLOWERS = "brand_followers"
     SAVERS = "savers"
+    LINEUP = "lineup"
 
+
+# The owners of the confirmed DJs' pages, except the event's owner, who makes its changes.
+_LINEUP_MEMBERS = (
+    select(Dj.claimed_by.label("user_id"), LineupSlot.event_id)
+    .join(Dj, Dj.id == LineupSlot.dj_id)
+    .join(Event, Event.id == LineupSlot.event_id)
+    .where(is_slot_confirmed(), Dj.claimed_by.is_distinct_from(Event.created_by))
+    .subquery()
+)
 
 # The user and target columns of each audience. An index on (target, user) serves the batches.
-_MEMBERSHIP_COLUMNS = {
+_MEMBERSHIP_COLUMNS: dict[Audience, tuple[Expression, Expression]] = {
     Audience.DJ_FOLLOWERS: (DjFollow.user_id, DjFollow.target_id),
     Audience.BRAND_FOLLOWERS: (BrandFollow.user_id, BrandFollow.target_id),
     Audience.SAVERS: (SavedEvent.user_id, SavedEvent.event_id),
+    Audience.LINEUP: (_LINEUP_MEMBERS.c.user_id, _LINEUP_MEMBERS.c.event_id),
 }
+_FOLLOWER_AUDIENCES = {Audience.DJ_FOLLOWERS, Audience.BRAND_FOLLOWERS}
 
 
 async def find_upcoming_event(context: Context, event_id: UUID | None) -> Event | None:
@@ -86,7 +99,7 @@ async def deliver_batch(
     ).all()
 
     is_recipient = has_user_id_in(user_ids)
-    if audience is not Audience.SAVERS:
+    if audience in _FOLLOWER_AUDIENCES:
         is_recipient &= await _build_follower_filter(context, event, content.dj_id)
     await deliver_notification(context, content, is_recipient, _build_repeat_filter(content))
     if len(user_ids) == BATCH_SIZE:

@@ -22,7 +22,7 @@ def notify_event_published(context: Context, event: Event) -> None:
 
 
 def notify_event_changed(context: Context, event: Event, change: EventChange) -> None:
-    """Tell the users who saved `event`."""
+    """Tell the users who saved `event`, and the DJs on its lineup."""
     context.task_queue.enqueue(
         "announce_event_change", event_id=event.id, change=change, change_id=uuid4()
     )

@@ -1,7 +1,9 @@
 from datetime import UTC, datetime
 from uuid import uuid4
 
-from setlight.events.models import EventStatus
+import pytest
+
+from setlight.events.models import EventStatus, SlotState
 from setlight.notifications.changes import EventChange
 from setlight.notifications.push_gateway import PushMessage, Topic
 from setlight.notifications.triggers import notify_event_changed
@@ -100,3 +102,52 @@ async def test_switched_off_type_only_invalidates(
     assert await read_inbox(user) == []
     assert mailbox.messages == []
     assert push_gateway.get_messages(user.id) == [PushMessage(topic=Topic.EVENTS)]
+
+
+@pytest.fixture
+async def own_dj(factory, user):
+    return await factory.create_dj(claimed_by=user.id)
+
+
+async def test_cancellation_reaches_a_dj_on_the_lineup(
+    factory, user, own_dj, run_trigger, read_inbox
+):
+    event = await factory.create_event(status=EventStatus.CANCELLED)
+    await factory.create_slot(event, own_dj)
+
+    await run_trigger(notify_event_changed, event, EventChange.CANCELLED)
+
+    assert await read_inbox(user) == [CANCELLATION_TEXT]
+
+
+async def test_dj_who_saved_their_event_is_notified_once(
+    factory, user, own_dj, saved_event, run_trigger, read_inbox, mailbox
+):
+    await factory.create_slot(saved_event, own_dj)
+
+    await run_trigger(notify_event_changed, saved_event, EventChange.MOVED)
+
+    assert len(await read_inbox(user)) == 1
+    assert len(mailbox.messages) == 1
+
+
+async def test_dj_with_an_open_request_is_not_notified(
+    factory, user, own_dj, run_trigger, read_inbox
+):
+    event = await factory.create_event()
+    await factory.create_slot(event, own_dj, state=SlotState.REQUESTED)
+
+    await run_trigger(notify_event_changed, event, EventChange.MOVED)
+
+    assert await read_inbox(user) == []
+
+
+async def test_dj_who_owns_the_event_is_not_notified(
+    factory, user, own_dj, run_trigger, read_inbox
+):
+    event = await factory.create_event(created_by=user.id)
+    await factory.create_slot(event, own_dj)
+
+    await run_trigger(notify_event_changed, event, EventChange.MOVED)
+
+    assert await read_inbox(user) == []

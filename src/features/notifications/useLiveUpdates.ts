@@ -15,7 +15,7 @@ const INSTALLATION_ID_KEY = 'installationId';
 const TOPIC_RESOURCES: Record<LiveUpdate['topic'], ResourceName[]> = {
   claims: ['claims', 'me', 'djs', 'djStudio'],
   clips: ['clips', 'djs', 'djStudio', 'feed'],
-  events: ['events', 'eventPins', 'saved', 'feed'],
+  events: ['events', 'eventPins', 'saved', 'feed', 'lineupRequests'],
   inbox: [],
   lineups: ['lineupRequests', 'promoterEvents', 'djStudio', 'djs', 'events'],
   sources: ['linkedSources', 'lineupRequests', 'djs', 'djStudio', 'events'],

@@ -14,6 +14,6 @@
 {{ button("Open in Setlight", url) }}
 {% endblock %}
 {% block footer %}
-We email you when an event that you saved changes, and when a claim is decided.
+We email you when an event that you saved or play changes, and when a claim is decided.
 {{ link("Unsubscribe", unsubscribe_url) }}
 {% endblock %}
