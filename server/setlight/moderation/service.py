@@ -19,6 +19,7 @@ from setlight.moderation.action_log import (
 from setlight.moderation.content import Content
 from setlight.moderation.models import ActionKind, DuplicatePair, Report, ReportTargetType
 from setlight.moderation.reports import resolve_reports
+from setlight.notifications.triggers import notify_clip_moderated
 
 _REMOVABLE_MODELS: dict[ReportTargetType, type[Dj | Event | Brand]] = {
     ReportTargetType.DJ: Dj,
@@ -105,6 +106,7 @@ async def _set_removed(context: Context, content: Content, *, is_removed: bool) 
     if content.target_type is ReportTargetType.CLIP:
         status = ClipStatus.REMOVED if is_removed else ClipStatus.LIVE
         statement = update(Clip).values(status=status)
+        notify_clip_moderated(context, content.target_id)
     else:
         model = _REMOVABLE_MODELS[content.target_type]
         statement = update(model).values(removed_at=context.now if is_removed else None)

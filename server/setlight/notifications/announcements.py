@@ -134,6 +134,13 @@ async def announce_clip_result(context: Context, clip_id: UUID, change_id: UUID)
     await deliver_notification(context, content, User.id == dj.claimed_by)
 
 
+async def announce_clip_moderation(context: Context, clip_id: UUID) -> None:
+    owner_id = await context.session.scalar(
+        select(Dj.claimed_by).join(Clip, Clip.dj_id == Dj.id).where(Clip.id == clip_id)
+    )
+    send_invalidation(context, owner_id, Topic.CLIPS)
+
+
 async def announce_source_sync(context: Context, dj_id: UUID) -> None:
     owner_id = await context.session.scalar(select(Dj.claimed_by).where(Dj.id == dj_id))
     send_invalidation(context, owner_id, Topic.SOURCES)

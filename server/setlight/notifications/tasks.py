@@ -10,6 +10,7 @@ TASKS: list[Task | PeriodicTask] = [
     Task("announce_slot_changes", announcements.announce_slot_changes),
     Task("announce_claim_decision", announcements.announce_claim_decision),
     Task("announce_clip_result", announcements.announce_clip_result),
+    Task("announce_clip_moderation", announcements.announce_clip_moderation),
     Task("announce_source_sync", announcements.announce_source_sync),
     Task("deliver_notification_batch", fan_out.deliver_batch),
     Task("send_notification_email", emails.send_notification_email),

@@ -54,6 +54,11 @@ def notify_clip_processed(context: Context, clip: Clip) -> None:
     context.task_queue.enqueue("announce_clip_result", clip_id=clip.id, change_id=uuid4())
 
 
+def notify_clip_moderated(context: Context, clip_id: UUID) -> None:
+    """Make the DJ's app refetch its clips after a removal or a restoration."""
+    context.task_queue.enqueue("announce_clip_moderation", clip_id=clip_id)
+
+
 def notify_source_synced(context: Context, source: LinkedSource) -> None:
     """Make the DJ's app refetch its linked sources. No notification is stored."""
     context.task_queue.enqueue("announce_source_sync", dj_id=source.dj_id)

@@ -4,6 +4,7 @@ import pytest
 
 from setlight.moderation.duplicates import flag_duplicate
 from setlight.moderation.schemas import ContentReview, QueueCounts
+from setlight.notifications.push_gateway import PushMessage, Topic
 from tests.moderation.helpers import (
     REASON,
     TARGET_TYPES,
@@ -155,3 +156,14 @@ async def test_log_entry_outlives_a_deleted_account(client, moderator_client, fa
 
     [entry] = await fetch_log(moderator_client)
     assert (entry.kind, entry.account) == ("reject_claim", None)
+
+
+async def test_clip_removal_makes_its_owners_app_refetch(
+    moderator_client, factory, user, dependencies, run_pending_tasks
+):
+    clip = await factory.create_clip(await factory.create_dj(claimed_by=user.id))
+
+    await post_content_action(moderator_client, "remove", "clip", clip)
+    await run_pending_tasks()
+
+    assert dependencies.push_gateway.get_messages(user.id) == [PushMessage(topic=Topic.CLIPS)]
