@@ -4,11 +4,6 @@ import {httpsUrlSchema} from '../../utils/httpsUrlSchema';
 
 export const MAX_NOTE_LENGTH = 500;
 
-/** People often type or paste a profile's address without its scheme. */
-function addMissingScheme(url: string): string {
-  return url.includes('://') ? url : `https://${url}`;
-}
-
 export const claimFormSchema = z
   .object({
     method: z.enum(['code', 'evidence']),
@@ -18,8 +13,7 @@ export const claimFormSchema = z
   })
   .refine(
     ({method, evidenceUrl}) =>
-      method !== 'code' ||
-      httpsUrlSchema.safeParse(addMissingScheme(evidenceUrl)).success,
+      method !== 'code' || httpsUrlSchema.safeParse(evidenceUrl).success,
     {
       path: ['evidenceUrl'],
       message: 'Enter the https link of the page where you posted the code.',
@@ -44,6 +38,6 @@ export function buildClaimRequest(
   {method, evidenceUrl, evidence, note}: ClaimFormValues,
 ): ClaimCreate {
   return method === 'code'
-    ? {djId, method, note, evidenceUrl: addMissingScheme(evidenceUrl)}
+    ? {djId, method, note, evidenceUrl: httpsUrlSchema.parse(evidenceUrl)}
     : {djId, method, note, evidenceMediaId: evidence?.id};
 }

@@ -22,7 +22,9 @@ export const djEventSchema = z
   // All checks are in the transform, so that one attempt shows every error.
   .transform(({id, isRetry, venue, schedule, flyer, ...text}, context) => {
     const title = text.title.trim();
-    const ticketUrl = text.ticketUrl.trim() || null;
+    const ticketUrl = httpsUrlSchema
+      .nullable()
+      .safeParse(text.ticketUrl.trim() || null);
     const {interval, errors} = resolveSchedule(
       schedule,
       venue?.timeZone ?? 'UTC',
@@ -31,9 +33,7 @@ export const djEventSchema = z
       title: !title && 'Give the gig a name.',
       venue: !venue && 'Choose or add a venue.',
       schedule: errors && Object.values(errors)[0],
-      ticketUrl:
-        ticketUrl &&
-        httpsUrlSchema.safeParse(ticketUrl).error?.issues[0].message,
+      ticketUrl: ticketUrl.error?.issues[0].message,
     };
     for (const [fieldName, message] of Object.entries(messages)) {
       if (message) {
@@ -50,7 +50,7 @@ export const djEventSchema = z
       startsAt: interval.startsAt.toISOString(),
       endsAt: interval.endsAt.toISOString(),
       flyerMediaId: flyer?.id ?? null,
-      ticketUrl,
+      ticketUrl: ticketUrl.data,
       status: 'published',
       source: 'dj',
     } as const;
