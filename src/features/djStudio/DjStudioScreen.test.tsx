@@ -81,3 +81,24 @@ test('lists a pending claim', async () => {
     await screen.findByRole('button', {name: /Selva Marr.*Pending/}),
   ).toBeOnTheScreen();
 });
+
+test('links a page with a pending claim to that claim', async () => {
+  const match = buildDjNameMatch({name: 'Nova'});
+  const claim = {
+    id: 'claim-1',
+    dj: buildDjSummary({id: match.id}),
+    state: 'pending',
+    createdAt: '2027-01-14T10:00:00Z',
+  };
+  const {navigations} = await renderStudio(null, {
+    'GET /djs': buildPage([match]),
+    'GET /claims': buildPage([claim]),
+  });
+  await fillField('Your DJ name', 'nova');
+
+  await pressButton('Pending claim for Nova');
+
+  expect(navigations).toMatchObject([
+    {name: 'ClaimStatus', params: {claimId: 'claim-1'}},
+  ]);
+});

@@ -49,6 +49,8 @@ export function LineupsSection({djId}: {djId: string}) {
                   key={slot.id}
                   event={slot.event}
                   state={slot.state}
+                  setStart={slot.setStart}
+                  room={slot.room}
                   onPress={() => openActions(slot)}
                 />
               ))

@@ -46,6 +46,8 @@ export function StudioLineupsScreen({
           <SlotRow
             event={item.event}
             state={item.state}
+            setStart={item.setStart}
+            room={item.room}
             onPress={() => openActions(item)}
           />
         )}

@@ -33,6 +33,23 @@ test('a declined slot is labelled as declined', async () => {
   expect(await screen.findByText('Declined')).toBeOnTheScreen();
 });
 
+test('a confirmed slot shows its set time and room', async () => {
+  const slot = {
+    id: 'slot-1',
+    state: 'confirmed',
+    setStart: '2027-01-16T01:00:00Z',
+    room: 'Garden',
+    event: buildEventCard(),
+  };
+
+  await renderScreen(StudioLineupsScreen, {
+    params: {djId: DJ.id},
+    routes: {'GET /djs/:id/lineup-slots': buildPage([slot])},
+  });
+
+  expect(await screen.findByText('Your set 02:00 · Garden')).toBeOnTheScreen();
+});
+
 test('an own event is published in the time zone of its venue', async () => {
   const venue = {
     ...buildEventCard().venue,

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {useMyClaims} from '../../../api/claims';
 import {useCreateOwnDj} from '../../../api/djStudio';
 import type {DjNameMatch} from '../../../api/generated';
 import {
@@ -97,23 +98,40 @@ function ClaimablePages({matches}: {matches: DjNameMatch[]}) {
             key={dj.id}
             dj={dj}
             onPress={() => navigation.navigate('DjProfile', {djId: dj.id})}
-            trailing={
-              dj.isClaimed ? (
-                <Badge label="Claimed" tone="neutral" />
-              ) : (
-                <Button
-                  label="Claim"
-                  accessibilityLabel={`Claim ${dj.name}`}
-                  variant="tinted"
-                  size="small"
-                  onPress={() => navigation.navigate('ClaimDj', {djId: dj.id})}
-                />
-              )
-            }
+            trailing={<ClaimAction dj={dj} />}
           />
         ))}
       </ListGroup>
     </>
+  );
+}
+
+function ClaimAction({dj}: {dj: DjNameMatch}) {
+  const navigation = useNavigation();
+  const pendingClaim = useMyClaims().items.find(
+    claim => claim.dj.id === dj.id && claim.state === 'pending',
+  );
+  if (dj.isClaimed) {
+    return <Badge label="Claimed" tone="neutral" />;
+  }
+  return pendingClaim ? (
+    <Button
+      label="Pending"
+      accessibilityLabel={`Pending claim for ${dj.name}`}
+      variant="neutral"
+      size="small"
+      onPress={() =>
+        navigation.navigate('ClaimStatus', {claimId: pendingClaim.id})
+      }
+    />
+  ) : (
+    <Button
+      label="Claim"
+      accessibilityLabel={`Claim ${dj.name}`}
+      variant="tinted"
+      size="small"
+      onPress={() => navigation.navigate('ClaimDj', {djId: dj.id})}
+    />
   );
 }
 
