@@ -23,6 +23,7 @@ import {
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {usePersistedState} from '../../offline/usePersistedState';
 import {spacing} from '../../theme';
+import {useRefetchOnFocus} from '../../utils/useRefetchOnFocus';
 import {BrandList} from './components/BrandList';
 import {ManagedEventRow} from './components/ManagedEventRow';
 import {getDraftName, type EventDraft} from './draft/eventDraft';
@@ -56,6 +57,7 @@ export function PromoterStudioScreen() {
   const [group, setGroup] = useState<ListManagedEventsGroup>('upcoming');
   const eventsQuery = useManagedEvents(group);
   const brandsQuery = useOwnedBrands();
+  useRefetchOnFocus(eventsQuery);
   const firstBrand = brandsQuery.data?.at(0);
   const refetch = () =>
     Promise.all([eventsQuery.refetch(), brandsQuery.refetch()]);

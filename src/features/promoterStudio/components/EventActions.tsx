@@ -22,7 +22,7 @@ export function EventActions({event}: {event: ManagedEvent}) {
   const navigation = useNavigation();
   const {generateId} = useServices();
   const now = useNow();
-  const {discardDraft} = useEventDraft(event);
+  const {updateDraft, discardDraft} = useEventDraft(event);
   const [duplicateId] = useState(generateId);
   const duplication = useDuplicateEvent(event.id);
   const [openSheet, setOpenSheet] = useState<'repeat' | 'status'>();
@@ -30,6 +30,11 @@ export function EventActions({event}: {event: ManagedEvent}) {
   const [sheetStatus, setSheetStatus] = useState(event.status);
   const closeSheet = () => setOpenSheet(undefined);
   const {label, icon, isDestructive} = STATUS_ACTIONS[event.status];
+
+  function editLineup() {
+    updateDraft({step: 'lineup'});
+    navigation.navigate('EventEditor', {eventId: event.id});
+  }
 
   function duplicateEvent() {
     duplication.mutate(duplicateId, {
@@ -47,6 +52,11 @@ export function EventActions({event}: {event: ManagedEvent}) {
     <>
       <SectionHeader title="Manage" />
       <ListGroup>
+        <ListRow
+          icon="playlist-music-outline"
+          title="Lineup and set times"
+          onPress={editLineup}
+        />
         <ListRow
           icon="content-copy"
           title="Duplicate"

@@ -41,11 +41,15 @@ export function EventOverview({event}: {event: ManagedEvent}) {
     navigation.navigate('EventEditor', {eventId: event.id});
   const isDraft = event.status === 'draft';
   const hasEnded = event.status === 'published' && hasEventEnded(event, now);
-  const statistics = {
-    Saves: event.saveCount,
-    'Ticket clicks': event.ticketClickCount,
-    'On the bill': event.lineup.length,
-  };
+  const {saveCount, ticketClickCount} = event;
+  const statistics = [
+    {count: saveCount, label: saveCount === 1 ? 'Save' : 'Saves'},
+    {
+      count: ticketClickCount,
+      label: ticketClickCount === 1 ? 'Ticket click' : 'Ticket clicks',
+    },
+    {count: event.lineup.length, label: 'On the bill'},
+  ];
 
   return (
     <View style={styles.overview}>
@@ -88,7 +92,7 @@ export function EventOverview({event}: {event: ManagedEvent}) {
       </EqualColumns>
       {!isDraft && (
         <Card style={styles.statistics}>
-          {Object.entries(statistics).map(([label, count]) => (
+          {statistics.map(({count, label}) => (
             <View key={label} accessible style={styles.statistic}>
               <AppText variant="title" align="center" isTabular>
                 {formatCompactNumber(count)}
