@@ -18,12 +18,14 @@ import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 export function useCityEvents(
   cityId: string | undefined,
   view: EventView,
+  isVisible = true,
 ): PagedQuery<ListedEvent> {
   const nowMs = useNow().getTime();
   const query = usePagedQuery({
     queryKey: queryKeys.events.list({view, cityId}),
     fetchPage: async (cursor, signal) =>
       cityId ? listEvents({cityId, view, cursor}, {signal}) : {items: []},
+    subscribed: isVisible,
   });
   const items = useMemo(
     () => query.items.filter(event => getEpochMs(event.endsAt) > nowMs),

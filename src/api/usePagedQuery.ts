@@ -23,6 +23,8 @@ interface PagedQueryOptions<Item> {
   ) => Promise<Page<Item>>;
   enabled?: boolean;
   staleTime?: number;
+  /** While false, nothing is fetched. Turning true refetches stale data. */
+  subscribed?: boolean;
   /** Keeps the previous key's items on screen while a new key loads. */
   keepsPreviousItems?: boolean;
 }

@@ -8,6 +8,7 @@ import {
 } from '../../../dev/testing';
 import {pressButton} from '../../../dev/testing/interactions';
 import type {ListedEvent} from '../../api/generated';
+import {StackHeader} from '../../components';
 import {EventDetailScreen} from './EventDetailScreen';
 import {EventsScreen} from './EventsScreen';
 
@@ -20,6 +21,8 @@ function buildEventRoutes(
       buildPage(query.view === 'forYou' ? forYouEvents : allEvents),
   };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['followedDj', 'Madra Vey', 'You follow Madra Vey'],
@@ -115,4 +118,18 @@ test('the list loads thumbnails and no full-size flyer', async () => {
   expect(new Set(imageUrls)).toEqual(
     new Set(['featured/thumb.jpg', 'row/thumb.jpg']),
   );
+});
+
+test('a stale list is refetched when it is shown again', async () => {
+  const {api} = await renderScreen(EventsScreen, {
+    routes: buildEventRoutes([buildEventCard()]),
+    screens: {EventDetail: () => <StackHeader />},
+  });
+  await pressButton(/23:00 · Kesselwerk/);
+  api.setRoutes(buildEventRoutes([buildEventCard({title: 'Low Tide'})]));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+
+  await pressButton('Back');
+
+  expect(await screen.findAllByText('Low Tide')).not.toHaveLength(0);
 });

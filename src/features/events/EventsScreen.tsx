@@ -1,4 +1,4 @@
-import {useScrollToTop} from '@react-navigation/native';
+import {useIsFocused, useScrollToTop} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useCityEvents} from '../../api/events';
@@ -21,7 +21,7 @@ const VIEW_OPTIONS = [
 export function EventsScreen() {
   const [view, setView] = useState<EventView>('forYou');
   const {city} = useSelectedCity();
-  const eventsQuery = useCityEvents(city?.id, view);
+  const eventsQuery = useCityEvents(city?.id, view, useIsFocused());
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
