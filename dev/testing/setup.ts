@@ -1,5 +1,6 @@
 import {timeoutManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -10,6 +11,10 @@ import {abortPendingRequests} from './FakeApi';
 
 setUpTests();
 configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
+// The preset's font scale is 2, which would select every large-text layout.
+const display = {width: 390, height: 844, scale: 3, fontScale: 1};
+Dimensions.set({window: display, screen: display});
 
 // @gorhom/bottom-sheet warns for each scroll view, because Jest has no native view handles.
 const logWarning = console.warn;
