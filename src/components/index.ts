@@ -51,6 +51,7 @@ export * from './layout/ScrollScreen';
 export * from './layout/StackHeader';
 export * from './layout/StickyFooter';
 export * from './layout/useBottomPadding';
+export * from './layout/useFontScale';
 export * from './layout/useIsLargeText';
 export * from './lists/DateSeparator';
 export * from './lists/ListGroup';

@@ -1,5 +1,8 @@
 import type {TextStyle} from 'react-native';
 
+/** Text stops growing at this multiple of its size. */
+export const MAX_FONT_SCALE = 2;
+
 /** Each weight is its own font file, so styles set no `fontWeight`. */
 export const fonts = {
   regular: 'Inter-Regular',

@@ -1,6 +1,7 @@
 import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import {
   colors,
+  MAX_FONT_SCALE,
   typography,
   type ColorName,
   type TextVariant,
@@ -33,7 +34,7 @@ export function AppText({
 }: AppTextProps) {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

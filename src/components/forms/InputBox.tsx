@@ -7,7 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import {colors, fonts, radii, spacing} from '../../theme';
+import {colors, fonts, MAX_FONT_SCALE, radii, spacing} from '../../theme';
 import {Icon, type IconName} from '../basics/Icon';
 
 export type InputBoxProps = Omit<TextInputProps, 'style'> & {
@@ -42,7 +42,7 @@ export function InputBox({
       {icon && <Icon name={icon} color="textMuted" />}
       <TextInput
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         {...inputProps}

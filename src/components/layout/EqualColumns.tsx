@@ -1,13 +1,8 @@
 import {Children, type ReactNode} from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 
 import {spacing} from '../../theme';
+import {useFontScale} from './useFontScale';
 
 /** In points at a font scale of 1. */
 const MIN_COLUMN_WIDTH = 120;
@@ -16,7 +11,7 @@ type EqualColumnsProps = {style?: StyleProp<ViewStyle>; children: ReactNode};
 
 /** Gives buttons or fields equal widths, and wraps them when the text is large. */
 export function EqualColumns({style, children}: EqualColumnsProps) {
-  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_COLUMN_WIDTH * useFontScale();
   return (
     <View style={[styles.row, style]}>
       {Children.map(

@@ -14,6 +14,7 @@ import {
 } from 'react-native';
 
 import {renderScreen} from '../../../dev/testing';
+import {EqualColumns} from './EqualColumns';
 import {FormScreen} from './FormScreen';
 import {Screen} from './Screen';
 import {StackHeader} from './StackHeader';
@@ -51,6 +52,21 @@ test('at 200% text, a header’s title takes the space between its buttons', asy
 
   getDimensions.mockRestore();
   expect(screen.getByText('New event')).toHaveStyle({flex: 1});
+});
+
+test('past 200% text, a column is no wider than at 200%', async () => {
+  const getDimensions = jest
+    .spyOn(Dimensions, 'get')
+    .mockReturnValue({width: 320, height: 568, scale: 2, fontScale: 3.6});
+
+  await renderScreen(() => (
+    <EqualColumns>
+      <Text>Column</Text>
+    </EqualColumns>
+  ));
+
+  getDimensions.mockRestore();
+  expect(screen.getByText('Column').parent).toHaveStyle({flexBasis: 240});
 });
 
 function showKeyboard() {

@@ -1,6 +1,6 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {AppText, Touchable} from '../../../components';
+import {AppText, Touchable, useFontScale} from '../../../components';
 import {useLegalPages} from '../../../components/account/useLegalPages';
 import {getHitSlop, spacing} from '../../../theme';
 
@@ -9,7 +9,7 @@ const SPACE_WIDTH = 3;
 
 export function LegalNotice() {
   const {openTerms, openPrivacyPolicy} = useLegalPages();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={[styles.notice, {columnGap: SPACE_WIDTH * fontScale}]}>
       <AppText variant="micro" color="textSecondary">

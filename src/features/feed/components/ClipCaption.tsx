@@ -1,7 +1,6 @@
 import truncate from 'lodash/truncate';
 import {useState} from 'react';
-import {useWindowDimensions} from 'react-native';
-import {AppText, Sheet, Touchable} from '../../../components';
+import {AppText, Sheet, Touchable, useFontScale} from '../../../components';
 import {spacing} from '../../../theme';
 
 /** In characters at a font scale of 1. */
@@ -12,7 +11,7 @@ type ClipCaptionProps = {text: string; djName: string};
 /** A long caption opens in a sheet, because a feed page cannot scroll. */
 export function ClipCaption({text, djName}: ClipCaptionProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const maxLength = MAX_EXCERPT_LENGTH / useWindowDimensions().fontScale;
+  const maxLength = MAX_EXCERPT_LENGTH / useFontScale();
   const excerpt = truncate(text.replace(/\s+/g, ' '), {
     length: maxLength,
     separator: /[.,]? /,

@@ -1,11 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 
 import type {Role} from '../../../api/generated';
 import {useUpdateMe} from '../../../api/me';
 import djStudioImage from '../../../assets/images/dj-studio.jpg';
 import promoterStudioImage from '../../../assets/images/promoter-studio.jpg';
-import {AppText, Badge, Scrim, Touchable} from '../../../components';
+import {
+  AppText,
+  Badge,
+  Scrim,
+  Touchable,
+  useFontScale,
+} from '../../../components';
 import {EqualColumns} from '../../../components/layout/EqualColumns';
 import {colors, radii, spacing} from '../../../theme';
 import {ROLE_LABELS} from '../roleLabels';
@@ -32,7 +38,7 @@ const STUDIOS = [
 export function StudioCards({roles}: {roles: Role[]}) {
   const navigation = useNavigation();
   const updateMe = useUpdateMe();
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useFontScale();
 
   function openStudio({role, routeName}: (typeof STUDIOS)[number]) {
     // Permissions follow ownership, so the studio need not wait for the role.

@@ -1,6 +1,6 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {AppText} from '../../../components';
+import {AppText, useFontScale} from '../../../components';
 import {colors, radii, spacing} from '../../../theme';
 import {formatTime} from '../../../utils';
 import {createTimeScale} from '../timeScale';
@@ -26,7 +26,8 @@ type TimetableGridProps = {
 export function TimetableGrid(props: TimetableGridProps) {
   const {timetable, conflictingSets, timeZone, nowMs} = props;
   const {columns, sets} = timetable;
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
+  const fontScale = useFontScale();
   const scale = createTimeScale(sets, timeZone, fontScale);
   const columnWidth = Math.max(
     getColumnWidth(width, columns.length),
