@@ -16,12 +16,15 @@ export const LIBRARY_FIELDS = {
 } as const satisfies Record<LibraryWrite['targetType'], keyof Library>;
 
 export function applyWriteToLibrary(
-  library: Library,
+  storedLibrary: Library,
   {targetType, targetId, isActive}: LibraryWrite,
 ): Library {
   const field = LIBRARY_FIELDS[targetType];
-  const otherIds = library[field].filter(id => id !== targetId);
-  return {...library, [field]: isActive ? [...otherIds, targetId] : otherIds};
+  const otherIds = storedLibrary[field].filter(id => id !== targetId);
+  return {
+    ...storedLibrary,
+    [field]: isActive ? [...otherIds, targetId] : otherIds,
+  };
 }
 
 /** Returns `events` with the write's event added or removed, soonest first. */

@@ -16,7 +16,7 @@ type SavedEventsQuery = UseQueryResult<EventCard[]> & {events: EventCard[]};
  * queued changes applied. It can be non-empty while `data` is undefined.
  */
 export function useUpcomingSavedEvents(): SavedEventsQuery {
-  const query = useSavedEvents();
+  const query = useSavedEventsWithQueuedWrites();
   const now = useNow();
   const events = useMemo(
     () => query.events.filter(event => new Date(event.endsAt) > now),
@@ -46,10 +46,12 @@ export function usePastSavedEvents(isEnabled: boolean): PagedQuery<EventCard> {
 
 /** Returns the cached card of a saved event, which is available offline. */
 export function useSavedEventCard(eventId: string): EventCard | undefined {
-  return useSavedEvents().events.find(event => event.id === eventId);
+  return useSavedEventsWithQueuedWrites().events.find(
+    event => event.id === eventId,
+  );
 }
 
-function useSavedEvents(): SavedEventsQuery {
+function useSavedEventsWithQueuedWrites(): SavedEventsQuery {
   const query = useQuery(upcomingSavedEventsQuery);
   const writes = useQueuedWrites();
   const events = useMemo(

@@ -102,6 +102,17 @@ test('past events are counted while their page is pending', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a removed event that the library still lists is not counted as past', async () => {
+  const removedEvent = buildEventCard();
+  await renderSaved([LATER_EVENT], [PAST_EVENT, removedEvent], () =>
+    buildPage([PAST_EVENT]),
+  );
+
+  expect(
+    await screen.findByRole('button', {name: 'Past events, 1'}),
+  ).toBeOnTheScreen();
+});
+
 test('a failure to load the past events offers a retry', async () => {
   await renderSaved([LATER_EVENT], [PAST_EVENT], () => respondWithError(429));
 
