@@ -2,7 +2,7 @@ import type {EventCard} from '../../api/generated';
 import {Flyer, type FlyerProps} from '../artwork/Flyer';
 
 type EventFlyerProps = Pick<FlyerProps, 'width' | 'radius' | 'style'> & {
-  event: EventCard;
+  event: Pick<EventCard, 'id' | 'title' | 'nightDate' | 'flyerThumbUrl'>;
 };
 
 /** The flyer's thumbnail, for lists and cards. */

@@ -1,4 +1,4 @@
-import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useScrollToTop} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
@@ -13,6 +13,7 @@ import {
 import {EventListSkeleton} from '../../components/events/EventListSkeleton';
 import {EventRow} from '../../components/events/EventRow';
 import {SyncBadge} from '../../components/events/SyncBadge';
+import {useBrowseEventsAction} from '../../components/events/useBrowseEventsAction';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {TabHeader} from '../../components/shell/TabHeader';
 import {spacing} from '../../theme';
@@ -121,16 +122,13 @@ export function SavedScreen() {
 }
 
 function EmptySaved() {
-  const navigation = useNavigation();
+  const browseEventsAction = useBrowseEventsAction();
   return (
     <EmptyState
       icon="bookmark-outline"
       title="No nights lined up"
       message="Save an event to keep its address and set times here, even with no signal."
-      action={{
-        label: 'Browse events',
-        onPress: () => navigation.navigate('Tabs', {screen: 'Events'}),
-      }}
+      action={browseEventsAction}
     />
   );
 }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -13,6 +12,7 @@ import {
   StackHeader,
   type EmptyStateProps,
 } from '../../components';
+import {useBrowseEventsAction} from '../../components/events/useBrowseEventsAction';
 import {BrandRow} from '../../components/follows/BrandRow';
 import {DjRow} from '../../components/follows/DjRow';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
@@ -76,10 +76,8 @@ function FollowedDjs({onDiscover}: {onDiscover: () => void}) {
 }
 
 function FollowedBrands() {
-  const navigation = useNavigation();
+  const browseEventsAction = useBrowseEventsAction();
   const query = useFollowedBrands();
-  const openEvents = () =>
-    navigation.navigate('Tabs', {screen: 'Events'}, {pop: true});
   return (
     <FollowedList
       query={query}
@@ -89,7 +87,7 @@ function FollowedBrands() {
         title: 'No brands yet',
         message:
           'Follow a label, collective or party series from any of its events.',
-        action: {label: 'Browse events', onPress: openEvents},
+        action: browseEventsAction,
       }}
     />
   );

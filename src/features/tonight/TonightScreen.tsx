@@ -21,6 +21,7 @@ import {
   isEventTonight,
 } from '../../components/events/eventText';
 import {useShare} from '../../components/sharing/useShare';
+import {useBrowseEventsAction} from '../../components/events/useBrowseEventsAction';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {radii, spacing} from '../../theme';
 import {joinDetails, useNow, type RootScreenProps} from '../../utils';
@@ -28,9 +29,10 @@ import {TimetableContent} from './components/TimetableContent';
 
 const CLOCK_INTERVAL_MS = 10_000;
 
-export function TonightScreen({route, navigation}: RootScreenProps<'Tonight'>) {
+export function TonightScreen({route}: RootScreenProps<'Tonight'>) {
   const {query, event} = useEventDetail(route.params.eventId);
   const now = useNow(CLOCK_INTERVAL_MS);
+  const browseEventsAction = useBrowseEventsAction();
   if (hasErrorStatus(query.error, 404)) {
     return <EventNotFoundScreen />;
   }
@@ -55,10 +57,7 @@ export function TonightScreen({route, navigation}: RootScreenProps<'Tonight'>) {
                 icon="calendar-remove-outline"
                 title="This event is cancelled"
                 message="Its set times no longer apply."
-                action={{
-                  label: 'Browse events',
-                  onPress: () => navigation.popTo('Tabs', {screen: 'Events'}),
-                }}
+                action={browseEventsAction}
               />
             ) : (
               <TimetableContent event={card} now={now} />

@@ -5,13 +5,8 @@ import type {
   NotificationEvent,
   NotificationKind,
 } from '../../../api/generated';
-import {
-  Avatar,
-  Flyer,
-  Icon,
-  IconTile,
-  type IconName,
-} from '../../../components';
+import {Avatar, Icon, IconTile, type IconName} from '../../../components';
+import {EventFlyer} from '../../../components/events/EventFlyer';
 import {colors, radii, tones, type Tone} from '../../../theme';
 
 export const ARTWORK_SIZE = 48;
@@ -50,17 +45,7 @@ export function InboxArtwork({item}: {item: InboxItem}) {
 }
 
 export function InboxFlyer(props: {event: NotificationEvent; width: number}) {
-  const {event, width} = props;
-  return (
-    <Flyer
-      id={event.id}
-      title={event.title}
-      nightDate={event.nightDate}
-      url={event.flyerThumbUrl}
-      width={width}
-      radius={radii.badge}
-    />
-  );
+  return <EventFlyer {...props} radius={radii.badge} />;
 }
 
 function SubjectImage({item: {dj, brand, event}}: {item: InboxItem}) {
