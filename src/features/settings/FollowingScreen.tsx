@@ -110,7 +110,9 @@ function FollowedList<Item extends {id: string}>({
     <PagedList
       query={query}
       items={query.items}
-      ListHeaderComponent={query.data && <OfflineBanner query={query} />}
+      ListHeaderComponent={
+        query.data && <OfflineBanner query={query} style={styles.banner} />
+      }
       keyExtractor={item => item.id}
       renderItem={({item}) => renderRow(item)}
       empty={<EmptyState {...empty} />}
@@ -120,4 +122,5 @@ function FollowedList<Item extends {id: string}>({
 
 const styles = StyleSheet.create({
   targets: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
+  banner: {marginTop: spacing.xs, marginBottom: spacing.sm},
 });

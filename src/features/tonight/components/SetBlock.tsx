@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import clamp from 'lodash/clamp';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {
   AppText,
@@ -8,6 +8,7 @@ import {
   Equalizer,
   Icon,
   Touchable,
+  useFontScale,
 } from '../../../components';
 import {colors, radii, spacing, type ColorName} from '../../../theme';
 import {formatTimeRange} from '../../../utils';
@@ -49,7 +50,7 @@ type SetBlockProps = {
 export function SetBlock(props: SetBlockProps) {
   const {set, status, hasConflict, timeZone, top, height, nowOffset} = props;
   const navigation = useNavigation();
-  const unscaledHeight = height / useWindowDimensions().fontScale;
+  const unscaledHeight = height / useFontScale();
   const hours = formatTimeRange(set.startMs, set.endMs, timeZone);
   const detailColor = DETAIL_COLORS[status];
   const hasFooter = unscaledHeight >= MIN_HEIGHT_FOR_FOOTER;
