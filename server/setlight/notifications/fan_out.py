@@ -32,12 +32,16 @@ class Audience(StrEnum):
     LINEUP = "lineup"
 
 
-# The owners of the confirmed DJs' pages, except the event's owner, who makes its changes.
+# The owners of the confirmed DJs' pages, except the event's owner and those who block that owner.
 _LINEUP_MEMBERS = (
     select(Dj.claimed_by.label("user_id"), LineupSlot.event_id)
     .join(Dj, Dj.id == LineupSlot.dj_id)
     .join(Event, Event.id == LineupSlot.event_id)
-    .where(is_slot_confirmed(), Dj.claimed_by.is_distinct_from(Event.created_by))
+    .where(
+        is_slot_confirmed(),
+        Dj.claimed_by.is_distinct_from(Event.created_by),
+        ~exists().where(Block.user_id == Dj.claimed_by, Block.blocked_user_id == Event.created_by),
+    )
     .subquery()
 )
 

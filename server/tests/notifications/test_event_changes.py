@@ -151,3 +151,16 @@ async def test_dj_who_owns_the_event_is_not_notified(
     await run_trigger(notify_event_changed, event, EventChange.MOVED)
 
     assert await read_inbox(user) == []
+
+
+async def test_dj_who_blocks_the_promoter_is_not_notified(
+    factory, user, own_dj, run_trigger, read_inbox
+):
+    promoter = await factory.create_user()
+    await factory.create_block(user, promoter)
+    event = await factory.create_event(created_by=promoter.id)
+    await factory.create_slot(event, own_dj)
+
+    await run_trigger(notify_event_changed, event, EventChange.MOVED)
+
+    assert await read_inbox(user) == []
