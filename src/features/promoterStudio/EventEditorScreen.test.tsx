@@ -290,6 +290,26 @@ test('an event with unsaved changes links to the editor', async () => {
   expect(navigations).toMatchObject([{name: 'EventEditor'}]);
 });
 
+test('the lineup shortcut moves the set times with an unsaved start', async () => {
+  const {startsAt: setStart} = buildManagedEvent();
+  const event = buildManagedEvent({
+    slots: [{...buildManagedSlot('confirmed'), setStart}],
+  });
+  const {services} = await renderSavedEvent(EventEditorScreen, event);
+  await pressButton('Next: venue and time');
+  await fillField('Starts', '22:00');
+  await screen.unmount();
+  await renderSavedEvent(ManagedEventScreen, event, services);
+
+  await pressButton(/Lineup and set times/);
+
+  await screen.unmount();
+  await renderSavedEvent(EventEditorScreen, event, services);
+  expect(
+    await screen.findByRole('button', {name: /Kaito Brandt.*22:00/}),
+  ).toBeOnTheScreen();
+});
+
 test('deleting an event removes its unsaved changes', async () => {
   const event = buildManagedEvent({status: 'draft'});
   const {services} = await renderSavedEvent(EventEditorScreen, event);

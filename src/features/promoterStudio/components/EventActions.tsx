@@ -22,7 +22,7 @@ export function EventActions({event}: {event: ManagedEvent}) {
   const navigation = useNavigation();
   const {generateId} = useServices();
   const now = useNow();
-  const {updateDraft, discardDraft} = useEventDraft(event);
+  const {setStep, discardDraft} = useEventDraft(event);
   const [duplicateId] = useState(generateId);
   const duplication = useDuplicateEvent(event.id);
   const [openSheet, setOpenSheet] = useState<'repeat' | 'status'>();
@@ -32,7 +32,7 @@ export function EventActions({event}: {event: ManagedEvent}) {
   const {label, icon, isDestructive} = STATUS_ACTIONS[event.status];
 
   function editLineup() {
-    updateDraft({step: 'lineup'});
+    setStep('lineup');
     navigation.navigate('EventEditor', {eventId: event.id});
   }
 

@@ -15,7 +15,6 @@ import {
 import {useAndroidBack, useNow} from '../../../utils';
 import {validateDraft} from '../draft/draftValidation';
 import {
-  alignSetTimes,
   EDITOR_STEPS,
   type EditorStep,
   type EventDraft,
@@ -34,8 +33,15 @@ import {useSaveEvent, type SaveRequest} from './useSaveEvent';
 /** Edits `event`, or a new event, in the four `EDITOR_STEPS`. */
 export function EventEditor({event}: {event?: ManagedEvent}) {
   const navigation = useNavigation();
-  const {draft, draftName, hasChanges, flyerUpload, updateDraft, discardDraft} =
-    useEventDraft(event);
+  const {
+    draft,
+    draftName,
+    hasChanges,
+    flyerUpload,
+    updateDraft,
+    setStep,
+    discardDraft,
+  } = useEventDraft(event);
   const saving = useSaveEvent({
     draft,
     updateDraft,
@@ -78,7 +84,7 @@ export function EventEditor({event}: {event?: ManagedEvent}) {
     Keyboard.dismiss();
     saving.reset();
     setShowsErrors(shouldShowErrors);
-    updateDraft({...alignSetTimes(draft), step: nextStep});
+    setStep(nextStep);
   }
 
   const openPreviousStep = () => openStep(EDITOR_STEPS[stepIndex - 1]);

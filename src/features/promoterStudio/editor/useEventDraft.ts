@@ -8,10 +8,12 @@ import {useFileUpload} from '../../../components/uploads/useFileUpload';
 import {usePersistedState} from '../../../offline/usePersistedState';
 import {useServices} from '../../../services/ServicesProvider';
 import {
+  alignSetTimes,
   createDraftFromEvent,
   createEmptyDraft,
   getDraftName,
   includeConfirmedSlots,
+  type EditorStep,
   type EventDraft,
 } from '../draft/eventDraft';
 
@@ -43,6 +45,10 @@ export function useEventDraft(event?: ManagedEvent) {
     setStoredDraft(stored => ({...restoreDraft(stored), ...changes}));
   }
 
+  function setStep(step: EditorStep) {
+    setStoredDraft(stored => ({...alignSetTimes(restoreDraft(stored)), step}));
+  }
+
   function discardDraft() {
     clearStoredDraft();
     flyerUpload.discardFile();
@@ -52,5 +58,13 @@ export function useEventDraft(event?: ManagedEvent) {
   const hasChanges =
     flyerUpload.file !== null ||
     !isEqual(omit(draft, METADATA_FIELDS), omit(initialDraft, METADATA_FIELDS));
-  return {draft, draftName, hasChanges, flyerUpload, updateDraft, discardDraft};
+  return {
+    draft,
+    draftName,
+    hasChanges,
+    flyerUpload,
+    updateDraft,
+    setStep,
+    discardDraft,
+  };
 }
