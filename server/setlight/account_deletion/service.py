@@ -16,6 +16,7 @@ from setlight.claims.withheld_content import delete_withheld_content, release_dj
 from setlight.core.apple import AppleRejectionError
 from setlight.core.context import Context
 from setlight.core.errors import ConflictError
+from setlight.core.locks import acquire_lock
 from setlight.djs.models import Dj
 from setlight.events.models import Event, EventStatus, LineupSlot, SlotState
 from setlight.lineups.requests import confirm_request
@@ -30,6 +31,8 @@ logger = structlog.get_logger()
 
 async def delete_account(context: Context, user: User) -> None:
     session = context.session
+    # Concurrent deletions would lock the DJs and brands that they follow in different orders.
+    await acquire_lock(context, "account deletion")
     # The lock blocks concurrent inserts that reference the user, which would escape deletion.
     if await session.get(User, user.id, with_for_update=True) is None:
         return  # A concurrent request has deleted the account.

@@ -85,6 +85,18 @@ async def test_concurrent_deletions_cause_no_server_error(client):
     assert {response.status_code for response in responses} in ({200}, {200, 401})
 
 
+async def test_djs_who_follow_each_other_can_delete_their_accounts_concurrently(factory, sign_in):
+    users = [await factory.create_user() for _ in range(2)]
+    djs = [await factory.create_dj(claimed_by=user.id) for user in users]
+    await factory.create_follow(users[0], djs[1])
+    await factory.create_follow(users[1], djs[0])
+    clients = [await sign_in(user) for user in users]
+
+    responses = await asyncio.gather(*(client.delete("/me") for client in clients))
+
+    assert [response.status_code for response in responses] == [200, 200]
+
+
 async def test_claimed_page_reverts_to_unclaimed_with_its_events(
     client, user, dj, factory, sign_in, upload_image
 ):
