@@ -55,21 +55,22 @@ from setlight.saved_events.queries import SAVED_DJS
 
 _POPULAR_CANDIDATE_COUNT = 60
 _RECENT_FOLLOW_COUNT = 20
-_RECENT_EVENT_COUNT = 10
+_EVENT_COUNT_PER_FOLLOW = 4
+_SIMILAR_DJ_EVENT_COUNT = 10
 
 _GENRE_IDS_TYPE = ARRAY(Uuid)
 _REQUESTED_GENRE_IDS = bindparam("genre_ids", type_=_GENRE_IDS_TYPE)
 
 
-def _select_co_performer_ids(dj_ids: Select[UUID]) -> Select[UUID]:
-    """Select the DJs on the latest lineups of the DJs in `dj_ids`."""
+def _select_co_performer_ids(dj_ids: Select[UUID], event_count: int) -> Select[UUID]:
+    """Select the DJs on the latest `event_count` lineups of each DJ in `dj_ids`."""
     djs, own_slot = dj_ids.subquery(), aliased(LineupSlot)
     events = (
         select(own_slot.event_id)
         .join(Event, Event.id == own_slot.event_id)
         .where(own_slot.dj_id == djs.c[0], is_slot_confirmed(own_slot), is_event_public())
         .order_by(own_slot.event_ends_at.desc())
-        .limit(_RECENT_EVENT_COUNT)
+        .limit(event_count)
         .lateral()
     )
     return (
@@ -123,7 +124,9 @@ def _select_suggestions() -> Select[str]:
         func.coalesce(_REQUESTED_GENRE_IDS, user_genre_ids),
         union(
             select(SAVED_DJS.c.dj_id),
-            _select_co_performer_ids(recent_follows.limit(_RECENT_FOLLOW_COUNT)),
+            _select_co_performer_ids(
+                recent_follows.limit(_RECENT_FOLLOW_COUNT), _EVENT_COUNT_PER_FOLLOW
+            ),
         ),
         (bindparam("include_followed", type_=Boolean) | Dj.id.not_in(FOLLOWED_DJ_IDS))
         & Dj.claimed_by.is_distinct_from(USER_ID),
@@ -140,7 +143,7 @@ def _select_similar() -> Select[str]:
     dj = aliased(Dj)
     dj_genre_ids = select(dj.genre_ids).where(dj.id == CURRENT_DJ_ID).scalar_subquery()
     genre_ids = cast(dj_genre_ids, _GENRE_IDS_TYPE)
-    co_performer_ids = _select_co_performer_ids(select(CURRENT_DJ_ID))
+    co_performer_ids = _select_co_performer_ids(select(CURRENT_DJ_ID), _SIMILAR_DJ_EVENT_COUNT)
     is_similar = Dj.genre_ids.overlap(genre_ids) | Dj.id.in_(co_performer_ids)
     ranking = _build_ranking(genre_ids, co_performer_ids, is_similar & (Dj.id != CURRENT_DJ_ID))
     return select(serialize_json(build_json_object(items=ranking, nextCursor=null())))
