@@ -92,6 +92,15 @@ test('a cluster zooms in until its pins separate', async () => {
   expect(screen.getByRole('button', {name: /at Glashof/})).toBeOnTheScreen();
 });
 
+test('Show all moves the map to pins outside its region', async () => {
+  await renderMap([buildVenuePin({lng: BERLIN.lng + 0.3})]);
+
+  await pressButton('Show all');
+
+  expect(screen.getByRole('button', {name: /at Kesselwerk/})).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing in this area')).toBeNull();
+});
+
 test('venues at one position open together', async () => {
   const pins = [
     buildVenuePin(),

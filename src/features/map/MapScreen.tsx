@@ -15,6 +15,7 @@ import {DateChips} from './components/DateChips';
 import {MapStatus} from './components/MapStatus';
 import {PinSheet} from './components/PinSheet';
 import {getTimeRange, type DateFilter} from './dateFilter';
+import {getEnclosingRegion, isPinInRegion} from './pinRegion';
 import {useMapCamera} from './useMapCamera';
 import {useMarkers} from './useMarkers';
 
@@ -107,6 +108,10 @@ function CityMap({city, filter, onFilterChange}: CityMapProps) {
               query={pinsQuery}
               filter={filter}
               hasSelection={hasSelection}
+              hasVisiblePin={pins.some(pin => isPinInRegion(pin, region))}
+              onShowAll={() =>
+                mapRef.current?.animateToRegion(getEnclosingRegion(pins))
+              }
               onShowWeek={() => changeFilter('thisWeek')}
             />
           </View>

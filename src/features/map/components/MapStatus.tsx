@@ -14,6 +14,8 @@ type MapStatusProps = {
   query: UseQueryResult<VenuePin[]>;
   filter: DateFilter;
   hasSelection: boolean;
+  hasVisiblePin: boolean;
+  onShowAll: () => void;
   onShowWeek: () => void;
 };
 
@@ -22,6 +24,8 @@ export function MapStatus({
   query,
   filter,
   hasSelection,
+  hasVisiblePin,
+  onShowAll,
   onShowWeek,
 }: MapStatusProps) {
   const isOnline = useIsOnline();
@@ -51,8 +55,18 @@ export function MapStatus({
       />
     );
   }
-  if (query.data.length > 0) {
+  if (hasVisiblePin || hasSelection) {
     return null;
+  }
+  if (query.data.length > 0) {
+    return (
+      <Banner
+        tone="accent"
+        icon="map-marker-outline"
+        title="Nothing in this area"
+        action={{label: 'Show all', onPress: onShowAll}}
+      />
+    );
   }
   const isToday = filter === 'today';
   return (
