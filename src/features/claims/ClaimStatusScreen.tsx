@@ -14,6 +14,7 @@ import {
   StackHeader,
   StickyFooter,
 } from '../../components';
+import {usePermissionPrompt} from '../../components/notifications/usePermissionPrompt';
 import {ProfileName} from '../../components/profiles/ProfileName';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {colors, spacing} from '../../theme';
@@ -28,6 +29,7 @@ type ClaimStatusScreenProps = RootScreenProps<'ClaimStatus'>;
 export function ClaimStatusScreen({route, navigation}: ClaimStatusScreenProps) {
   const claimQuery = useClaim(route.params.claimId);
   const dj = claimQuery.data?.dj;
+  usePermissionPrompt(claimQuery.data?.state === 'pending');
   return (
     <ScrollScreen
       backdrop={

@@ -216,3 +216,15 @@ describe('claim status', () => {
     expect(api.listRequests('DELETE /claims/:id')).toHaveLength(1);
   });
 });
+
+test('a pending claim asks for the notification permission', async () => {
+  const {device} = await renderScreen(ClaimStatusScreen, {
+    params: {claimId: pendingClaim.id},
+    routes: {'GET /claims/:id': pendingClaim},
+    device: {notificationPermission: 'denied'},
+  });
+
+  await waitFor(() =>
+    expect(device.state.notificationPermission).toBe('granted'),
+  );
+});

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {renderScreen} from '../../../dev/testing';
 import {pressButton} from '../../../dev/testing/interactions';
@@ -50,4 +50,18 @@ test('a count of one has a singular label', async () => {
   });
 
   expect(await screen.findByText('Ticket click')).toBeOnTheScreen();
+});
+
+test('a published event asks for the notification permission', async () => {
+  const event = buildManagedEvent();
+
+  const {device} = await renderScreen(ManagedEventScreen, {
+    params: {eventId: event.id},
+    routes: {'GET /me/events/:id': event},
+    device: {notificationPermission: 'denied'},
+  });
+
+  await waitFor(() =>
+    expect(device.state.notificationPermission).toBe('granted'),
+  );
 });

@@ -8,6 +8,7 @@ import {
   ScrollScreen,
   StackHeader,
 } from '../../components';
+import {usePermissionPrompt} from '../../components/notifications/usePermissionPrompt';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
@@ -22,6 +23,7 @@ export function ManagedEventScreen({
   const {eventId} = route.params;
   const eventQuery = useManagedEvent(eventId);
   const event = eventQuery.data;
+  usePermissionPrompt(event?.status === 'published');
   return (
     <ScrollScreen
       onRefresh={eventQuery.refetch}

@@ -10,6 +10,7 @@ import {
   SkeletonRows,
 } from '../../../components';
 import {EqualColumns} from '../../../components/layout/EqualColumns';
+import {usePermissionPrompt} from '../../../components/notifications/usePermissionPrompt';
 import {spacing} from '../../../theme';
 import {SlotRow} from './SlotRow';
 import {useSlotActions} from './useSlotActions';
@@ -21,6 +22,7 @@ export function LineupsSection({djId}: {djId: string}) {
   const slotsQuery = useDjLineupSlots(djId);
   const {openActions, sheets} = useSlotActions();
   const slots = slotsQuery.items;
+  usePermissionPrompt(slots.length > 0);
 
   return (
     <>

@@ -9,6 +9,7 @@ import {
 import {buildOwnDj} from '../../../../dev/testing/djStudioBuilders';
 import {fillField, pressButton} from '../../../../dev/testing/interactions';
 import {AddDjEventScreen} from './AddDjEventScreen';
+import {LineupsSection} from './LineupsSection';
 import {StudioLineupsScreen} from './StudioLineupsScreen';
 
 const DJ = buildOwnDj();
@@ -79,5 +80,18 @@ test('an own event is published in the time zone of its venue', async () => {
       source: 'dj',
       status: 'published',
     }),
+  );
+});
+
+test('an upcoming slot asks for the notification permission', async () => {
+  const slot = {id: 'slot-1', state: 'requested', event: buildEventCard()};
+
+  const {device} = await renderScreen(() => <LineupsSection djId={DJ.id} />, {
+    routes: {'GET /djs/:id/lineup-slots': buildPage([slot])},
+    device: {notificationPermission: 'denied'},
+  });
+
+  await waitFor(() =>
+    expect(device.state.notificationPermission).toBe('granted'),
   );
 });
