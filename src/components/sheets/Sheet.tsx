@@ -13,6 +13,7 @@ import {useAndroidBack, useKeyboardHeight} from '../../utils';
 import {AppText} from '../basics/AppText';
 import {sheetAppearanceProps} from './sheetAppearanceProps';
 import {useHideBackground} from './SheetProvider';
+import {useRevealSheetInput} from './useRevealSheetInput';
 
 export type SheetProps = {
   isOpen: boolean;
@@ -42,6 +43,9 @@ export function Sheet({isOpen, onClose, title, message, children}: SheetProps) {
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const topInset = insets.top + spacing.sm;
+  const {scrollViewRef, contentRef, animatedPosition, revealInput} =
+    useRevealSheetInput(topInset, keyboardHeight);
   const navigation = useContext(NavigationContext);
   useAndroidBack(isOpen, onClose);
   useHideBackground(isOpen);
@@ -76,11 +80,17 @@ export function Sheet({isOpen, onClose, title, message, children}: SheetProps) {
       {...sheetAppearanceProps}
       ref={sheetRef}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={topInset}
+      animatedPosition={animatedPosition}
       backdropComponent={Backdrop}
       onDismiss={handleDismiss}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        // The portal applies the keyboard's padding one render later.
+        onContentSizeChange={revealInput}
+        keyboardShouldPersistTaps="handled">
         <View
+          ref={contentRef}
           role="dialog"
           aria-modal
           onAccessibilityEscape={onClose}
