@@ -197,15 +197,30 @@ input {
   color: var(--danger-text);
 }
 
-.actions {
+.action-bar {
   display: flex;
-  flex-wrap: wrap;
   gap: 10px;
 }
 
-.actions .button {
-  flex: 1 0 auto;
+.action-bar .button {
+  flex: 1 1 auto;
   width: auto;
+}
+
+/* On a phone the artwork fills the first screen, so the buttons stay at its bottom. */
+@media (max-width: 719px) {
+  .action-bar {
+    position: fixed;
+    inset: auto 0 0;
+    z-index: 1;
+    padding: 12px 20px;
+    border-top: 1px solid var(--border);
+    background: var(--background);
+  }
+
+  body:has(.action-bar) {
+    padding-bottom: 76px;
+  }
 }
 
 label {
@@ -378,12 +393,12 @@ div.flyer small {
 
 /* Two DJs who play back to back overlap in the space of one avatar. */
 .avatars .avatar:not(:only-child) {
-  width: 30px;
-  font-size: 11px;
+  width: 26px;
+  font-size: 10px;
 }
 
 .avatars .avatar + .avatar {
-  margin: -16px 0 0 14px;
+  margin: -8px 0 0 18px;
   outline: 2px solid var(--background);
 }
 

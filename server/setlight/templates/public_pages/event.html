@@ -17,14 +17,15 @@
     {{ badge_list(genre_names) }}
     <p><strong>{{ night(event) }}</strong><br>{{ [hours(event), event.price_text, event.minimum_age and event.minimum_age ~ "+", has_ended and "Ended"] | select | join(" · ") }}</p>
     <p><strong>{{ event.venue.name }}</strong><br>{{ address }}</p>
-    <a class="button" href="{{ app_url }}">Open in Setlight</a>
-    {% if not is_cancelled and not has_ended %}
-    <div class="actions">
-      {% if event.ticket_url %}
+    {% set is_upcoming = not is_cancelled and not has_ended %}
+    <div class="action-bar">
+      {% if is_upcoming and event.ticket_url %}
       <a class="button neutral" href="{{ event.ticket_url }}" rel="nofollow ugc">Tickets</a>
       {% endif %}
-      <a class="button neutral" href="/calendar/events/{{ event.id }}.ics">Add to calendar</a>
+      <a class="button" href="{{ app_url }}">Open in Setlight</a>
     </div>
+    {% if is_upcoming %}
+    <a class="button neutral" href="/calendar/events/{{ event.id }}.ics">Add to calendar</a>
     {% endif %}
     {% if event.description %}
     <p class="description">{{ event.description }}</p>

@@ -15,7 +15,9 @@
     {% if "description" in json_ld %}
     <p class="description">{{ json_ld.description }}</p>
     {% endif %}
-    <a class="button" href="{{ app_url }}">Open in Setlight</a>
+    <div class="action-bar">
+      <a class="button" href="{{ app_url }}">Open in Setlight</a>
+    </div>
     <h2>Upcoming</h2>
     <div>
       {% for event in events %}
