@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {createDjAccount, openDjStudio} from '../support/djStudio';
 import {expect, getDemoFilePath, test} from '../support/fixtures';
 import {clickButton, getButton} from '../support/navigation';
@@ -101,6 +103,32 @@ test('claim by an account that has a page', async ({page, phone, server}) => {
   await clickButton(page, 'Claim this page');
   await captureState(page, 'claim-unavailable', 'You already have a page');
 });
+
+for (const {name, changes, text} of [
+  {
+    name: 'pending',
+    changes: {myPendingClaimId: randomUUID()},
+    text: 'Your claim is waiting',
+  },
+  {name: 'claimed', changes: {isClaimed: true}, text: 'Already claimed'},
+  {
+    name: 'owned',
+    changes: {isClaimed: true, isOwner: true},
+    text: 'This page is yours',
+  },
+]) {
+  test(`claim of a page that is ${name}`, async ({page, phone, server}) => {
+    const account = await server.createAccount({roles: ['dj']});
+    const djPath = `/djs/${await server.getDemoId('djs', 'Cass Delorme')}`;
+    const dj = await account.api.get(djPath);
+    await phone.stubRequests(djPath, {...dj, ...changes});
+    await phone.launch({account});
+    await openDjStudio(page);
+    await page.getByRole('textbox').fill(dj.name);
+    await clickButton(page, `Claim ${dj.name}`);
+    await captureState(page, `claim-unavailable-${name}`, text);
+  });
+}
 
 test('revoked ownership of a created page', async ({page, phone, server}) => {
   const account = await createDjAccount(server);

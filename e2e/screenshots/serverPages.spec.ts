@@ -68,6 +68,7 @@ test('public pages', async ({page, server}) => {
     terms: '/terms',
     privacy: '/privacy',
     'not-found': '/e/3f2a',
+    outage: '/dev/outage',
   };
   for (const [name, path] of Object.entries(paths)) {
     await capturePage(page, name, path);

@@ -16,7 +16,7 @@ from setlight.accounts.sessions import create_session
 from setlight.brands.models import Brand
 from setlight.cities.service import find_cities_by_name
 from setlight.core.context import RequestContext
-from setlight.core.errors import ForbiddenError, NotFoundError
+from setlight.core.errors import ForbiddenError, NotFoundError, ServiceUnavailableError
 from setlight.core.schemas import ApiModel
 from setlight.djs.models import Dj
 from setlight.events.models import Event
@@ -79,6 +79,11 @@ async def enqueue_digest(context: RequestContext, user_id: UUID) -> None:
     context.task_queue.enqueue(
         "send_digest_email", user_id=user_id, notification_ids=list(notification_ids)
     )
+
+
+@router.get("/outage")
+async def simulate_outage() -> None:
+    raise ServiceUnavailableError
 
 
 @router.get("/ids/{kind}")
