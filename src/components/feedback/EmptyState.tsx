@@ -1,17 +1,12 @@
 import type {ReactNode} from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {spacing, type Tone} from '../../theme';
 import {IconArtwork} from '../artwork/IconArtwork';
 import {AppText} from '../basics/AppText';
 import type {IconName} from '../basics/Icon';
 import {IconTile} from '../basics/IconTile';
 import {Button, type ButtonProps} from '../controls/Button';
+import {useIsShortScreen} from '../layout/useIsShortScreen';
 
 export type EmptyStateProps = {
   title: string;
@@ -26,9 +21,6 @@ export type EmptyStateProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-/** In a shorter window, the full size would hide the button. */
-const MIN_FULL_SIZE_HEIGHT = 700;
-
 export function EmptyState({
   title,
   message,
@@ -39,7 +31,7 @@ export function EmptyState({
   isCompact = false,
   style,
 }: EmptyStateProps) {
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const isFullSize = !isCompact && !isShortScreen;
   const titleVariant = isShortScreen ? 'title' : 'display';
   return (

@@ -9,12 +9,14 @@ type SubmitFooterProps = {
   onPress: () => void;
   isLoading?: boolean;
   isDisabled?: boolean;
+  errorTitle?: string;
   errorMessage?: string | null;
 };
 
 /** A form's main button. After a failure it reads Retry, under the reason. */
 export function SubmitFooter({
   label,
+  errorTitle = 'Not saved yet',
   errorMessage,
   onPress,
   ...buttonProps
@@ -30,7 +32,7 @@ export function SubmitFooter({
   return (
     <StickyFooter>
       {errorMessage && !isKeyboardOpen ? (
-        <Banner tone="danger" title="Not saved yet" message={errorMessage} />
+        <Banner tone="danger" title={errorTitle} message={errorMessage} />
       ) : null}
       <Button
         {...buttonProps}

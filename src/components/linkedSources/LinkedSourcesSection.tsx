@@ -7,7 +7,8 @@ import {QueryContent} from '../feedback/QueryContent';
 import {ListGroup} from '../lists/ListGroup';
 import {ListRow} from '../lists/ListRow';
 import {SectionHeader} from '../lists/SectionHeader';
-import {SourceList, SourceListSkeleton} from './SourceList';
+import {ListGroupSkeleton} from '../lists/ListGroupSkeleton';
+import {SourceList} from './SourceList';
 
 const MAX_ROW_COUNT = 2;
 
@@ -59,7 +60,7 @@ export function LinkedSourcesSection({djId}: {djId: string}) {
         variant="title"
         action={{label: 'Add', onPress: openForm}}
       />
-      <QueryContent query={query} skeleton={<SourceListSkeleton />} isCompact>
+      <QueryContent query={query} skeleton={<ListGroupSkeleton />} isCompact>
         {renderSources}
       </QueryContent>
     </View>

@@ -7,7 +7,6 @@ import {tones} from '../../theme';
 import {useNow} from '../../utils';
 import {IconTile} from '../basics/IconTile';
 import {Button} from '../controls/Button';
-import {Skeleton, SkeletonGroup} from '../feedback/Skeleton';
 import {showErrorToast} from '../feedback/toast';
 import {useIsNarrowLayout} from '../layout/useIsNarrowLayout';
 import {ListGroup} from '../lists/ListGroup';
@@ -28,14 +27,6 @@ export function SourceList({sources, lastRow}: SourceListProps) {
       ))}
       {lastRow}
     </ListGroup>
-  );
-}
-
-export function SourceListSkeleton() {
-  return (
-    <SkeletonGroup>
-      <Skeleton width="100%" height={2 * ROW_HEIGHT} radius={16} />
-    </SkeletonGroup>
   );
 }
 

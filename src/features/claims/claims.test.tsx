@@ -130,6 +130,14 @@ describe('claim form', () => {
     );
   });
 
+  test('a failed claim is reported as not sent', async () => {
+    await renderForm({routes: {'POST /claims': failToConnect}});
+
+    await submitLink('giglist.example/selvamarr');
+
+    expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+  });
+
   test('an account that owns a page is sent to DJ Studio', async () => {
     const {navigations} = await renderForm({
       user: buildUser({djId: 'dj-own'}),

@@ -35,6 +35,14 @@ test('has no controls for a removed page', async () => {
   expect(screen.queryByRole('button', {name: 'Post a clip'})).toBeNull();
 });
 
+test('links a removed page to the terms', async () => {
+  const {device} = await renderStudio(buildOwnDj({isRemoved: true}));
+
+  await pressButton('Read the Terms');
+
+  expect(device.state.openedUrls).toEqual([expect.stringMatching(/\/terms$/)]);
+});
+
 test('offers only a claim for a name that has a page', async () => {
   const match = buildDjNameMatch({
     id: 'dj-2',

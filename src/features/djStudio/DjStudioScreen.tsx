@@ -10,13 +10,16 @@ import {
   SkeletonRow,
   StackHeader,
 } from '../../components';
-import {radii, spacing} from '../../theme';
+import {useLegalPages} from '../../components/account/useLegalPages';
+import {ListGroupSkeleton} from '../../components/lists/ListGroupSkeleton';
+import {spacing} from '../../theme';
 import {OwnClipRowSkeleton} from './clips/OwnClipRow';
 import {StudioHome} from './home/StudioHome';
 import {DjSetup} from './setup/DjSetup';
 
 export function DjStudioScreen() {
   const studioQuery = useDjStudio();
+  const {openTerms} = useLegalPages();
   const dj = studioQuery.data?.dj;
 
   if (dj === null) {
@@ -35,7 +38,8 @@ export function DjStudioScreen() {
             icon="eye-off-outline"
             tone="danger"
             title="Your page is hidden"
-            message="A moderator took it down after a report. If it’s restored, your studio opens again."
+            message="A moderator took it down after a report. The Terms say how to dispute that."
+            action={{label: 'Read the Terms', onPress: openTerms}}
           />
         )}
       </QueryContent>
@@ -54,7 +58,7 @@ function StudioSkeleton() {
       <Skeleton width="30%" height={22} />
       <OwnClipRowSkeleton />
       <Skeleton width="45%" height={22} />
-      <Skeleton height={124} radius={radii.card} />
+      <ListGroupSkeleton />
     </SkeletonGroup>
   );
 }

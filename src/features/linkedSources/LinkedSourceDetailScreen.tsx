@@ -19,7 +19,7 @@ import {
   showToast,
   StackHeader,
 } from '../../components';
-import {SourceListSkeleton} from '../../components/linkedSources/SourceList';
+import {ListGroupSkeleton} from '../../components/lists/ListGroupSkeleton';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import type {RootScreenProps} from '../../utils';
 import {OwnScheduleSwitch} from './components/OwnScheduleSwitch';
@@ -41,7 +41,7 @@ export function LinkedSourceDetailScreen({
   }
   return (
     <ScrollScreen header={<StackHeader title={TITLE} />}>
-      <QueryContent query={query} skeleton={<SourceListSkeleton />}>
+      <QueryContent query={query} skeleton={<ListGroupSkeleton />}>
         {() => (
           <EmptyState
             icon="link-variant-off"

@@ -10,10 +10,8 @@ import {
   StackHeader,
   StickyFooter,
 } from '../../components';
-import {
-  SourceList,
-  SourceListSkeleton,
-} from '../../components/linkedSources/SourceList';
+import {SourceList} from '../../components/linkedSources/SourceList';
+import {ListGroupSkeleton} from '../../components/lists/ListGroupSkeleton';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
 import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
@@ -47,13 +45,12 @@ export function LinkedSourcesScreen({
         subtitle="We check your links every 6 hours and add new gigs to your page."
       />
       {query.data && <OfflineBanner query={query} />}
-      <QueryContent query={query} skeleton={<SourceListSkeleton />}>
+      <QueryContent query={query} skeleton={<ListGroupSkeleton />}>
         {sources =>
           sources.length > 0 ? (
             <SourceList sources={sources} />
           ) : (
             <EmptyState
-              isCompact
               icon="link-variant"
               title="Never type a gig twice"
               message="Link the page or calendar where your dates already are."

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import type {BlockedAccount} from '../../api/generated';
 import {useBlockedAccounts, useDeleteBlock} from '../../api/safety';
 import {
@@ -13,6 +14,7 @@ import {
 } from '../../components';
 import {CONTENT_TYPES, getOwnerName} from '../../components/safety/safetyText';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
+import {spacing} from '../../theme';
 import {formatRelativeTime, joinDetails, useNow} from '../../utils';
 
 export function BlockedAccountsScreen() {
@@ -25,7 +27,10 @@ export function BlockedAccountsScreen() {
         keyExtractor={block => block.id}
         // The key resets the mutation's state when the list recycles a cell.
         renderItem={({item}) => <BlockRow key={item.id} block={item} />}
-        ListHeaderComponent={blocks.data && <OfflineBanner query={blocks} />}
+        ListHeaderComponent={
+          blocks.data && <OfflineBanner query={blocks} style={styles.banner} />
+        }
+        contentContainerStyle={styles.content}
         empty={
           <EmptyState
             icon="shield-check-outline"
@@ -56,7 +61,7 @@ function BlockRow({block}: {block: BlockedAccount}) {
       isFlush
       title={block.targetName}
       subtitle={joinDetails(
-        block.targetType === 'event' ? 'Its promoter' : label,
+        block.targetType === 'event' ? 'Event promoter' : label,
         age,
       )}
       leading={<IconTile icon={icon} size={44} />}
@@ -73,3 +78,8 @@ function BlockRow({block}: {block: BlockedAccount}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: {paddingTop: spacing.sm},
+  banner: {marginBottom: spacing.md},
+});

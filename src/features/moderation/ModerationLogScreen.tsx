@@ -1,6 +1,8 @@
+import {StyleSheet} from 'react-native';
 import {useModerationLog} from '../../api/moderation';
 import {EmptyState, PagedList, Screen, StackHeader} from '../../components';
 import {OfflineBanner} from '../../components/shell/OfflineBanner';
+import {spacing} from '../../theme';
 import type {RootScreenProps} from '../../utils';
 import {LogRow} from './components/LogRow';
 import {useModeratorSheet} from './useModeratorSheet';
@@ -17,7 +19,9 @@ export function ModerationLogScreen({
         items={log.items}
         keyExtractor={entry => entry.id}
         renderItem={({item}) => <LogRow entry={item} onAction={startAction} />}
-        ListHeaderComponent={log.data && <OfflineBanner query={log} />}
+        ListHeaderComponent={
+          log.data && <OfflineBanner query={log} style={styles.banner} />
+        }
         empty={
           <EmptyState
             icon="history"
@@ -34,3 +38,7 @@ export function ModerationLogScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.sm},
+});

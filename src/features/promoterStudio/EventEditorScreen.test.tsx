@@ -236,6 +236,18 @@ test('a pasted lineup is saved with the DJs that were confirmed', async () => {
   });
 });
 
+test('the review names the first two DJs and counts the others', async () => {
+  await pasteLineupWithAmbiguousName();
+  await fireEvent.press(await screen.findByRole('radio', {name: /Disco/}));
+  await pressButton('Add 3 DJs');
+
+  await pressButton('Next: review');
+
+  expect(
+    await screen.findByText(/^[^,]+, [^,]+ and 1 more$/),
+  ).toBeOnTheScreen();
+});
+
 test('a request confirmed while editing stays on the saved lineup', async () => {
   const event = buildManagedEvent({slots: [buildManagedSlot('requested')]});
   const {api} = await renderSavedEvent(EventEditorScreen, event);

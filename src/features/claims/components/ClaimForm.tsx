@@ -86,6 +86,7 @@ export function ClaimForm({dj, createClaim}: ClaimFormProps) {
       footer={
         <SubmitFooter
           label="Send claim"
+          errorTitle="Not sent yet"
           errorMessage={formState.errors.root?.server?.message}
           isDisabled={method.value === 'evidence' && upload.file !== null}
           isLoading={createClaim.isPending}

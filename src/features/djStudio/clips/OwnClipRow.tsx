@@ -17,8 +17,8 @@ import {
 import {colors, radii, spacing, type ColorName} from '../../../theme';
 
 export const CLIP_COLUMN_COUNT = 3;
-/** Larger text would overflow the tile. */
-const MAX_OVERLAY_FONT_SCALE = 1.3;
+/** Larger text would not fit the width of a tile. */
+const MAX_TILE_FONT_SCALE = 1.3;
 
 const STATUS_LABELS: Record<ClipStatus, {text: string; color: ColorName}> = {
   processing: {text: 'Live soon', color: 'warningText'},
@@ -58,10 +58,17 @@ export function OwnClipRow({clips, onPress}: OwnClipRowProps) {
               onPress={() => onPress(clip)}>
               {renderOverlay(clip.status)}
             </ClipTile>
-            <AppText variant="caption" numberOfLines={1} style={styles.title}>
+            <AppText
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+              style={styles.title}>
               {title}
             </AppText>
-            <AppText variant="micro" color={color}>
+            <AppText
+              variant="micro"
+              color={color}
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
               {text}
             </AppText>
           </View>
@@ -79,9 +86,7 @@ function renderOverlay(status: ClipStatus) {
       return (
         <>
           <ActivityIndicator size="large" color={colors.textPrimary} />
-          <AppText
-            variant="micro"
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          <AppText variant="micro" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
             Processing
           </AppText>
         </>
@@ -90,9 +95,7 @@ function renderOverlay(status: ClipStatus) {
       return (
         <>
           <Icon name="alert-circle-outline" size={28} color="dangerText" />
-          <AppText
-            variant="micro"
-            maxFontSizeMultiplier={MAX_OVERLAY_FONT_SCALE}>
+          <AppText variant="micro" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
             See why
           </AppText>
         </>

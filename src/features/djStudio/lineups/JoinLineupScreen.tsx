@@ -42,7 +42,8 @@ export function JoinLineupScreen({route}: RootScreenProps<'JoinLineup'>) {
     <Screen header={<StackHeader title="Join a lineup" />}>
       <View style={styles.filters}>
         <SearchField
-          placeholder="Search events or venues"
+          placeholder="Event or venue"
+          accessibilityLabel="Search events or venues"
           maxLength={MAX_SEARCH_LENGTH}
           value={searchText}
           onChangeText={setSearchText}

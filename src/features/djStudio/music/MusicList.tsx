@@ -9,14 +9,13 @@ import {
   ListGroup,
   QueryContent,
   ScrollScreen,
-  Skeleton,
-  SkeletonGroup,
   StackHeader,
   StickyFooter,
   type EmptyStateProps,
 } from '../../../components';
+import {ListGroupSkeleton} from '../../../components/lists/ListGroupSkeleton';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
-import {radii, spacing} from '../../../theme';
+import {spacing} from '../../../theme';
 
 type MusicListProps<Item> = {
   title: string;
@@ -56,7 +55,9 @@ export function MusicList<Item>({
       contentStyle={styles.content}>
       {query.data && <OfflineBanner query={query} />}
       {children}
-      <QueryContent query={query} skeleton={<MusicListSkeleton />}>
+      <QueryContent
+        query={query}
+        skeleton={<MusicListSkeleton description={description} />}>
         {items =>
           items.length === 0 ? (
             <EmptyState {...empty} message={description} action={addAction} />
@@ -72,12 +73,12 @@ export function MusicList<Item>({
   );
 }
 
-function MusicListSkeleton() {
+function MusicListSkeleton({description}: {description: string}) {
   return (
-    <SkeletonGroup style={styles.content}>
-      <Skeleton width="85%" />
-      <Skeleton height={170} radius={radii.card} />
-    </SkeletonGroup>
+    <>
+      <AppText color="textSecondary">{description}</AppText>
+      <ListGroupSkeleton />
+    </>
   );
 }
 

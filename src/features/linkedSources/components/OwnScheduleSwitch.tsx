@@ -17,7 +17,7 @@ export function OwnScheduleSwitch(props: OwnScheduleSwitchProps) {
         subtitle={
           props.value
             ? 'Events without a lineup go on your public page too.'
-            : 'We add only gigs that name you.'
+            : 'While this is off, we skip events that don’t name you.'
         }
       />
     </ListGroup>

@@ -76,7 +76,7 @@ export function ReviewVideo({url, posterUrl}: ReviewVideoProps) {
       ) : (
         <RemoteImage url={posterUrl} resizeMode="contain" />
       )}
-      <View style={styles.control}>
+      <View style={hasStarted ? styles.cornerControl : styles.centerControl}>
         <RoundButton
           icon={isPaused ? 'play' : 'pause'}
           accessibilityLabel={isPaused ? 'Play clip' : 'Pause clip'}
@@ -98,5 +98,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: {flex: 1, justifyContent: 'center'},
-  control: {position: 'absolute', right: spacing.md, bottom: spacing.md},
+  centerControl: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  cornerControl: {position: 'absolute', right: spacing.md, bottom: spacing.md},
 });

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {hasErrorStatus} from '../../../api/apiError';
 import {
@@ -11,6 +12,7 @@ import {
   StickyFooter,
 } from '../../../components';
 import {OfflineBanner} from '../../../components/shell/OfflineBanner';
+import {spacing} from '../../../theme';
 import type {StartAction} from '../moderatorActions';
 import {useModeratorSheet} from '../useModeratorSheet';
 import {ReviewSkeleton} from './ReviewSkeleton';
@@ -54,7 +56,9 @@ export function ReviewScreen<Review>({
         ) : null
       }
       onRefresh={query.refetch}>
-      {query.data ? <OfflineBanner query={query} /> : null}
+      {query.data ? (
+        <OfflineBanner query={query} style={styles.banner} />
+      ) : null}
       <QueryContent query={query} skeleton={<ReviewSkeleton />}>
         {review => children(review, startAction)}
       </QueryContent>
@@ -62,3 +66,7 @@ export function ReviewScreen<Review>({
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginTop: spacing.sm},
+});

@@ -18,6 +18,7 @@ import {
   hasEventEnded,
 } from '../../../components/events/eventText';
 import {EqualColumns} from '../../../components/layout/EqualColumns';
+import {useIsLargeText} from '../../../components/layout/useIsLargeText';
 import {useShare} from '../../../components/sharing/useShare';
 import {radii, spacing} from '../../../theme';
 import {formatCompactNumber, joinDetails, useNow} from '../../../utils';
@@ -36,6 +37,7 @@ export function EventOverview({event}: {event: ManagedEvent}) {
   const navigation = useNavigation();
   const {shareEvent} = useShare();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const {hasChanges} = useEventDraft(event);
   const openEditor = () =>
     navigation.navigate('EventEditor', {eventId: event.id});
@@ -91,9 +93,12 @@ export function EventOverview({event}: {event: ManagedEvent}) {
         )}
       </EqualColumns>
       {!isDraft && (
-        <Card style={styles.statistics}>
+        <Card style={!isLargeText && styles.statistics}>
           {statistics.map(({count, label}) => (
-            <View key={label} accessible style={styles.statistic}>
+            <View
+              key={label}
+              accessible
+              style={isLargeText ? styles.statisticRow : styles.statistic}>
               <AppText variant="title" align="center" isTabular>
                 {formatCompactNumber(count)}
               </AppText>
@@ -124,6 +129,13 @@ const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.flyerGap},
   text: {flex: 1, gap: 6},
   statistic: {flex: 1},
+  statisticRow: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    flexWrap: 'wrap',
+    paddingVertical: spacing.xs,
+  },
   statistics: {
     flexDirection: 'row',
     paddingVertical: spacing.md,

@@ -14,7 +14,7 @@ export function ManagedEventRow({event}: {event: ManagedEventCard}) {
       trailing={<Icon name="chevron-right" color="textSecondary" />}
       onPress={() => navigation.navigate('ManagedEvent', {eventId: event.id})}>
       {event.status === 'draft' ? (
-        <Badge icon="pencil-outline" label="Draft" />
+        <Badge tone="neutral" icon="pencil-outline" label="Draft" />
       ) : (
         <AppText variant="caption" color="accentText" isTabular>
           {joinDetails(

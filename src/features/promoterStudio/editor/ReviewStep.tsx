@@ -1,4 +1,3 @@
-import truncate from 'lodash/truncate';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -20,13 +19,19 @@ import {buildPreviewCard, type EventBody} from '../draft/draftValidation';
 import type {EditorStep} from '../draft/eventDraft';
 import type {StepProps} from './stepProps';
 
-const LINEUP_SUMMARY_LENGTH = 40;
+const SUMMARY_NAME_COUNT = 2;
 
 type ReviewStepProps = StepProps & {
   body: EventBody;
   canRepeat: boolean;
   onOpenStep: (step: EditorStep) => void;
 };
+
+function formatNameSummary(names: string[]): string {
+  const summary = names.slice(0, SUMMARY_NAME_COUNT).join(', ');
+  const otherCount = names.length - SUMMARY_NAME_COUNT;
+  return otherCount > 0 ? `${summary} and ${otherCount} more` : summary;
+}
 
 export function ReviewStep({
   draft,
@@ -65,11 +70,7 @@ export function ReviewStep({
               ? formatCount(card.lineup.length, 'DJ')
               : 'No lineup yet'
           }
-          subtitle={truncate(card.lineup.map(slot => slot.name).join(', '), {
-            length: LINEUP_SUMMARY_LENGTH,
-            separator: ', ',
-            omission: '…',
-          })}
+          subtitle={formatNameSummary(card.lineup.map(slot => slot.name))}
           onPress={() => onOpenStep('lineup')}
         />
         <ListRow
